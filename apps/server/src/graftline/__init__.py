@@ -1,0 +1,1 @@
+"""Graftline API server."""
