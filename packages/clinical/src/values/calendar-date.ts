@@ -1,0 +1,61 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A day as `YYYY-MM-DD`, with no time zone. Two of them compare correctly as strings. */
+export type CalendarDate = string;
+
+export const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+const MONTH_ABBREVIATIONS = MONTH_NAMES.map((name) => name.slice(0, 3));
+
+/** Returns the day on which `instant` falls in the phone's time zone. */
+export function toCalendarDate(instant: Date): CalendarDate {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+/** Returns the start of `date` in the phone's time zone. */
+export function toLocalDate(date: CalendarDate): Date {
+  return parseISO(date);
+}
+
+export function isFutureDate(date: CalendarDate, now: Date): boolean {
+  return date > toCalendarDate(now);
+}
+
+export function isCalendarDate(text: string): boolean {
+  // Date.parse may roll 30 February over into March, which the round trip detects.
+  return !Number.isNaN(Date.parse(text)) && addCalendarDays(text, 0) === text;
+}
+
+// Date.parse reads YYYY-MM-DD as UTC, where every day has the same length. date-fns would work in local time.
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+}
+
+/** `09 Jan`. Slices the string, because lists call it for every row. */
+export function formatDayAndMonth(date: CalendarDate): string {
+  return `${date.slice(8, 10)} ${MONTH_ABBREVIATIONS[Number(date.slice(5, 7)) - 1]}`;
+}
+
+/** `09 Jan 2027` */
+export function formatDate(date: CalendarDate): string {
+  return `${formatDayAndMonth(date)} ${date.slice(0, 4)}`;
+}
