@@ -1,0 +1,26 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { AppConfigurationContext, type AppConfiguration } from '@/device/AppConfigurationContext';
+import type { DeviceServices } from '@/device/device-services';
+import { DeviceServicesContext } from '@/device/DeviceServicesContext';
+
+/** What an entry point passes to the app. */
+export interface AppDependencies {
+  services: DeviceServices;
+  configuration: AppConfiguration;
+}
+
+export function AppProviders({
+  services,
+  configuration,
+  children,
+}: PropsWithChildren<AppDependencies>): ReactElement {
+  return (
+    <AppConfigurationContext value={configuration}>
+      <DeviceServicesContext value={services}>
+        <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      </DeviceServicesContext>
+    </AppConfigurationContext>
+  );
+}

@@ -1,0 +1,53 @@
+import { execFileSync } from 'node:child_process';
+import { dirname, join } from 'node:path';
+
+import { startProcess, type ProcessOptions, type RunningProcess } from './child-process';
+import { isPortOpen } from './ports';
+import { waitUntil } from './wait-until';
+
+let scriptDirectory: string | undefined;
+
+/** Returns the path of a program in the server's virtual environment, which starts faster than `poetry run`. */
+export function getServerProgramPath(programName: string): string {
+  scriptDirectory ??= dirname(
+    execFileSync('poetry', ['-P', 'apps/server', 'env', 'info', '--executable'], {
+      encoding: 'utf8',
+      stdio: 'pipe',
+    }),
+  );
+  return join(scriptDirectory, programName);
+}
+
+/** Runs `graftline <args>` and returns its output. Rejects, with the output, on a non-zero exit code. */
+export async function runServerCommand(args: string[], environment: Record<string, string>): Promise<string> {
+  const lines: string[] = [];
+  const exitCode = await startProcess(getServerProgramPath('graftline'), args, {
+    environment,
+    onOutputLine: (line) => lines.push(line),
+  }).exitCode;
+  const output = lines.join('\n');
+  if (exitCode !== 0) throw new Error(`graftline ${args.join(' ')} exited with code ${exitCode}:\n${output}`);
+  return output;
+}
+
+/** Starts the API through its dev entry and waits until it accepts connections. */
+export async function startApi(host: string, port: number, options: ProcessOptions): Promise<RunningProcess> {
+  const api = startProcess(
+    getServerProgramPath('uvicorn'),
+    [
+      'dev_app:create_dev_app',
+      '--factory',
+      '--app-dir=dev/server',
+      `--host=${host}`,
+      `--port=${port}`,
+      '--no-access-log',
+    ],
+    options,
+  );
+  await waitUntil(`the API on port ${port}`, () => isPortOpen('127.0.0.1', port));
+  return api;
+}
+
+export function startWorker(options: ProcessOptions): RunningProcess {
+  return startProcess(getServerProgramPath('graftline'), ['worker'], options);
+}
