@@ -1,0 +1,54 @@
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+
+import jwt
+from pydantic import SecretStr
+
+from graftline.auth.models import User
+from graftline.errors import ApiError, ErrorCode
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+SIGNING_ALGORITHM = "HS256"
+
+
+class InvalidTokenError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(401, ErrorCode.INVALID_TOKEN, "The token is missing, invalid, expired or revoked.")
+
+
+@dataclass(frozen=True)
+class AccessClaims:
+    refresh_token_id: str
+    expires_at: datetime
+
+
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), SIGNING_ALGORITHM)
+
+
+def encode_access_token(user: User, refresh_token_id: str, secret_key: SecretStr, now: datetime) -> str:
+    claims = {
+        "sub": user.id,
+        "siteId": user.site_id,
+        "role": user.role,
+        "sid": refresh_token_id,
+        "exp": now + ACCESS_TOKEN_LIFETIME,
+    }
+    return jwt.encode(claims, load_signing_key(secret_key), SIGNING_ALGORITHM)
+
+
+def decode_access_token(access_token: str, secret_key: SecretStr, now: datetime) -> AccessClaims:
+    try:
+        claims = jwt.decode(
+            access_token,
+            load_signing_key(secret_key),
+            [SIGNING_ALGORITHM],
+            # PyJWT would compare `exp` with the system clock instead of `now`.
+            options={"require": ["exp", "sid"], "verify_exp": False},
+        )
+    except jwt.InvalidTokenError:
+        raise InvalidTokenError from None
+    expires_at = datetime.fromtimestamp(claims["exp"], UTC)
+    if expires_at <= now:
+        raise InvalidTokenError
+    return AccessClaims(refresh_token_id=claims["sid"], expires_at=expires_at)

@@ -1,0 +1,51 @@
+"""Starts, checks, refreshes and ends signed-in sessions."""
+
+import hashlib
+import secrets
+from datetime import datetime, timedelta
+
+from pydantic import SecretStr
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from graftline.auth import schemas
+from graftline.auth.access_tokens import InvalidTokenError, encode_access_token
+from graftline.auth.models import RefreshToken, User
+from graftline.database.columns import generate_id
+from graftline.errors import ApiError, ErrorCode
+
+SESSION_IDLE_TIMEOUT = timedelta(days=30)
+
+
+def hash_refresh_token(refresh_token: str) -> str:
+    return hashlib.sha256(refresh_token.encode()).hexdigest()
+
+
+def require_active_user(user: User) -> None:
+    if not user.is_active:
+        raise ApiError(401, ErrorCode.ACCOUNT_DEACTIVATED, "The account is deactivated.")
+
+
+def start_session(session: Session, user: User, secret_key: SecretStr, now: datetime) -> schemas.Session:
+    require_active_user(user)
+    refresh_token = secrets.token_urlsafe(32)
+    stored_token = RefreshToken(
+        id=generate_id(),
+        user_id=user.id,
+        token_hash=hash_refresh_token(refresh_token),
+        expires_at=now + SESSION_IDLE_TIMEOUT,
+    )
+    session.add(stored_token)
+    return schemas.Session(
+        access_token=encode_access_token(user, stored_token.id, secret_key, now),
+        refresh_token=refresh_token,
+        user=schemas.User.model_validate(user),
+    )
+
+
+def get_session_user(session: Session, refresh_token_id: str) -> User:
+    user = session.scalar(select(User).join(RefreshToken).where(RefreshToken.id == refresh_token_id))
+    if user is None:
+        raise InvalidTokenError
+    require_active_user(user)
+    return user

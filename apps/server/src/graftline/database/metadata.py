@@ -1,0 +1,18 @@
+"""The complete schema, for Alembic to compare a database with."""
+
+from importlib import import_module
+
+from sqlalchemy import MetaData
+
+from graftline.database.columns import Base
+
+PACKAGES_WITH_MODELS = [
+    "auth",
+    "sites",
+]
+
+
+def load_metadata() -> MetaData:
+    for package_name in PACKAGES_WITH_MODELS:
+        import_module(f"graftline.{package_name}.models")
+    return Base.metadata
