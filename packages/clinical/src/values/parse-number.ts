@@ -49,12 +49,12 @@ export function parseNumber(text: string, limits: NumberLimits): ParseResult<num
   }
 
   const value = Number(`${digits.integerDigits}.${digits.fractionDigits}`);
-  return isWithinLimits(value, limits) ? acceptValue(value) : rejectValue(describeRange(limits));
+  return isWithinBounds(value, limits) ? acceptValue(value) : rejectValue(describeRange(limits));
 }
 
-/** False for NaN, for a value outside the bounds, and for one with too many decimal places. */
-export function isWithinLimits(value: number, { minimum, maximum, decimalPlaces }: NumberLimits): boolean {
-  return value >= minimum && value <= maximum && Number(value.toFixed(decimalPlaces)) === value;
+/** False for NaN. */
+export function isWithinBounds(value: number, { minimum, maximum }: NumberLimits): boolean {
+  return value >= minimum && value <= maximum;
 }
 
 function splitUngroupedDigits(text: string): Digits | null {
