@@ -1,0 +1,40 @@
+const WORD_PATTERN = /[a-z0-9]+/gi;
+
+/** Applied to the catalog and to queries alike, so a rule that also alters an American word is harmless. */
+const BRITISH_SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
+  [/ae(?=[a-z])/g, 'e'],
+  [/(\b[cf]?|o|rh|pn)oe/g, '$1e'],
+  [/(behavi|col|lab|od|tum)our/g, '$1or'],
+  [/is(ed|ation)\b/g, 'iz$1'],
+  [/leuc/g, 'leuk'],
+  [/lymphoed/g, 'lymphed'],
+];
+
+export interface TextSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Converts `text` to lower case and American spelling, without changing its word boundaries. */
+export function normalizeSpelling(text: string): string {
+  return BRITISH_SPELLING_RULES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.toLowerCase(),
+  );
+}
+
+export function splitWords(text: string): string[] {
+  return text.match(WORD_PATTERN) ?? [];
+}
+
+/** Splits `text` into segments. `matchFlags[i]` says whether the word at index i of `splitWords(text)` matched. */
+export function splitSegments(text: string, matchFlags: readonly boolean[]): TextSegment[] {
+  const segments: TextSegment[] = [];
+  let offset = 0;
+  for (const word of [...text.matchAll(WORD_PATTERN)].filter((_, wordIndex) => matchFlags[wordIndex])) {
+    segments.push({ text: text.slice(offset, word.index), isMatch: false }, { text: word[0], isMatch: true });
+    offset = word.index + word[0].length;
+  }
+  segments.push({ text: text.slice(offset), isMatch: false });
+  return segments.filter((segment) => segment.text !== '');
+}
