@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from './Chip';
+import type { Option } from './option';
+import { spacing } from './tokens';
+
+interface ChoiceChipsProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** Keeps the chips on one line, which scrolls under the screen's margins. */
+  isScrollable?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ChoiceChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isScrollable,
+  isDisabled,
+}: ChoiceChipsProps<Value>): ReactNode {
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={[styles.chips, !isScrollable && styles.wrapping]}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          isDisabled={isDisabled || option.isDisabled}
+          isFlexible={!isScrollable}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  if (!isScrollable) return chips;
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', gap: 6 },
+  wrapping: { flexWrap: 'wrap' },
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
+  scrollContent: { paddingHorizontal: spacing.screen },
+});

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonAction } from './Button';
+import { IconCircle } from './IconCircle';
+import type { IconName } from './icons';
+import { Text } from './Text';
+import { spacing } from './tokens';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <IconCircle icon={icon} size={96} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading" isCentered>
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text color="textSecondary" isCentered>
+            {message}
+          </Text>
+        )}
+      </View>
+      {action && <Button {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+  },
+  texts: { gap: spacing.sm, maxWidth: 290 },
+});

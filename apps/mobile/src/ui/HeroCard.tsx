@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+
+import { Column } from './Column';
+import { Icon } from './Icon';
+import { OptionalPressable } from './OptionalPressable';
+import { Text } from './Text';
+import { createThemedStyles } from './themed-styles';
+import { radius, spacing } from './tokens';
+
+interface HeroCardProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isCompact?: boolean;
+  isStruck?: boolean;
+}
+
+export function HeroCard({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  onPress,
+  isCompact,
+  isStruck,
+}: HeroCardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <OptionalPressable onPress={onPress} style={styles.card}>
+      {leading}
+      <Column isFlexible>
+        <Text variant={isCompact ? 'header' : 'title'} color="onHero" isStruck={isStruck}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="meta" color="onHeroSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {trailing ?? (onPress && <Icon name="chevronRight" size={20} color="onHero" />)}
+    </OptionalPressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 20,
+    paddingVertical: 18,
+    borderRadius: radius.hero,
+    backgroundColor: colors.hero,
+    boxShadow: isDark
+      ? `inset 0 3px 0 ${colors.primary}, inset 0 0 0 1px ${colors.border}`
+      : `inset -170px -30px 150px -50px ${colors.primaryPressed}`,
+  },
+}));

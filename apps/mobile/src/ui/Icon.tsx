@@ -1,0 +1,34 @@
+import { SymbolView } from 'expo-symbols';
+import type { ReactNode } from 'react';
+import { PixelRatio, Platform, View } from 'react-native';
+
+import { icons, type IconName } from './icons';
+import type { ColorName } from './tokens';
+import { useTheme } from './useTheme';
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+// An SF Symbol fills its box, where a Material Symbol leaves a margin.
+const SF_SYMBOL_SCALE = 0.86;
+
+export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  // A Material Symbol is drawn as text, so the system's font scale would make it overflow its box.
+  const symbolSize = Platform.OS === 'ios' ? size * SF_SYMBOL_SCALE : size / PixelRatio.getFontScale();
+  const boxSize = Platform.OS === 'ios' ? symbolSize : size;
+
+  return (
+    <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
+      <SymbolView
+        name={icons[name]}
+        size={symbolSize}
+        tintColor={colors[color]}
+        style={{ width: boxSize, height: boxSize }}
+      />
+    </View>
+  );
+}

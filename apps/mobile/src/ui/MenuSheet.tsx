@@ -1,0 +1,44 @@
+import { Fragment, type ReactNode } from 'react';
+
+import { Column } from './Column';
+import { Divider } from './Divider';
+import type { IconName } from './icons';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+
+export interface MenuItem {
+  label: string;
+  icon: IconName;
+  subtitle?: string;
+  isDestructive?: boolean;
+  /** Called after the menu has closed. */
+  onPress: () => void;
+}
+
+interface MenuSheetProps {
+  title: string;
+  message?: string;
+  items: readonly MenuItem[];
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function MenuSheet({ items, children, ...sheetProps }: MenuSheetProps): ReactNode {
+  return (
+    <Sheet {...sheetProps}>
+      {(closeSheet) => (
+        <>
+          {children}
+          <Column>
+            {items.map(({ label, onPress, ...rowProps }, index) => (
+              <Fragment key={label}>
+                {index > 0 && <Divider />}
+                <ListRow {...rowProps} title={label} hasChevron={false} onPress={() => closeSheet(onPress)} />
+              </Fragment>
+            ))}
+          </Column>
+        </>
+      )}
+    </Sheet>
+  );
+}

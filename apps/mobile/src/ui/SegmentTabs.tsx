@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { Option } from './option';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+import { createThemedStyles } from './themed-styles';
+import { sizes, spacing } from './tokens';
+
+interface SegmentTabsProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Tabs that share the width, and scroll only when enlarged text does not fit. */
+export function SegmentTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentTabsProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      <View role="tablist" style={styles.tabList}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Pressable
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Text variant="control" color={isSelected ? 'primary' : 'textSecondary'} numberOfLines={1}>
+                {option.label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  scrollContent: { flexGrow: 1 },
+  tabList: { flexGrow: 1, flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    marginBottom: -1,
+    paddingHorizontal: spacing.xs,
+    borderBottomWidth: 2,
+    borderBottomColor: 'transparent',
+  },
+  selectedTab: { borderBottomColor: colors.primary },
+}));

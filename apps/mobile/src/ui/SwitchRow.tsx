@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Column } from './Column';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+import { createThemedStyles } from './themed-styles';
+import { fonts, radius, sizes, spacing } from './tokens';
+
+interface SwitchRowProps {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  /** Takes only the width that it needs, for a section header. */
+  isCompact?: boolean;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({
+  label,
+  description,
+  icon,
+  isOn,
+  onChange,
+  isCompact,
+  isDisabled,
+}: SwitchRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      accessibilityHint={description}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      style={[styles.row, !isCompact && styles.fullRow, isDisabled && styles.disabled]}
+    >
+      {icon && <Icon name={icon} color="primary" />}
+      <Column isFlexible={!isCompact}>
+        <Text variant={isCompact ? 'meta' : 'row'} style={styles.label}>
+          {label}
+        </Text>
+        {description !== undefined && <Text variant="meta">{description}</Text>}
+      </Column>
+      <View style={[styles.track, isOn && styles.activeTrack]}>
+        <View style={styles.thumb} />
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
+  fullRow: { minHeight: sizes.control, paddingVertical: 10 },
+  label: { fontFamily: fonts.medium },
+  track: { width: 50, padding: 2, borderRadius: radius.round, backgroundColor: colors.inputBorder },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: { width: 26, height: 26, borderRadius: radius.round, backgroundColor: colors.switchThumb },
+  disabled: { opacity: 0.5 },
+}));

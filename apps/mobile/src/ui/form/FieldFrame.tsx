@@ -1,0 +1,46 @@
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
+import { FormScopeContext } from './FormScope';
+
+interface FieldFrameProps {
+  name: string;
+  label?: string;
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** A control's label, hint and error. The form scrolls to it when `name` is its first invalid field. */
+export function FieldFrame({
+  name,
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  children,
+}: FieldFrameProps): ReactNode {
+  const registerField = useContext(FormScopeContext)?.registerField;
+  const viewRef = useRef<View>(null);
+  useAnnouncement(error ?? null);
+
+  useEffect(() => {
+    if (viewRef.current !== null) return registerField?.(name, viewRef.current);
+  }, [name, registerField]);
+
+  return (
+    <View ref={viewRef} collapsable={false} style={{ flexShrink: 1, gap: 6 }}>
+      {label !== undefined && !isLabelHidden && <Text variant="label">{label}</Text>}
+      {children}
+      {error !== undefined && (
+        <Text role="alert" variant="meta" color="error">
+          {error}
+        </Text>
+      )}
+      {error === undefined && hint !== undefined && <Text variant="caption">{hint}</Text>}
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '../Card';
+import { CardHeader } from '../CardHeader';
+
+export function FieldGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+  return (
+    <Card style={{ gap: 14 }}>
+      {title !== undefined && <CardHeader title={title} />}
+      {children}
+    </Card>
+  );
+}

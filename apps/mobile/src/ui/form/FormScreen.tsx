@@ -1,0 +1,104 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { ScrollView, View } from 'react-native';
+
+import { Button, type ButtonAction } from '../Button';
+import { DetailScreen } from '../DetailScreen';
+import { KeyboardSafeArea } from '../KeyboardSafeArea';
+import { navigateBack } from '../navigate-back';
+import { Notice } from '../Notice';
+import { Row } from '../Row';
+import { screenStyles } from '../screen-styles';
+import { ScreenSection } from '../ScreenSection';
+import { createThemedStyles } from '../themed-styles';
+import { spacing } from '../tokens';
+import { useBottomPadding } from '../useBottomPadding';
+import { useConfirm } from '../useConfirm';
+import { DISCARD_CONFIRMATION } from './discard-confirmation';
+import type { FormProps } from './form-props';
+import { FormScopeContext } from './FormScope';
+import { useFormSubmission } from './useFormSubmission';
+import { useSavedEffect } from './useSavedEffect';
+
+export interface FormScreenProps<Values extends FieldValues, Output> extends FormProps<Values, Output> {
+  title: string;
+  subtitle?: string;
+  headerAction?: ReactNode;
+  /** Stays in view while the fields scroll. */
+  banner?: ReactNode;
+  secondaryAction?: ButtonAction;
+  /** Defaults to whether any field differs from its default value. */
+  hasUnsavedInput?: boolean;
+}
+
+/** A form that fills the window. It asks before the X, Android's back button or a swipe discards input. */
+export function FormScreen<Values extends FieldValues, Output>(
+  props: FormScreenProps<Values, Output>,
+): ReactNode {
+  const { form, title, subtitle, headerAction, banner, secondaryAction, submitLabel, submitIcon, children } =
+    props;
+  const { isDirty } = useFormState({ control: form.control });
+  const { hasUnsavedInput = isDirty, onSaved = navigateBack } = props;
+  const styles = useStyles();
+  const paddingBottom = useBottomPadding();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { status, errorMessage, scope, scrollViewRef, contentRef } = useFormSubmission(props);
+
+  usePreventRemove(hasUnsavedInput && status !== 'saved', async ({ data }) => {
+    // A save in progress cannot be discarded: it either closes the form or reports its error there.
+    if (status === 'editing' && (await confirm(DISCARD_CONFIRMATION))) navigation.dispatch(data.action);
+  });
+  useSavedEffect(status, onSaved);
+
+  return (
+    <FormScopeContext value={scope}>
+      <KeyboardSafeArea>
+        <DetailScreen
+          title={title}
+          subtitle={subtitle}
+          backIcon="close"
+          actions={headerAction && <View style={styles.headerAction}>{headerAction}</View>}
+        >
+          {banner && <ScreenSection>{banner}</ScreenSection>}
+          <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+            <View
+              ref={contentRef}
+              collapsable={false}
+              style={[screenStyles.scrollContent, screenStyles.stack]}
+            >
+              {children}
+            </View>
+          </ScrollView>
+          <View style={[styles.footer, { paddingBottom }]}>
+            {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
+            <Row gap={10}>
+              {secondaryAction && <Button {...secondaryAction} variant="tonal" />}
+              <Button
+                isFlexible
+                label={submitLabel}
+                icon={submitIcon}
+                isLoading={status !== 'editing'}
+                onPress={scope.submitForm}
+              />
+            </Row>
+          </View>
+        </DetailScreen>
+      </KeyboardSafeArea>
+    </FormScopeContext>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  headerAction: { maxWidth: '50%', marginRight: 10 },
+  footer: {
+    gap: 10,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { Chip } from '../Chip';
+import { Icon } from '../Icon';
+import type { IconName } from '../icons';
+import { ListRow } from '../ListRow';
+import { Pressable } from '../Pressable';
+import { Text } from '../Text';
+import { useInputStyles } from '../useInputStyles';
+
+/** `field` is an outlined box, `row` belongs in a `ListGroup`, and `chip` in a form's header. */
+export type PickerVariant = 'field' | 'row' | 'chip';
+
+interface PickerButtonProps {
+  label: string;
+  /** The chosen value as it is shown, or null if there is none. */
+  text: string | null;
+  placeholder: string;
+  icon?: IconName;
+  variant?: PickerVariant;
+  isInvalid: boolean;
+  onPress: () => void;
+}
+
+/** Shows a chosen value and opens its picker. */
+export function PickerButton({
+  label,
+  text,
+  placeholder,
+  icon,
+  variant = 'field',
+  isInvalid,
+  onPress,
+}: PickerButtonProps): ReactNode {
+  const styles = useInputStyles();
+  const shownText = text ?? placeholder;
+  const buttonProps = { 'aria-label': `${label}: ${shownText}`, onPress };
+
+  if (variant === 'chip') return <Chip {...buttonProps} icon={icon} label={shownText} />;
+  if (variant === 'row') return <ListRow {...buttonProps} icon={icon} title={label} value={shownText} />;
+  return (
+    <Pressable {...buttonProps} style={[styles.box, isInvalid && styles.invalidBox]}>
+      {icon && <Icon name={icon} color="textSecondary" />}
+      <Text style={[styles.text, text === null && styles.placeholderText]}>{shownText}</Text>
+      <Icon name="chevronDown" size={20} color="textSecondary" />
+    </Pressable>
+  );
+}

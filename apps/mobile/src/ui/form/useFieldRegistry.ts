@@ -1,0 +1,54 @@
+import { useCallback, useRef, type RefObject } from 'react';
+import type { ScrollView, View } from 'react-native';
+
+import { useIsReduceMotionEnabled } from '../useIsReduceMotionEnabled';
+import type { FormScope } from './FormScope';
+
+export interface ScrollRefs {
+  scrollViewRef: RefObject<ScrollView | null>;
+  /** The scroll view's only child, against which fields are measured. */
+  contentRef: RefObject<View | null>;
+}
+
+interface FieldRegistry extends ScrollRefs {
+  registerField: FormScope['registerField'];
+  getFieldNames: () => string[];
+  scrollToTopmostField: (names: string[]) => Promise<void>;
+}
+
+// Leaves room for the title of the card that holds the field.
+const SCROLL_MARGIN = 64;
+
+function measureTop(view: View, ancestor: View): Promise<number> {
+  return new Promise((resolve) => view.measureLayout(ancestor, (_left, top) => resolve(top)));
+}
+
+/** Tracks the fields that are on screen, so that the form can scroll to one. */
+export function useFieldRegistry(): FieldRegistry {
+  const isReduceMotionEnabled = useIsReduceMotionEnabled();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const fieldViewsRef = useRef(new Map<string, View>());
+
+  const registerField = useCallback((name: string, view: View) => {
+    fieldViewsRef.current.set(name, view);
+    return () => void fieldViewsRef.current.delete(name);
+  }, []);
+
+  async function scrollToTopmostField(names: string[]): Promise<void> {
+    const content = contentRef.current;
+    if (content === null) return;
+    const views = names.flatMap((name) => fieldViewsRef.current.get(name) ?? []);
+    const tops = await Promise.all(views.map((view) => measureTop(view, content)));
+    const y = Math.max(Math.min(...tops) - SCROLL_MARGIN, 0);
+    scrollViewRef.current?.scrollTo({ y, animated: !isReduceMotionEnabled });
+  }
+
+  return {
+    scrollViewRef,
+    contentRef,
+    registerField,
+    getFieldNames: () => [...fieldViewsRef.current.keys()],
+    scrollToTopmostField,
+  };
+}
