@@ -14,6 +14,8 @@ from tests.support.clients import add_member, add_site
 from tests.support.clock import FakeClock
 from tests.support.services import REDIS_URL, create_temporary_database, generate_resource_name
 
+pytest_plugins = ["tests.support.record_fixtures"]
+
 
 @pytest.fixture(scope="session")
 def settings():

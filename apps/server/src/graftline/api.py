@@ -6,10 +6,17 @@ from fastapi import APIRouter, FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from graftline.audit.router import router as audit_router
 from graftline.error_handlers import register_error_handlers
 from graftline.errors import ErrorReply
+from graftline.signatures.router import router as signatures_router
+from graftline.sync.router import router as sync_router
 
-ROUTERS: list[APIRouter] = []
+ROUTERS: list[APIRouter] = [
+    sync_router,
+    audit_router,
+    signatures_router,
+]
 
 
 def get_operation_id(route: APIRoute) -> str:

@@ -30,6 +30,27 @@ class ErrorCode(StrEnum):
 
     # Sync and signatures
     HISTORY_CHANGED = auto()
+    RECORD_CHANGED = auto()
+    RECORD_STRUCK = auto()
+
+    # Rejected outbox items
+    INVALID_VALUE = auto()
+    RECORD_EXISTS = auto()
+    PATIENT_STRUCK = auto()
+    UNKNOWN_STUDY = auto()
+    DUPLICATE_SUBJECT_ID = auto()
+    FUTURE_DATE = auto()
+    UNKNOWN_TERM = auto()
+    VERBATIM_TERM_REQUIRED = auto()
+    UNDEFINED_GRADE = auto()
+    ATTRIBUTION_LOCKED = auto()
+    DATE_BEFORE_ONSET = auto()
+    ONSET_AFTER_SCORE = auto()
+    RESOLVED_DATE_REQUIRED = auto()
+    GRADE_FIVE_IS_FATAL = auto()
+    REPORTED_BEFORE_AWARE = auto()
+    EMPTY_ASSESSMENT = auto()
+    STOP_BEFORE_START = auto()
 
 
 class ErrorReply(ApiModel):

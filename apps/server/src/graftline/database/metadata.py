@@ -7,7 +7,10 @@ from sqlalchemy import MetaData
 from graftline.database.columns import Base
 
 PACKAGES_WITH_MODELS = [
+    "audit",
     "auth",
+    "records",
+    "signatures",
     "sites",
 ]
 

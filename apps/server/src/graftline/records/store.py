@@ -1,0 +1,70 @@
+from collections import defaultdict
+from collections.abc import Collection, Iterable
+from typing import Any
+
+from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import Session
+
+from graftline.records.record_type import RecordT, RecordType
+from graftline.records.rules import MissingRecordError
+from graftline.records.tables import build_rows, select_json
+
+RecordsById = dict[str, Any]
+
+
+class RecordStore:
+    """The records of one site that a request works on: loaded in bulk, changed in memory, saved in bulk."""
+
+    def __init__(self, session: Session, site_id: str) -> None:
+        self._session = session
+        self._site_id = site_id
+        self._by_table: defaultdict[str, RecordsById] = defaultdict(dict)
+        self._by_table_and_parent: defaultdict[tuple[str, str | None], RecordsById] = defaultdict(dict)
+        self._changed_by_table: defaultdict[str, RecordsById] = defaultdict(dict)
+
+    def load_records(self, record_type: RecordType[Any], column_name: str, values: Collection[str]) -> None:
+        if not values:
+            return
+        table = record_type.table
+        query = select_json(table, self._site_id).where(table.c[column_name].in_(values))
+        for text in self._session.scalars(query).all():
+            self._index_record(record_type, record_type.record_schema.model_validate_json(text))
+
+    def find_record(self, record_type: RecordType[RecordT], record_id: str) -> RecordT | None:
+        return self._by_table[record_type.name].get(record_id)
+
+    def get_record(self, record_type: RecordType[RecordT], record_id: str) -> RecordT:
+        record = self.find_record(record_type, record_id)
+        if record is None:
+            raise MissingRecordError
+        return record
+
+    def list_record_ids(self) -> list[str]:
+        return [record_id for records in self._by_table.values() for record_id in records]
+
+    def list_records(self, record_type: RecordType[RecordT]) -> list[RecordT]:
+        return list(self._by_table[record_type.name].values())
+
+    def list_children(self, record_type: RecordType[RecordT], parent_id: str) -> list[RecordT]:
+        """Return the records of `record_type` under `parent_id`, in the order of their creation."""
+        children = self._by_table_and_parent[record_type.name, parent_id].values()
+        return sorted(children, key=lambda record: record.created_sequence)
+
+    def list_changed_records(self, record_type: RecordType[RecordT]) -> list[RecordT]:
+        return list(self._changed_by_table[record_type.name].values())
+
+    def put_record(self, record_type: RecordType[RecordT], record: RecordT) -> None:
+        self._index_record(record_type, record)
+        self._changed_by_table[record_type.name][record.id] = record
+
+    def save_changed_records(self, record_types: Iterable[RecordType[Any]]) -> None:
+        """Write with one upsert a table, since PyMySQL would send each UPDATE in its own round trip."""
+        for record_type in record_types:
+            if records := self.list_changed_records(record_type):
+                statement = insert(record_type.table)
+                upsert = statement.on_duplicate_key_update(statement.inserted)
+                self._session.execute(upsert, build_rows(record_type.table, records))
+
+    def _index_record(self, record_type: RecordType[RecordT], record: RecordT) -> None:
+        self._by_table[record_type.name][record.id] = record
+        self._by_table_and_parent[record_type.name, record_type.get_parent_id(record)][record.id] = record
