@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Option } from './option';
 import { Pressable } from './Pressable';
@@ -13,6 +13,8 @@ interface SegmentTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
+const NARROW_WINDOW_WIDTH = 360;
+
 /** Tabs that share the width, and scroll only when enlarged text does not fit. */
 export function SegmentTabs<Value extends string>({
   options,
@@ -20,6 +22,7 @@ export function SegmentTabs<Value extends string>({
   onChange,
 }: SegmentTabsProps<Value>): ReactNode {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <ScrollView
       horizontal
@@ -39,7 +42,12 @@ export function SegmentTabs<Value extends string>({
               onPress={() => onChange(option.value)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              <Text variant="control" color={isSelected ? 'primary' : 'textSecondary'} numberOfLines={1}>
+              <Text
+                variant="control"
+                color={isSelected ? 'primary' : 'textSecondary'}
+                numberOfLines={1}
+                style={isNarrow && styles.narrowLabel}
+              >
                 {option.label}
               </Text>
             </Pressable>
@@ -65,5 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },
+  narrowLabel: { fontSize: 12.5 },
   selectedTab: { borderBottomColor: colors.primary },
 }));

@@ -41,6 +41,12 @@ export function DropdownField<Values extends FieldValues, Output>({
     );
   }
 
+  const listTitle = (
+    <Text aria-hidden variant="header" style={styles.listTitle}>
+      {fieldProps.label}
+    </Text>
+  );
+
   return (
     <BoundField {...fieldProps}>
       {({ value, onChange }, isInvalid) => (
@@ -60,7 +66,7 @@ export function DropdownField<Values extends FieldValues, Output>({
             renderItem={renderOption}
             renderRightIcon={() => null}
             selectedTextProps={{ style: styles.hiddenLabel }}
-            flatListProps={{ role: 'menu', 'aria-label': 'Options' }}
+            flatListProps={{ role: 'menu', 'aria-label': fieldProps.label, ListHeaderComponent: listTitle }}
             activeColor={colors.primarySubtle}
             backgroundColor={colors.scrim}
             containerStyle={styles.list}
@@ -71,6 +77,9 @@ export function DropdownField<Values extends FieldValues, Output>({
             placeholder={placeholder}
             isInvalid={isInvalid}
             onPress={openList}
+            // VoiceOver reads the library's list as one element, so each option is also an action.
+            accessibilityActions={options.map((option) => ({ name: option.value, label: option.label }))}
+            onAccessibilityAction={({ nativeEvent }) => onChange(nativeEvent.actionName)}
           />
         </View>
       )}
@@ -89,6 +98,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  listTitle: { padding: spacing.screen, paddingBottom: spacing.sm },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

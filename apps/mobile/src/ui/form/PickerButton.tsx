@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 
 import { Chip } from '../Chip';
 import { Icon } from '../Icon';
@@ -11,7 +12,7 @@ import { useInputStyles } from '../useInputStyles';
 /** `field` is an outlined box, `row` belongs in a `ListGroup`, and `chip` in a form's header. */
 export type PickerVariant = 'field' | 'row' | 'chip';
 
-interface PickerButtonProps {
+interface PickerButtonProps extends Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   label: string;
   /** The chosen value as it is shown, or null if there is none. */
   text: string | null;
@@ -30,11 +31,11 @@ export function PickerButton({
   icon,
   variant = 'field',
   isInvalid,
-  onPress,
+  ...pressableProps
 }: PickerButtonProps): ReactNode {
   const styles = useInputStyles();
   const shownText = text ?? placeholder;
-  const buttonProps = { 'aria-label': `${label}: ${shownText}`, onPress };
+  const buttonProps = { ...pressableProps, 'aria-label': `${label}: ${shownText}` };
 
   if (variant === 'chip') return <Chip {...buttonProps} icon={icon} label={shownText} />;
   if (variant === 'row') return <ListRow {...buttonProps} icon={icon} title={label} value={shownText} />;
