@@ -1,1 +1,6 @@
-export {};
+export * from './attribution';
+export * from './grade-periods';
+export * from './grades';
+export * from './inconsistencies';
+export * from './toxicity';
+export * from './vocabulary';

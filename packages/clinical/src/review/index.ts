@@ -1,1 +1,2 @@
-export {};
+export * from './sae-deadline';
+export * from './signature-state';

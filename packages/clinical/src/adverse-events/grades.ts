@@ -1,0 +1,32 @@
+import { type CalendarDate, findLatestActive, isActive, type OrderedEntry } from '../values';
+
+export const FATAL_GRADE = 5;
+
+export interface GradedScore extends OrderedEntry {
+  grade: number;
+  assessedOn: CalendarDate;
+}
+
+/** Returns null when `scores` has no active score. */
+export function getLatestGrade(scores: readonly GradedScore[]): number | null {
+  return findLatestActive(scores, (score) => score.assessedOn)?.grade ?? null;
+}
+
+/** Returns null when `scores` has no active score. */
+export function getWorstGrade(scores: readonly GradedScore[]): number | null {
+  return getHighestGrade(scores.filter(isActive).map((score) => score.grade));
+}
+
+export function hasFatalGrade(scores: readonly GradedScore[]): boolean {
+  return getWorstGrade(scores) === FATAL_GRADE;
+}
+
+/** Ignores null grades, and returns null when `grades` has no other. */
+export function getHighestGrade(grades: readonly (number | null)[]): number | null {
+  const knownGrades = grades.filter((grade) => grade !== null);
+  return knownGrades.length === 0 ? null : Math.max(...knownGrades);
+}
+
+export function formatGrade(grade: number | null): string {
+  return grade === null ? 'No active grade' : `Grade ${grade}`;
+}

@@ -1,0 +1,41 @@
+import { findInconsistencies } from './inconsistencies';
+import { buildScore, buildStruckScore } from './score.fixtures';
+
+const TOXICITY = { onsetDate: '2027-01-03', resolvedDate: '2027-01-06', serious: false, outcome: null };
+const FATAL_TOXICITY = { ...TOXICITY, serious: true, outcome: 'fatal' } as const;
+
+test('scores on the onset date and on the resolved date are consistent', () => {
+  expect(findInconsistencies(TOXICITY, [buildScore(2, '2027-01-03'), buildScore(1, '2027-01-06')])).toEqual(
+    [],
+  );
+});
+
+test('a score before the onset is reported', () => {
+  expect(findInconsistencies(TOXICITY, [buildScore(2, '2027-01-02')])).toEqual(['scoreBeforeOnset']);
+});
+
+test('a score after the resolved date is reported', () => {
+  expect(findInconsistencies(TOXICITY, [buildScore(2, '2027-01-07')])).toEqual(['scoreAfterResolution']);
+});
+
+test('striking a misdated score removes the inconsistency', () => {
+  expect(findInconsistencies(TOXICITY, [buildStruckScore(2, '2027-01-02')])).toEqual([]);
+});
+
+test('grade 5 on a toxicity that is not serious is reported', () => {
+  expect(findInconsistencies({ ...FATAL_TOXICITY, serious: false }, [buildScore(5, '2027-01-06')])).toEqual([
+    'fatalGradeNotSerious',
+  ]);
+});
+
+test('grade 5 with another outcome than fatal is reported', () => {
+  expect(
+    findInconsistencies({ ...FATAL_TOXICITY, outcome: 'recovered' }, [buildScore(5, '2027-01-06')]),
+  ).toEqual(['fatalGradeWithoutFatalOutcome']);
+});
+
+test('a fatal outcome is reported once its grade 5 score is struck', () => {
+  expect(findInconsistencies(FATAL_TOXICITY, [buildStruckScore(5, '2027-01-06')])).toEqual([
+    'fatalOutcomeWithoutFatalGrade',
+  ]);
+});

@@ -1,0 +1,99 @@
+import {
+  getHighestGrade,
+  getLatestGrade,
+  type GradedScore,
+  groupByToxicity,
+  isOpenToxicity,
+  type ToxicityState,
+} from '../adverse-events';
+import { type ChronicSeverity, isPartialAcuteAssessment } from '../gvhd';
+import {
+  getSaeDeadline,
+  getSignatureState,
+  type ReportableToxicity,
+  type SignableRecord,
+  type SignedSequence,
+} from '../review';
+import { type CalendarDate, findLatestActive, isActive, type OrderedEntry } from '../values';
+
+/** Phones store each summary. Increment this when its shape or one of its rules changes. */
+export const PATIENT_SUMMARY_VERSION = 1;
+
+// Every summary is parsed at launch, so its size must not grow with the chart.
+const RECENT_TERM_LIMIT = 12;
+
+interface DatedAssessment extends OrderedEntry {
+  date: CalendarDate;
+}
+
+interface SummarizedAcuteAssessment extends DatedAssessment {
+  skinStage: number | null;
+  liverStage: number | null;
+  giStage: number | null;
+  overallGrade: number;
+}
+
+interface SummarizedChart {
+  /** In creation order. */
+  toxicities: readonly (ToxicityState &
+    ReportableToxicity &
+    SignableRecord & { id: string; termCode: string })[];
+  scoreEntries: readonly (GradedScore & SignableRecord & { toxicityId: string })[];
+  signatures: readonly (SignedSequence & { toxicityId: string })[];
+  acuteAssessments: readonly SummarizedAcuteAssessment[];
+  chronicAssessments: readonly (DatedAssessment & { severity: ChronicSeverity })[];
+}
+
+/** What site-wide screens need of one chart. It excludes struck records and does not depend on the date. */
+export interface PatientSummary {
+  openAeCount: number;
+  /** The highest of the open AEs' latest grades. */
+  highestOpenGrade: number | null;
+  hasOpenSae: boolean;
+  /** Serious AEs, resolved and reported ones included. */
+  saeCount: number;
+  /** One ISO 8601 time for each unreported serious AE, earliest first. */
+  saeDeadlines: string[];
+  /** AEs that are unsigned or changed since signing. */
+  unsignedAeCount: number;
+  latestAcute: { date: CalendarDate; grade: number; isPartial: boolean } | null;
+  chronicSeverity: ChronicSeverity | null;
+  /** Distinct codes, the most recently recorded first. */
+  recentTermCodes: string[];
+}
+
+export function summarizePatient(chart: SummarizedChart): PatientSummary {
+  const scoresByToxicity = groupByToxicity(chart.scoreEntries);
+  const signaturesByToxicity = groupByToxicity(chart.signatures);
+  const toxicities = chart.toxicities.filter(isActive);
+  const openToxicities = toxicities.filter(isOpenToxicity);
+  const openGrades = openToxicities.map(({ id }) => getLatestGrade(scoresByToxicity.get(id) ?? []));
+  const signatureStates = toxicities.map((toxicity) =>
+    getSignatureState(
+      toxicity,
+      scoresByToxicity.get(toxicity.id) ?? [],
+      signaturesByToxicity.get(toxicity.id) ?? [],
+    ),
+  );
+  const termCodes = new Set(toxicities.map((toxicity) => toxicity.termCode).reverse());
+
+  return {
+    openAeCount: openToxicities.length,
+    highestOpenGrade: getHighestGrade(openGrades),
+    hasOpenSae: openToxicities.some((toxicity) => toxicity.serious),
+    saeCount: toxicities.filter((toxicity) => toxicity.serious).length,
+    saeDeadlines: toxicities.flatMap((toxicity) => getSaeDeadline(toxicity) ?? []).sort(),
+    unsignedAeCount: signatureStates.filter((state) => state !== 'signed').length,
+    latestAcute: summarizeLatestAcute(chart.acuteAssessments),
+    chronicSeverity: findLatestActive(chart.chronicAssessments, ({ date }) => date)?.severity ?? null,
+    recentTermCodes: [...termCodes].slice(0, RECENT_TERM_LIMIT),
+  };
+}
+
+function summarizeLatestAcute(
+  assessments: readonly SummarizedAcuteAssessment[],
+): PatientSummary['latestAcute'] {
+  const latest = findLatestActive(assessments, ({ date }) => date);
+  if (latest === null) return null;
+  return { date: latest.date, grade: latest.overallGrade, isPartial: isPartialAcuteAssessment(latest) };
+}
