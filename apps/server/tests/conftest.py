@@ -2,7 +2,6 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import text
 
-from graftline.app import create_app
 from graftline.auth.models import Role
 from graftline.database.engine import create_database_engine
 from graftline.database.metadata import load_metadata
@@ -10,23 +9,36 @@ from graftline.database.migrate import migrate_database
 from graftline.settings import load_settings
 from graftline.sites.models import Study
 from graftline.sites.tenancy import select_in_site
-from tests.support.clients import add_member, add_site
-from tests.support.clock import FakeClock
-from tests.support.services import REDIS_URL, create_temporary_database, generate_resource_name
+from tests.support.apps import run_app
+from tests.support.clients import add_member, add_site, add_user
+from tests.support.mail import Mailbox, run_smtp_server
+from tests.support.processes import run_worker
+from tests.support.services import REDIS_URL, create_temporary_database, reserve_redis_key_prefix
 
 pytest_plugins = ["tests.support.record_fixtures"]
 
 
 @pytest.fixture(scope="session")
-def settings():
+def smtp_server():
+    with run_smtp_server() as server:
+        yield server
+
+
+@pytest.fixture(scope="session")
+def settings(smtp_server):
     """The settings are also in the environment, for the `graftline` command."""
-    with create_temporary_database() as database_url, pytest.MonkeyPatch.context() as monkeypatch:
+    with (
+        create_temporary_database() as database_url,
+        reserve_redis_key_prefix() as key_prefix,
+        pytest.MonkeyPatch.context() as monkeypatch,
+    ):
         variables = {
             "DATABASE_URL": database_url,
             "REDIS_URL": REDIS_URL,
-            "REDIS_KEY_PREFIX": generate_resource_name(),
+            "REDIS_KEY_PREFIX": key_prefix,
             "SECRET_KEY": "a secret key that only the tests use",
             "SMTP_HOST": "127.0.0.1",
+            "SMTP_PORT": str(smtp_server.port),
             "SMTP_SECURITY": "none",
             "MAIL_FROM": "graftline@example.org",
             "LINK_REQUEST_RECIPIENT": "integrations@example.org",
@@ -45,10 +57,22 @@ def engine(settings):
 
 
 @pytest.fixture(scope="session")
-def started_app(settings, engine):
-    app = create_app(settings, clock=FakeClock())
-    with TestClient(app):
-        yield app
+def started_app(engine):
+    with run_app() as client:
+        yield client.app
+
+
+@pytest.fixture(scope="session")
+def worker(engine):
+    with run_worker():
+        yield
+
+
+@pytest.fixture
+def mailbox(app, smtp_server, worker):
+    mailbox = Mailbox(smtp_server, app.state.mail_queue)
+    mailbox.receive_messages()
+    return mailbox
 
 
 @pytest.fixture
@@ -76,6 +100,12 @@ def database(app):
 @pytest.fixture
 def anonymous_client(app):
     return TestClient(app)
+
+
+@pytest.fixture
+def new_user_client(app):
+    """An account that has no site."""
+    return add_user(app, "New User")
 
 
 @pytest.fixture

@@ -1,10 +1,17 @@
+"""Builds accounts and sites through the services, with one shared password hash to keep tests fast."""
+
+import base64
+import secrets
+
 from fastapi.testclient import TestClient
 
-from graftline.auth.models import Role, User
 from graftline.auth.passwords import hash_password
+from graftline.auth.service import create_user
 from graftline.auth.sessions import start_session
 from graftline.database.columns import generate_id
-from graftline.sites.models import Site, Study
+from graftline.sites.editor import SiteEditor
+from graftline.sites.schemas import SiteRequest
+from graftline.sites.service import create_site
 
 PASSWORD = "correct horse battery"
 PASSWORD_HASH = hash_password(PASSWORD)
@@ -22,27 +29,46 @@ class SignedInClient(TestClient):
         self.site_id = session["user"]["siteId"]
 
 
-def add_member(app, site_id, role, display_name):
-    state = app.state
-    with state.database.begin() as session:
-        user = User(
-            email=f"{display_name.lower().replace(' ', '.')}@example.org",
-            password_hash=PASSWORD_HASH,
-            display_name=display_name,
-            site_id=site_id,
-            role=role,
-            created_at=state.clock(),
-        )
-        session.add(user)
-        session.flush()
-        reply = start_session(session, user, state.settings.secret_key, state.clock())
+def build_wrapped_site_key():
+    return {
+        "lookupId": secrets.token_hex(32),
+        "wrappedKey": base64.b64encode(secrets.token_bytes(60)).decode(),
+    }
+
+
+def build_site_request(name="Transplant Unit"):
+    return {
+        "id": generate_id(),
+        "name": name,
+        "studyName": "First Study",
+        "recoveryCode": build_wrapped_site_key(),
+    }
+
+
+def insert_user(app, session, display_name):
+    email = f"{display_name.lower().replace(' ', '.')}@example.org"
+    return create_user(session, email, PASSWORD_HASH, display_name, app.state.clock())
+
+
+def create_client(app, session, user):
+    reply = start_session(session, user, app.state.settings.secret_key, app.state.clock())
     return SignedInClient(app, reply.model_dump())
 
 
-def add_site(app, name, admin_name):
-    site_id = generate_id()
+def add_user(app, display_name):
     with app.state.database.begin() as session:
-        session.add(Site(id=site_id, name=name, created_at=app.state.clock()))
-        session.flush()
-        session.add(Study(site_id=site_id, name="First Study", sequence=0))
-    return add_member(app, site_id, Role.ADMIN, admin_name)
+        return create_client(app, session, insert_user(app, session, display_name))
+
+
+def add_member(app, site_id, role, display_name):
+    with app.state.database.begin() as session:
+        user = insert_user(app, session, display_name)
+        SiteEditor(session, site_id, user.id, app.state.clock()).add_member(user, role)
+        return create_client(app, session, user)
+
+
+def add_site(app, name, admin_name):
+    request = SiteRequest.model_validate(build_site_request(name))
+    with app.state.database.begin() as session:
+        user = insert_user(app, session, admin_name)
+        return create_client(app, session, create_site(session, user.id, request, app.state.clock()))

@@ -4,9 +4,11 @@ import os
 import secrets
 from contextlib import contextmanager
 
+from redis import Redis
 from sqlalchemy import make_url, text
 
 from graftline.database.engine import create_database_engine
+from graftline.database.metadata import load_metadata
 
 MYSQL_URL = os.environ.get("MYSQL_URL", "mysql://root@127.0.0.1:3306")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379")
@@ -32,3 +34,23 @@ def create_temporary_database():
         yield make_url(MYSQL_URL).set(database=name).render_as_string(hide_password=False)
     finally:
         execute_on_server(f"DROP DATABASE {name}")
+
+
+@contextmanager
+def reserve_redis_key_prefix():
+    key_prefix = generate_resource_name()
+    try:
+        yield key_prefix
+    finally:
+        with Redis.from_url(REDIS_URL) as redis:
+            for key in redis.scan_iter(f"{key_prefix}:*"):
+                redis.delete(key)
+
+
+def dump_database(engine):
+    """Return every stored value as one text, to search for what must not be stored."""
+    with engine.connect() as connection:
+        rows = [
+            row for table in load_metadata().tables.values() for row in connection.execute(table.select())
+        ]
+    return "\n".join(str(value) for row in rows for value in row)

@@ -17,6 +17,11 @@ from graftline.errors import ApiError, ErrorCode
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
+class SiteRequiredError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(403, ErrorCode.SITE_REQUIRED, "The account does not belong to a site.")
+
+
 @dataclass(frozen=True)
 class SiteMember:
     id: str
@@ -41,7 +46,7 @@ CurrentUser = Annotated[schemas.User, Depends(get_current_user)]
 
 async def get_current_member(user: CurrentUser) -> SiteMember:
     if user.site_id is None or user.role is None:
-        raise ApiError(403, ErrorCode.SITE_REQUIRED, "The account does not belong to a site.")
+        raise SiteRequiredError
     return SiteMember(id=user.id, site_id=user.site_id, role=user.role, display_name=user.display_name)
 
 

@@ -41,3 +41,11 @@ class RefreshToken(Base):
     user_id: Mapped[str] = mapped_column(UUID_TYPE, ForeignKey(User.id))
     token_hash: Mapped[str] = mapped_column(SHA256_TYPE, unique=True)
     expires_at: Mapped[datetime]
+
+
+class ResetCode(Base):
+    __tablename__ = "reset_codes"
+
+    code_hash: Mapped[str] = mapped_column(SHA256_TYPE, primary_key=True)
+    user_id: Mapped[str] = mapped_column(UUID_TYPE, ForeignKey(User.id))
+    expires_at: Mapped[datetime]

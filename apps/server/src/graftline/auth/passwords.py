@@ -1,10 +1,14 @@
+"""Hashes and checks passwords. Hashing is slow, so callers do it outside their transaction."""
+
 from datetime import datetime
 
 from passlib.context import CryptContext
+from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
 
 from graftline.auth.models import User
 from graftline.errors import ApiError, ErrorCode
+from graftline.rate_limits.service import PASSWORD_CONFIRMATION_LIMIT, clear_attempts, count_attempt
 
 # Argon2id with 19 MiB a hash: the default of 64 MiB would let concurrent sign-ins exhaust memory.
 PASSWORD_CONTEXT = CryptContext(
@@ -12,15 +16,35 @@ PASSWORD_CONTEXT = CryptContext(
 )
 
 
+class InvalidCredentialsError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(401, ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect.")
+
+
 def hash_password(password: str) -> str:
     return PASSWORD_CONTEXT.hash(password)
+
+
+def verify_credentials(database: sessionmaker[Session], email: str, password: str) -> User:
+    with database() as session:
+        user = session.scalar(select(User).filter_by(email=email))
+    if user is None:
+        # An unknown address must take as long as a wrong password.
+        PASSWORD_CONTEXT.dummy_verify()
+        raise InvalidCredentialsError
+    if not PASSWORD_CONTEXT.verify(password, user.password_hash):
+        raise InvalidCredentialsError
+    return user
 
 
 def confirm_password(
     database: sessionmaker[Session], user_id: str, password: str, now: datetime, field: str = "password"
 ) -> None:
-    """Check the password that a signed-in user entered again. Call it outside any transaction."""
+    """Check, under a rate limit, the password that a signed-in user entered again in `field`."""
+    count_attempt(database, PASSWORD_CONFIRMATION_LIMIT, user_id, now)
     with database() as session:
         user = session.get_one(User, user_id)
     if not PASSWORD_CONTEXT.verify(password, user.password_hash):
         raise ApiError(403, ErrorCode.WRONG_PASSWORD, f"{field} is incorrect.", field)
+    with database.begin() as session:
+        clear_attempts(session, PASSWORD_CONFIRMATION_LIMIT, user_id)

@@ -5,7 +5,7 @@ import secrets
 from datetime import datetime, timedelta
 
 from pydantic import SecretStr
-from sqlalchemy import select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from graftline.auth import schemas
@@ -36,11 +36,44 @@ def start_session(session: Session, user: User, secret_key: SecretStr, now: date
         expires_at=now + SESSION_IDLE_TIMEOUT,
     )
     session.add(stored_token)
-    return schemas.Session(
-        access_token=encode_access_token(user, stored_token.id, secret_key, now),
-        refresh_token=refresh_token,
-        user=schemas.User.model_validate(user),
+    return build_session_reply(
+        user, encode_access_token(user, stored_token.id, secret_key, now), refresh_token
     )
+
+
+def renew_session(
+    session: Session, refresh_token: str, secret_key: SecretStr, now: datetime
+) -> schemas.Session:
+    """Issue a new access token. `refresh_token` is not rotated, so a lost reply cannot sign the user out."""
+    stored_token = session.scalar(
+        select(RefreshToken).filter_by(token_hash=hash_refresh_token(refresh_token))
+    )
+    if stored_token is None:
+        raise InvalidTokenError
+    # Deactivation is reported before expiry, because only deactivation makes the phone remove its data.
+    user = get_session_user(session, stored_token.id)
+    if stored_token.expires_at <= now:
+        raise InvalidTokenError
+    session.execute(
+        update(RefreshToken).filter_by(id=stored_token.id).values(expires_at=now + SESSION_IDLE_TIMEOUT)
+    )
+    return build_session_reply(
+        user, encode_access_token(user, stored_token.id, secret_key, now), refresh_token
+    )
+
+
+def build_session_reply(user: User, access_token: str, refresh_token: str) -> schemas.Session:
+    return schemas.Session(
+        access_token=access_token, refresh_token=refresh_token, user=schemas.User.model_validate(user)
+    )
+
+
+def end_session(session: Session, refresh_token: str) -> None:
+    session.execute(delete(RefreshToken).filter_by(token_hash=hash_refresh_token(refresh_token)))
+
+
+def end_all_sessions(session: Session, user_id: str) -> None:
+    session.execute(delete(RefreshToken).filter_by(user_id=user_id))
 
 
 def get_session_user(session: Session, refresh_token_id: str) -> User:

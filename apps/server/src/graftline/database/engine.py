@@ -6,7 +6,7 @@ POOL_TIMEOUT_SECONDS = 8
 CONNECT_TIMEOUT_SECONDS = 3
 
 
-def create_database_engine(database_url: str) -> Engine:
+def create_database_engine(database_url: str, query_timeout_seconds: int | None = None) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="mysql+pymysql"),
         # At REPEATABLE READ, a query before the site lock would fix a stale snapshot.
@@ -16,7 +16,12 @@ def create_database_engine(database_url: str) -> Engine:
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
-        connect_args={"charset": "utf8mb4", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "charset": "utf8mb4",
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "read_timeout": query_timeout_seconds,
+            "write_timeout": query_timeout_seconds,
+        },
     )
 
 

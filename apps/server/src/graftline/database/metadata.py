@@ -12,6 +12,11 @@ PACKAGES_WITH_MODELS = [
     "records",
     "signatures",
     "sites",
+    "link_requests",
+    "rate_limits",
+    "registration",
+    "team",
+    "unlock_codes",
 ]
 
 

@@ -31,10 +31,10 @@ class Study(Base):
     __tablename__ = "studies"
     __table_args__ = (Index(None, "site_id", "sequence"),)
 
-    id: Mapped[str] = mapped_column(UUID_TYPE, primary_key=True, default=generate_id)
+    id: Mapped[str] = mapped_column(UUID_TYPE, primary_key=True)
     site_id: Mapped[str] = mapped_column(UUID_TYPE, ForeignKey(Site.id))
     name: Mapped[str] = mapped_column(String(120))
     protocol_no: Mapped[str | None] = mapped_column(String(60))
-    ctcae_version: Mapped[str] = mapped_column(String(8), default=CTCAE_VERSION)
-    acute_criteria: Mapped[AcuteCriteria] = mapped_column(default=AcuteCriteria.SEATTLE)
+    ctcae_version: Mapped[str] = mapped_column(String(8))
+    acute_criteria: Mapped[AcuteCriteria]
     sequence: Mapped[int] = mapped_column(BigInteger)

@@ -1,6 +1,7 @@
 """Create the tables for sites, accounts, teams and registration."""
 
 import sqlalchemy as sa
+from sqlalchemy.dialects import mysql
 
 from graftline.migrations.operations import DATETIME, SHA256, UUID, create_table
 
@@ -11,6 +12,8 @@ down_revision = None
 def upgrade() -> None:
     create_site_tables()
     create_account_tables()
+    create_code_tables()
+    create_contact_tables()
 
 
 def create_site_tables() -> None:
@@ -56,4 +59,66 @@ def create_account_tables() -> None:
         sa.Column("user_id", UUID, sa.ForeignKey("users.id"), nullable=False),
         sa.Column("token_hash", SHA256, nullable=False, unique=True),
         sa.Column("expires_at", DATETIME, nullable=False),
+    )
+    create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", SHA256, primary_key=True),
+        sa.Column("attempt_count", sa.Integer, nullable=False),
+        sa.Column("expires_at", DATETIME, nullable=False),
+    )
+
+
+def create_code_tables() -> None:
+    create_table(
+        "reset_codes",
+        sa.Column("code_hash", SHA256, primary_key=True),
+        sa.Column("user_id", UUID, sa.ForeignKey("users.id"), nullable=False),
+        sa.Column("expires_at", DATETIME, nullable=False),
+    )
+    create_table(
+        "invitations",
+        sa.Column("id", UUID, primary_key=True),
+        sa.Column("site_id", UUID, sa.ForeignKey("sites.id"), nullable=False),
+        sa.Column("email", sa.String(254), nullable=False),
+        sa.Column("role", sa.String(32), nullable=False),
+        sa.Column("code_hash", SHA256, nullable=False, unique=True),
+        sa.Column("sent_at", DATETIME, nullable=False),
+        sa.Column("expires_at", DATETIME, nullable=False),
+        sa.UniqueConstraint("site_id", "email"),
+    )
+    create_table(
+        "unlock_codes",
+        sa.Column("id", UUID, primary_key=True),
+        sa.Column("site_id", UUID, sa.ForeignKey("sites.id"), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("lookup_id", SHA256, nullable=False),
+        sa.Column("wrapped_key", sa.String(256), nullable=False),
+        sa.Column("expires_at", DATETIME),
+        sa.UniqueConstraint("site_id", "lookup_id"),
+    )
+
+
+def create_contact_tables() -> None:
+    create_table(
+        "registrations",
+        sa.Column("user_id", UUID, sa.ForeignKey("users.id"), primary_key=True),
+        sa.Column("name", sa.String(120), nullable=False),
+        sa.Column("role", sa.String(120), nullable=False),
+        sa.Column("organization", sa.String(120), nullable=False),
+        sa.Column("npi", sa.String(10)),
+        sa.Column("provider_name", sa.String(300)),
+        sa.Column("newsletter_opt_in_at", DATETIME),
+        sa.Column("updates_opt_in_at", DATETIME),
+    )
+    create_table(
+        "link_requests",
+        sa.Column("id", UUID, primary_key=True),
+        sa.Column("user_id", UUID, sa.ForeignKey("users.id"), nullable=False),
+        sa.Column("contact_name", sa.String(120), nullable=False),
+        sa.Column("contact_email", sa.String(254), nullable=False),
+        sa.Column("system_name", sa.String(120), nullable=False),
+        sa.Column("message", sa.Text, nullable=False),
+        sa.Column("attachment_name", sa.String(120)),
+        sa.Column("attachment_base64", mysql.MEDIUMTEXT),
+        sa.Column("created_at", DATETIME, nullable=False),
     )
