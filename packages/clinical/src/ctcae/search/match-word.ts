@@ -1,4 +1,4 @@
-import { isKnownWord, type SearchIndex } from './search-index';
+import { isKnownWord, listWordsWithPrefix, type SearchIndex } from './search-index';
 import { hasOppositeDirections } from './vocabulary';
 
 /** The indexed words that one query word matches, each with a match quality from 0 to 1. */
@@ -8,6 +8,7 @@ const EXACT_QUALITY = 1;
 const INFLECTION_QUALITY = 0.96;
 const PREFIX_QUALITY = 0.75;
 const TYPO_QUALITY = 0.7;
+const STEM_QUALITY = 0.65;
 const TYPO_IN_PREFIX_QUALITY = 0.5;
 const ALTERNATIVE_FACTOR = 0.9;
 
@@ -17,6 +18,7 @@ const MIN_TYPO_IN_PREFIX_LENGTH = 5;
 const MIN_STEM_LENGTH = 3;
 
 const INFLECTION_SUFFIXES = ['', 'e', 's', 'es', 'ed', 'ing', 'y', 'ies', 'ia', 'ic', 'ness'];
+const DERIVED_WORD_PATTERN = /^(.{4,}?)(?:ae|al|ation|ed|ic|ing|ion|ive|ness|ous|tic|us)$/;
 
 /** Lists the forms that `word` could have with another suffix, such as "anemic" for "anemia". */
 function listInflections(word: string): string[] {
@@ -42,9 +44,7 @@ function buildTypoPattern(word: string): string {
 
 function findLiteralMatches(index: SearchIndex, queryWord: string): WordMatches {
   const matches: WordMatches = new Map();
-  for (const word of index.knownWords) {
-    if (word.startsWith(queryWord)) matches.set(word, PREFIX_QUALITY);
-  }
+  for (const word of listWordsWithPrefix(index, queryWord)) matches.set(word, PREFIX_QUALITY);
   for (const word of listInflections(queryWord)) {
     if (isKnownWord(index, word)) matches.set(word, INFLECTION_QUALITY);
   }
@@ -66,6 +66,13 @@ function findTypoMatches(index: SearchIndex, queryWord: string): WordMatches {
   return matches;
 }
 
+/** Finds other words of the same stem, such as "acidosis" for "acidotic". */
+function findStemMatches(index: SearchIndex, queryWord: string): WordMatches {
+  const stem = DERIVED_WORD_PATTERN.exec(queryWord)?.[1];
+  const words = stem ? listWordsWithPrefix(index, stem) : [];
+  return new Map(words.map((word) => [word, STEM_QUALITY]));
+}
+
 function addAlternatives(index: SearchIndex, directMatches: WordMatches): WordMatches {
   const matches = new Map(directMatches);
   directMatches.forEach((quality, word) => {
@@ -79,5 +86,7 @@ function addAlternatives(index: SearchIndex, directMatches: WordMatches): WordMa
 /** Tries typos only when `queryWord` matches nothing as typed, so a typo never competes with an exact match. */
 export function matchWord(index: SearchIndex, queryWord: string): WordMatches {
   const literalMatches = findLiteralMatches(index, queryWord);
-  return addAlternatives(index, literalMatches.size > 0 ? literalMatches : findTypoMatches(index, queryWord));
+  if (literalMatches.size > 0) return addAlternatives(index, literalMatches);
+  const approximateMatches = [...findStemMatches(index, queryWord), ...findTypoMatches(index, queryWord)];
+  return addAlternatives(index, new Map(approximateMatches));
 }

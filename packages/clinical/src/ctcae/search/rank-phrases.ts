@@ -1,42 +1,66 @@
-import type { CtcaeTerm } from '../catalog';
+import { type CtcaeTerm, requiresVerbatimTerm } from '../catalog';
 import type { WordMatches } from './match-word';
 import type { Phrase, SearchIndex } from './search-index';
-import { hasOppositeDirections } from './vocabulary';
+import { hasOppositeDirections, isModifierWord } from './vocabulary';
+
+export interface QueryWord {
+  text: string;
+  matches: WordMatches;
+}
+
+interface MatchedWord {
+  word: string;
+  quality: number;
+}
 
 interface Candidate {
   phrase: Phrase;
-  matchedWordCount: number;
-  /** The sum, over the matched query words, of match quality times rarity. */
+  /** The phrase's words that matched, one for each matching query word. */
+  matchedWords: string[];
+  hasOnlyModifiers: boolean;
+  /** The sum, over the matching query words, of match quality times weight. */
   wordScore: number;
 }
 
 const KIND_FACTORS = { name: 1, equivalent: 0.97, related: 0.93 };
-// Small enough that a common term's synonym stays below another term's name.
+// These two only break ties: a common term's synonym stays below another term's name.
 const COMMON_TERM_FACTOR = 1.02;
-/** The share of a score that depends on how much of the phrase the query covers. */
-const PHRASE_COVERAGE_WEIGHT = 0.4;
+const OTHER_TERM_FACTOR = 0.99;
+const MODIFIER_WEIGHT = 1.5;
+// The share of its score that a phrase loses to its unmatched words, by how much of the query it matches.
+const UNMATCHED_WORD_PENALTIES = { wholeQuery: 0.4, partOfQuery: 0.7 };
 const MIN_SHARE_OF_BEST_SCORE = 0.35;
 
-function findQualityByPhrase(index: SearchIndex, matches: WordMatches): Map<Phrase, number> {
-  const qualityByPhrase = new Map<Phrase, number>();
+function findBestWordByPhrase(index: SearchIndex, matches: WordMatches): Map<Phrase, MatchedWord> {
+  const bestWordByPhrase = new Map<Phrase, MatchedWord>();
   matches.forEach((quality, word) => {
     for (const phrase of index.phrasesByWord.get(word) ?? []) {
-      if (quality > (qualityByPhrase.get(phrase) ?? 0)) qualityByPhrase.set(phrase, quality);
+      if (quality > (bestWordByPhrase.get(phrase)?.quality ?? 0))
+        bestWordByPhrase.set(phrase, { word, quality });
     }
   });
-  return qualityByPhrase;
+  return bestWordByPhrase;
 }
 
-function findCandidates(index: SearchIndex, matchesByQueryWord: WordMatches[]): Candidate[] {
+function findCandidates(index: SearchIndex, queryWords: QueryWord[]): Candidate[] {
   const candidates = new Map<Phrase, Candidate>();
-  for (const matches of matchesByQueryWord) {
-    const qualityByPhrase = findQualityByPhrase(index, matches);
-    // Inverse document frequency: "potassium" says more about the term than "low" does.
-    const rarity = Math.log(1 + index.phraseCount / qualityByPhrase.size);
-    qualityByPhrase.forEach((quality, phrase) => {
-      const candidate = candidates.get(phrase) ?? { phrase, matchedWordCount: 0, wordScore: 0 };
-      candidate.matchedWordCount += 1;
-      candidate.wordScore += quality * rarity;
+  for (const { text, matches } of queryWords) {
+    const bestWordByPhrase = findBestWordByPhrase(index, matches);
+    const isModifier = isModifierWord(text);
+    // Inverse document frequency: "potassium" says more about the term than "blood" does.
+    const weight = isModifier ? MODIFIER_WEIGHT : Math.log(1 + index.phraseCount / bestWordByPhrase.size);
+    bestWordByPhrase.forEach(({ word, quality }, phrase) => {
+      const candidate = candidates.get(phrase) ?? {
+        phrase,
+        matchedWords: [],
+        hasOnlyModifiers: true,
+        wordScore: 0,
+      };
+      // In "viral infection" both query words match "infection", which counts once.
+      if (candidate.matchedWords.includes(word)) return;
+      candidate.matchedWords.push(word);
+      candidate.hasOnlyModifiers &&= isModifier;
+      candidate.wordScore += quality * weight;
       candidates.set(phrase, candidate);
     });
   }
@@ -47,32 +71,37 @@ function findCandidates(index: SearchIndex, matchesByQueryWord: WordMatches[]): 
  * Keeps the phrases that contain the whole query, and those that the query contains ("vomiting" in
  * "nausea and vomiting"). A mere overlap counts only when no phrase contains the whole query.
  */
-function filterCandidates(index: SearchIndex, queryWords: string[], candidates: Candidate[]): Candidate[] {
-  const hasCompleteMatch = candidates.some((candidate) => candidate.matchedWordCount === queryWords.length);
-  return candidates.filter(({ phrase, matchedWordCount }) => {
-    if (matchedWordCount === queryWords.length) return true;
-    if (hasCompleteMatch && matchedWordCount < phrase.keywordCount) return false;
+function filterCandidates(index: SearchIndex, queryWords: QueryWord[], candidates: Candidate[]): Candidate[] {
+  const queryTexts = queryWords.map((word) => word.text);
+  const hasWholeQueryMatch = candidates.some(({ matchedWords }) => matchedWords.length === queryWords.length);
+  return candidates.filter(({ phrase, matchedWords, hasOnlyModifiers }) => {
+    if (matchedWords.length === queryWords.length) return true;
+    const isOverlap = matchedWords.length < phrase.keywordCount;
+    if (isOverlap && (hasWholeQueryMatch || hasOnlyModifiers)) return false;
     const nameWords = index.nameWordsByTerm.get(phrase.term) ?? [];
-    return !hasOppositeDirections(queryWords, [...phrase.words, ...nameWords]);
+    return !hasOppositeDirections(queryTexts, phrase.words.concat(nameWords));
   });
 }
 
-function scoreCandidate(index: SearchIndex, { phrase, matchedWordCount, wordScore }: Candidate): number {
-  const uncoveredShare = Math.max(0, 1 - matchedWordCount / phrase.keywordCount);
-  const termFactor = index.commonTerms.has(phrase.term) ? COMMON_TERM_FACTOR : 1;
-  return wordScore * (1 - PHRASE_COVERAGE_WEIGHT * uncoveredShare) * KIND_FACTORS[phrase.kind] * termFactor;
+function getTermFactor(index: SearchIndex, term: CtcaeTerm): number {
+  if (index.commonTerms.has(term)) return COMMON_TERM_FACTOR;
+  return requiresVerbatimTerm(term) ? OTHER_TERM_FACTOR : 1;
+}
+
+function scoreCandidate(index: SearchIndex, candidate: Candidate, queryWordCount: number): number {
+  const { phrase, matchedWords, wordScore } = candidate;
+  const penalty =
+    UNMATCHED_WORD_PENALTIES[matchedWords.length === queryWordCount ? 'wholeQuery' : 'partOfQuery'];
+  const coverageFactor = 1 - penalty * (1 - matchedWords.length / phrase.keywordCount);
+  return wordScore * coverageFactor * KIND_FACTORS[phrase.kind] * getTermFactor(index, phrase.term);
 }
 
 /** Returns the best phrase of each matching term, best first. */
-export function rankPhrases(
-  index: SearchIndex,
-  queryWords: string[],
-  matchesByQueryWord: WordMatches[],
-): Phrase[] {
+export function rankPhrases(index: SearchIndex, queryWords: QueryWord[]): Phrase[] {
   const bestByTerm = new Map<CtcaeTerm, { phrase: Phrase; score: number }>();
-  for (const candidate of filterCandidates(index, queryWords, findCandidates(index, matchesByQueryWord))) {
+  for (const candidate of filterCandidates(index, queryWords, findCandidates(index, queryWords))) {
     const { phrase } = candidate;
-    const score = scoreCandidate(index, candidate);
+    const score = scoreCandidate(index, candidate, queryWords.length);
     if (score > (bestByTerm.get(phrase.term)?.score ?? 0)) bestByTerm.set(phrase.term, { phrase, score });
   }
   const ranked = [...bestByTerm.values()].sort((first, second) => second.score - first.score);

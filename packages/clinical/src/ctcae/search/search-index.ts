@@ -77,3 +77,7 @@ export function getSearchIndex(): SearchIndex {
 export function isKnownWord(index: SearchIndex, word: string): boolean {
   return index.phrasesByWord.has(word) || index.alternativesByWord.has(word);
 }
+
+export function listWordsWithPrefix(index: SearchIndex, prefix: string): string[] {
+  return index.knownWords.filter((word) => word.startsWith(prefix));
+}

@@ -1,7 +1,7 @@
 import type { CtcaeTerm } from '../catalog';
-import { matchWord, type WordMatches } from './match-word';
+import { matchWord } from './match-word';
 import { parseQuery } from './parse-query';
-import { rankPhrases } from './rank-phrases';
+import { type QueryWord, rankPhrases } from './rank-phrases';
 import { getSearchIndex, type Phrase, type SynonymKind } from './search-index';
 import { splitSegments, type TextSegment } from './words';
 
@@ -16,13 +16,13 @@ export interface CtcaeMatch {
 
 const MAX_RESULT_COUNT = 50;
 
-function describeMatch(phrase: Phrase, nameWords: string[], matchesByQueryWord: WordMatches[]): CtcaeMatch {
+function describeMatch(phrase: Phrase, nameWords: string[], queryWords: QueryWord[]): CtcaeMatch {
   function highlightWords(text: string, words: string[]): TextSegment[] {
-    const matchFlags = words.map((word) => matchesByQueryWord.some((matches) => matches.has(word)));
+    const matchFlags = words.map((word) => queryWords.some(({ matches }) => matches.has(word)));
     return splitSegments(text, matchFlags);
   }
   function countMatchedQueryWords(words: string[]): number {
-    return matchesByQueryWord.filter((matches) => words.some((word) => matches.has(word))).length;
+    return queryWords.filter(({ matches }) => words.some((word) => matches.has(word))).length;
   }
 
   const { term, kind, text, words } = phrase;
@@ -42,11 +42,10 @@ export function prepareCtcaeSearch(): void {
 /** Returns the terms that match `query`, best first, each with its matched synonym and words. */
 export function searchCtcaeMatches(query: string): CtcaeMatch[] {
   const index = getSearchIndex();
-  const queryWords = parseQuery(index, query);
-  const matchesByQueryWord = queryWords.map((word) => matchWord(index, word));
-  return rankPhrases(index, queryWords, matchesByQueryWord)
+  const queryWords = parseQuery(index, query).map((text) => ({ text, matches: matchWord(index, text) }));
+  return rankPhrases(index, queryWords)
     .slice(0, MAX_RESULT_COUNT)
-    .map((phrase) => describeMatch(phrase, index.nameWordsByTerm.get(phrase.term) ?? [], matchesByQueryWord));
+    .map((phrase) => describeMatch(phrase, index.nameWordsByTerm.get(phrase.term) ?? [], queryWords));
 }
 
 /** Returns the terms that match `query`, best first. */

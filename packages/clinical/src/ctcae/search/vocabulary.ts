@@ -1,11 +1,17 @@
 import vocabulary from './vocabulary.json';
 
 const STOP_WORDS = new Set(vocabulary.stopWords.split(' '));
+const MODIFIER_WORDS = new Set(vocabulary.modifierWords.split(' '));
 const LOW_WORDS = new Set(vocabulary.lowWords.split(' '));
 const HIGH_WORDS = new Set(vocabulary.highWords.split(' '));
 
 export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
+}
+
+/** Returns whether `word` only qualifies a condition, as "left", "acute" and "high" do. */
+export function isModifierWord(word: string): boolean {
+  return MODIFIER_WORDS.has(word) || LOW_WORDS.has(word) || HIGH_WORDS.has(word) || /^\d+$/.test(word);
 }
 
 /** Returns whether `words` describe a low or a high value, judging by the first word that says either. */
