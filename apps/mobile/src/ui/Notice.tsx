@@ -14,14 +14,21 @@ interface NoticeProps {
   tone?: 'info' | 'error';
   icon?: IconName;
   action?: ButtonAction;
+  numberOfLines?: number;
 }
 
-export function Notice({ message, tone = 'info', icon = tone, action }: NoticeProps): ReactNode {
+export function Notice({
+  message,
+  tone = 'info',
+  icon = tone,
+  action,
+  numberOfLines,
+}: NoticeProps): ReactNode {
   const styles = useStyles();
   return (
     <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, styles[tone]]}>
       <Icon name={icon} size={20} color={tone} />
-      <Text variant="meta" color={tone} style={styles.message}>
+      <Text variant="meta" color={tone} numberOfLines={numberOfLines} style={styles.message}>
         {message}
       </Text>
       {action && (
