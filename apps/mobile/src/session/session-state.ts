@@ -1,0 +1,40 @@
+import type { Session } from '@/api/api-types';
+import type { AuthorizedClient } from '@/api/authorized-client';
+import type { ApiConnection } from '@/api/send-request';
+import type { Bytes } from '@/crypto/bytes';
+import type { CryptoPrimitives } from '@/crypto/crypto-primitives';
+import type { IdentifierCipher } from '@/crypto/identifier-cipher';
+import type { SecureStorage } from '@/device/device-services';
+
+export interface SessionDependencies {
+  connection: ApiConnection;
+  secureStorage: SecureStorage;
+  cryptoPrimitives: CryptoPrimitives;
+  createId(): string;
+  /** Removes the user's local copy and query cache, and keeps the outbox. */
+  removeLocalData(userId: string): Promise<void>;
+}
+
+export type SessionEndReason = 'signedOut' | 'expired' | 'deactivated';
+
+export interface SiteSecrets {
+  /** Null, like `cipher`, while identifiers are locked. */
+  siteKey: Bytes | null;
+  cipher: IdentifierCipher | null;
+  /** A new site's recovery code, until its creator confirms having stored it. */
+  unconfirmedRecoveryCode: string | null;
+}
+
+export interface SignedInState extends SiteSecrets {
+  status: 'signedIn';
+  session: Session;
+  api: AuthorizedClient;
+}
+
+export interface SignedOutState {
+  status: 'signedOut';
+  /** The session that ended since launch, if any. */
+  endedSession: { reason: SessionEndReason; userId: string; email: string } | null;
+}
+
+export type SessionState = { status: 'loading' } | SignedOutState | SignedInState;

@@ -1,0 +1,41 @@
+import type { Session, User } from '@/api/api-types';
+import { sessionSchema } from '@/api/session-schema';
+import { encodeHex, encodeUtf8 } from '@/crypto/bytes';
+import type { SecureStorage } from '@/device/device-services';
+
+const SESSION_KEY = 'session';
+
+export type UserReference = Pick<User, 'id' | 'siteId'>;
+
+function getUserReferenceKey(email: string): string {
+  return `user.${encodeHex(encodeUtf8(email.toLowerCase()))}`;
+}
+
+export async function storeSession(secureStorage: SecureStorage, session: Session): Promise<void> {
+  const { id, siteId, email } = session.user;
+  await secureStorage.setItem(getUserReferenceKey(email), JSON.stringify({ id, siteId }));
+  await secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
+}
+
+/** Resolves to null for an absent or unreadable session: signing in again recovers from both. */
+export async function readSession(secureStorage: SecureStorage): Promise<Session | null> {
+  try {
+    const text = await secureStorage.getItem(SESSION_KEY);
+    return text === null ? null : sessionSchema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
+
+export function removeSession(secureStorage: SecureStorage): Promise<void> {
+  return secureStorage.removeItem(SESSION_KEY);
+}
+
+/** Outlives the session, so that a deactivation first reported at sign-in can find the user's data. */
+export async function readUserReference(
+  secureStorage: SecureStorage,
+  email: string,
+): Promise<UserReference | null> {
+  const text = await secureStorage.getItem(getUserReferenceKey(email));
+  return text === null ? null : JSON.parse(text);
+}

@@ -1,0 +1,187 @@
+import { type ApiClient, createApiClient } from '@/api/api-client';
+import { hasErrorCode } from '@/api/api-errors';
+import type { Session } from '@/api/api-types';
+import { type AuthorizedClient, createAuthorizedClient } from '@/api/authorized-client';
+import { parseSessionReply } from '@/api/session-schema';
+import { storeSiteKey } from '@/crypto/site-key';
+import { computeLookupId, unwrapSiteKey, wrapSiteKey } from '@/crypto/unlock-code';
+
+import type { SessionDependencies, SessionEndReason, SessionState, SignedInState } from './session-state';
+import {
+  readSession,
+  readUserReference,
+  removeSession,
+  storeSession,
+  type UserReference,
+} from './session-storage';
+import { prepareSiteRequest, removeSiteDraft } from './site-draft';
+import { readSiteSecrets, removeSiteSecrets } from './site-secrets';
+
+type EndListener = (reason: SessionEndReason) => Promise<void>;
+
+/** Who is signed in on this phone, with their API client and site key. */
+export class SessionStore {
+  /** The client for the routes that need no session. */
+  readonly publicApi: ApiClient;
+
+  private readonly dependencies: SessionDependencies;
+  private readonly stateListeners = new Set<() => void>();
+  private readonly endListeners = new Set<EndListener>();
+  private state: SessionState = { status: 'loading' };
+  private lastTransition: Promise<unknown> = Promise.resolve();
+
+  constructor(dependencies: SessionDependencies) {
+    this.dependencies = dependencies;
+    this.publicApi = createApiClient(dependencies.connection);
+  }
+
+  getState = (): SessionState => this.state;
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.stateListeners.add(listener);
+    return () => this.stateListeners.delete(listener);
+  };
+
+  /** `listener` is awaited when a session ends, before any local data is removed. */
+  addEndListener(listener: EndListener): () => void {
+    this.endListeners.add(listener);
+    return () => this.endListeners.delete(listener);
+  }
+
+  /** Resumes the stored session without a request, so that the app opens offline. */
+  restoreSession(): Promise<void> {
+    return this.enqueueTransition(async () => {
+      const session = await readSession(this.dependencies.secureStorage);
+      if (session === null) this.setState({ status: 'signedOut', endedSession: null });
+      else await this.activateSession(session);
+    });
+  }
+
+  async signIn(email: string, password: string): Promise<void> {
+    try {
+      await this.acceptSession(await this.publicApi.post('/auth/login', { body: { email, password } }));
+    } catch (error) {
+      if (hasErrorCode(error, 'account_deactivated')) {
+        const user = await readUserReference(this.dependencies.secureStorage, email);
+        if (user !== null) await this.removeUserData(user, 'deactivated');
+      }
+      throw error;
+    }
+  }
+
+  /** Starts the session that a route returned, or continues the signed-in user's with its new tokens. */
+  async acceptSession(reply: Session): Promise<void> {
+    const session = parseSessionReply(reply);
+    if (this.state.status === 'signedIn') {
+      if (this.state.session.user.id !== session.user.id) throw new Error('another user is signed in');
+      this.state.api.replaceSession(session);
+    }
+    await this.enqueueTransition(() => this.saveSession(session));
+  }
+
+  signOut(): Promise<void> {
+    const { refreshToken } = this.requireSignedInState().session;
+    // Signing out works offline too: the phone forgets the token, and it expires on the server.
+    this.publicApi.post('/auth/logout', { body: { refreshToken } }).catch(() => undefined);
+    return this.endSession('signedOut');
+  }
+
+  async createSite(name: string, studyName: string): Promise<void> {
+    const { api, session } = this.requireSignedInState();
+    const body = { ...(await prepareSiteRequest(this.dependencies, session.user.id)), name, studyName };
+    await this.acceptSession(await api.post('/sites', { body }));
+  }
+
+  async confirmRecoveryCode(): Promise<void> {
+    await removeSiteDraft(this.dependencies.secureStorage, this.requireSignedInState().session.user.id);
+    await this.reloadSiteSecrets();
+  }
+
+  async unlockIdentifiers(code: string): Promise<void> {
+    const { secureStorage, cryptoPrimitives } = this.dependencies;
+    const { api, session } = this.requireSignedInState();
+    const { id: userId, siteId } = session.user;
+    if (siteId === null) throw new Error('the signed-in user has no site');
+
+    const body = { lookupId: await computeLookupId(cryptoPrimitives, code) };
+    const { wrappedKey } = await api.post('/unlock-codes/redeem', { body });
+    await storeSiteKey(
+      secureStorage,
+      { userId, siteId },
+      await unwrapSiteKey(cryptoPrimitives, code, wrappedKey),
+    );
+    await this.reloadSiteSecrets();
+  }
+
+  /** Makes `code` unlock other phones. A recovery code replaces the site's previous one. */
+  async registerUnlockCode(kind: 'pairing' | 'recovery', code: string): Promise<void> {
+    const { api, siteKey } = this.requireSignedInState();
+    if (siteKey === null) throw new Error('identifiers are locked on this phone');
+
+    const wrappedSiteKey = await wrapSiteKey(this.dependencies.cryptoPrimitives, code, siteKey);
+    await api.post('/unlock-codes', { body: { kind, ...wrappedSiteKey } });
+  }
+
+  /** Runs transitions one at a time, so that a slow write cannot undo a later sign-out or sign-in. */
+  private enqueueTransition(transition: () => Promise<void>): Promise<void> {
+    const result = this.lastTransition.then(transition);
+    this.lastTransition = result.catch(() => undefined);
+    return result;
+  }
+
+  private async saveSession(session: Session): Promise<void> {
+    const { secureStorage } = this.dependencies;
+    if (session.user.role === 'monitor') await removeSiteSecrets(secureStorage, session.user);
+    await storeSession(secureStorage, session);
+    await this.activateSession(session);
+  }
+
+  private async activateSession(session: Session): Promise<void> {
+    const api = this.state.status === 'signedIn' ? this.state.api : this.createClient(session);
+    const secrets = await readSiteSecrets(this.dependencies, session.user);
+    this.setState({ status: 'signedIn', session, api, ...secrets });
+  }
+
+  private reloadSiteSecrets(): Promise<void> {
+    return this.enqueueTransition(() => this.activateSession(this.requireSignedInState().session));
+  }
+
+  private createClient(session: Session): AuthorizedClient {
+    return createAuthorizedClient(this.dependencies.connection, session, {
+      onRefresh: (refreshedSession) => this.enqueueTransition(() => this.saveSession(refreshedSession)),
+      onRefusal: (code) => this.endSession(code === 'account_deactivated' ? 'deactivated' : 'expired'),
+    });
+  }
+
+  private endSession(reason: SessionEndReason): Promise<void> {
+    const { api, session } = this.requireSignedInState();
+    const { user } = session;
+    api.close();
+    return this.enqueueTransition(async () => {
+      try {
+        await Promise.all([...this.endListeners].map((listener) => listener(reason)));
+        // The session goes last: if the app is killed first, the next launch is refused and removes the rest.
+        await this.removeUserData(user, reason);
+      } finally {
+        this.setState({ status: 'signedOut', endedSession: { reason, userId: user.id, email: user.email } });
+        await removeSession(this.dependencies.secureStorage);
+      }
+    });
+  }
+
+  private async removeUserData(user: UserReference, reason: SessionEndReason): Promise<void> {
+    if (reason === 'deactivated') await removeSiteSecrets(this.dependencies.secureStorage, user);
+    if (reason !== 'expired') await this.dependencies.removeLocalData(user.id);
+  }
+
+  private requireSignedInState(): SignedInState {
+    if (this.state.status !== 'signedIn')
+      throw new Error(`session status is ${this.state.status}; expected signedIn`);
+    return this.state;
+  }
+
+  private setState(state: SessionState): void {
+    this.state = state;
+    this.stateListeners.forEach((listener) => listener());
+  }
+}

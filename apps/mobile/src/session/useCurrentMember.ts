@@ -1,0 +1,5 @@
+import { type CurrentMember, useMemberSession } from './MemberContext';
+
+export function useCurrentMember(): CurrentMember {
+  return useMemberSession().member;
+}
