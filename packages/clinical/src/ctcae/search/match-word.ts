@@ -16,6 +16,8 @@ const ALTERNATIVE_FACTOR = 0.9;
 const MIN_TYPO_LENGTH = 4;
 const MIN_TYPO_IN_PREFIX_LENGTH = 5;
 const MIN_STEM_LENGTH = 3;
+// The alternatives of every word with a shorter prefix would cover most of the index.
+const MIN_PREFIX_LENGTH_FOR_ALTERNATIVES = 3;
 
 const INFLECTION_SUFFIXES = ['', 'e', 's', 'es', 'ed', 'ing', 'y', 'ies', 'ia', 'ic', 'ness'];
 const DERIVED_WORD_PATTERN = /^(.{4,}?)(?:ae|al|ation|ed|ic|ing|ion|ive|ness|ous|tic|us)$/;
@@ -73,9 +75,10 @@ function findStemMatches(index: SearchIndex, queryWord: string): WordMatches {
   return new Map(words.map((word) => [word, STEM_QUALITY]));
 }
 
-function addAlternatives(index: SearchIndex, directMatches: WordMatches): WordMatches {
+function addAlternatives(index: SearchIndex, queryWord: string, directMatches: WordMatches): WordMatches {
   const matches = new Map(directMatches);
   directMatches.forEach((quality, word) => {
+    if (word !== queryWord && queryWord.length < MIN_PREFIX_LENGTH_FOR_ALTERNATIVES) return;
     for (const alternative of index.alternativesByWord.get(word) ?? []) {
       matches.set(alternative, Math.max(quality * ALTERNATIVE_FACTOR, matches.get(alternative) ?? 0));
     }
@@ -86,7 +89,7 @@ function addAlternatives(index: SearchIndex, directMatches: WordMatches): WordMa
 /** Tries typos only when `queryWord` matches nothing as typed, so a typo never competes with an exact match. */
 export function matchWord(index: SearchIndex, queryWord: string): WordMatches {
   const literalMatches = findLiteralMatches(index, queryWord);
-  if (literalMatches.size > 0) return addAlternatives(index, literalMatches);
+  if (literalMatches.size > 0) return addAlternatives(index, queryWord, literalMatches);
   const approximateMatches = [...findStemMatches(index, queryWord), ...findTypoMatches(index, queryWord)];
-  return addAlternatives(index, new Map(approximateMatches));
+  return addAlternatives(index, queryWord, new Map(approximateMatches));
 }

@@ -1,4 +1,5 @@
 import { type CtcaeTerm, requiresVerbatimTerm } from '../catalog';
+import frequentTermNames from './frequent-terms.json';
 import type { WordMatches } from './match-word';
 import type { Phrase, SearchIndex } from './search-index';
 import { hasOppositeDirections, isModifierWord } from './vocabulary';
@@ -22,9 +23,11 @@ interface Candidate {
   wordScore: number;
 }
 
-const KIND_FACTORS = { name: 1, equivalent: 0.97, related: 0.93 };
-// These two only break ties: a common term's synonym stays below another term's name.
-const COMMON_TERM_FACTOR = 1.02;
+const FREQUENT_TERM_NAMES = new Set(frequentTermNames);
+
+const KIND_FACTORS = { name: 1, equivalent: 0.97, related: 0.95 };
+// These two only break ties: a frequent term's synonym stays below another term's name.
+const FREQUENT_TERM_FACTOR = 1.02;
 const OTHER_TERM_FACTOR = 0.99;
 const MODIFIER_WEIGHT = 1.5;
 // The share of its score that a phrase loses to its unmatched words, by how much of the query it matches.
@@ -83,17 +86,17 @@ function filterCandidates(index: SearchIndex, queryWords: QueryWord[], candidate
   });
 }
 
-function getTermFactor(index: SearchIndex, term: CtcaeTerm): number {
-  if (index.commonTerms.has(term)) return COMMON_TERM_FACTOR;
+function getTermFactor(term: CtcaeTerm): number {
+  if (FREQUENT_TERM_NAMES.has(term.term)) return FREQUENT_TERM_FACTOR;
   return requiresVerbatimTerm(term) ? OTHER_TERM_FACTOR : 1;
 }
 
-function scoreCandidate(index: SearchIndex, candidate: Candidate, queryWordCount: number): number {
+function scoreCandidate(candidate: Candidate, queryWordCount: number): number {
   const { phrase, matchedWords, wordScore } = candidate;
   const penalty =
     UNMATCHED_WORD_PENALTIES[matchedWords.length === queryWordCount ? 'wholeQuery' : 'partOfQuery'];
   const coverageFactor = 1 - penalty * (1 - matchedWords.length / phrase.keywordCount);
-  return wordScore * coverageFactor * KIND_FACTORS[phrase.kind] * getTermFactor(index, phrase.term);
+  return wordScore * coverageFactor * KIND_FACTORS[phrase.kind] * getTermFactor(phrase.term);
 }
 
 /** Returns the best phrase of each matching term, best first. */
@@ -101,7 +104,7 @@ export function rankPhrases(index: SearchIndex, queryWords: QueryWord[]): Phrase
   const bestByTerm = new Map<CtcaeTerm, { phrase: Phrase; score: number }>();
   for (const candidate of filterCandidates(index, queryWords, findCandidates(index, queryWords))) {
     const { phrase } = candidate;
-    const score = scoreCandidate(index, candidate, queryWords.length);
+    const score = scoreCandidate(candidate, queryWords.length);
     if (score > (bestByTerm.get(phrase.term)?.score ?? 0)) bestByTerm.set(phrase.term, { phrase, score });
   }
   const ranked = [...bestByTerm.values()].sort((first, second) => second.score - first.score);

@@ -1,13 +1,17 @@
 import { listCtcaeOrganClasses, listCtcaeTerms } from '../catalog';
+import frequentTermNames from './frequent-terms.json';
 import { searchCtcaeTerms } from './search-terms';
 import synonyms from './synonyms.json';
 import vocabulary from './vocabulary.json';
 import { normalizeSpelling } from './words';
 
-test('every synonym entry names a catalog term', () => {
+test.each([
+  ['synonyms.json', Object.keys(synonyms)],
+  ['frequent-terms.json', frequentTermNames],
+])('%s names only catalog terms', (_, names) => {
   const termNames = new Set(listCtcaeTerms().map((term) => term.term));
 
-  expect(Object.keys(synonyms).filter((name) => !termNames.has(name))).toEqual([]);
+  expect(names.filter((name) => !termNames.has(name))).toEqual([]);
 });
 
 test('every organ class has synonyms', () => {

@@ -1,4 +1,4 @@
-import { type CtcaeTerm, listCommonTransplantTerms, listCtcaeTerms } from '../catalog';
+import { type CtcaeTerm, listCtcaeTerms } from '../catalog';
 import synonyms from './synonyms.json';
 import { buildAlternativesByWord, isStopWord } from './vocabulary';
 import { normalizeSpelling, splitWords } from './words';
@@ -23,7 +23,6 @@ export interface SearchIndex {
   alternativesByWord: Map<string, string[]>;
   /** The keys of `phrasesByWord` and `alternativesByWord`. */
   knownWords: string[];
-  commonTerms: Set<CtcaeTerm>;
 }
 
 const SYNONYMS_BY_TERM_NAME: Record<string, Partial<Record<SynonymKind, string[]>>> = synonyms;
@@ -64,7 +63,6 @@ function buildSearchIndex(): SearchIndex {
     nameWordsByTerm,
     alternativesByWord,
     knownWords: [...new Set([...phrasesByWord.keys(), ...alternativesByWord.keys()])],
-    commonTerms: new Set(listCommonTransplantTerms()),
   };
 }
 

@@ -1,4 +1,5 @@
 import { listCtcaeTerms } from '../catalog';
+import queriesByTermName from './search-queries.fixture.json';
 import { searchCtcaeMatches, searchCtcaeTerms } from './search-terms';
 
 function searchNames(query: string) {
@@ -80,6 +81,14 @@ describe.each(Object.entries(EXPECTED_FIRST_RESULTS))('%s', (_, cases) => {
   test.each(cases)('"%s" ranks %s first', (query, expectedName) => {
     expect(searchNames(query)[0]).toBe(expectedName);
   });
+});
+
+test('every sample query has its term among the first three results', () => {
+  const missedQueries = Object.entries(queriesByTermName).flatMap(([name, queries]) =>
+    queries.filter((query) => !searchNames(query).slice(0, 3).includes(name)),
+  );
+
+  expect(missedQueries).toEqual([]);
 });
 
 test('every term ranks first for its own name', () => {

@@ -2,12 +2,12 @@ const WORD_PATTERN = /[a-z0-9]+/gi;
 
 /** Applied to the catalog and to queries alike, so a rule that also alters an American word is harmless. */
 const BRITISH_SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
-  [/ae(?=[cdms])/g, 'e'],
-  [/(\b|o|ph)oe(?=d|so|s$)/g, '$1e'],
-  [/(\b[cf]|rh|pn)oe/g, '$1e'],
-  [/(behavi|col|lab|od|tum)our/g, '$1or'],
-  [/([ln])is(ed|ation|ing)\b/g, '$1iz$2'],
-  [/leuc/g, 'leuk'],
+  [/ae(?=[cdms])/g, 'e'], // anaemia, caecum
+  [/(\b|o|ph)oe(?=d|so|s$)/g, '$1e'], // oedema, oesophagus
+  [/(\b[cf]|rh|pn)oe/g, '$1e'], // foetal, diarrhoea
+  [/(behavi|col|lab|od|tum)our/g, '$1or'], // tumour
+  [/([ln])is(ed|ation|ing)\b/g, '$1iz$2'], // generalised
+  [/leuc/g, 'leuk'], // leucopenia
 ];
 
 export interface TextSegment {
