@@ -23,6 +23,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     roots,
     testMatch: ['<rootDir>/apps/mobile/**/*.test.{ts,tsx}'],
+    setupFiles: ['<rootDir>/dev/testing/jest-setup.ts'],
     moduleNameMapper: {
       ...sourceAlias,
       // jest-expo's mock of expo-crypto returns zeros, with which cryptography tests pass vacuously.

@@ -1,12 +1,17 @@
 /** Writes the generated files. With `--check`, writes nothing and fails if one of them is stale. */
 import { execFileSync } from 'node:child_process';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import {
+  CTCAE_VERSION,
+  getDefinedGrades,
+  listCtcaeOrganClasses,
+  requiresVerbatimTerm,
+} from '@graftline/clinical';
 import openapiTS, { astToString } from 'openapi-typescript';
 
-const CATALOG_PATH = 'packages/clinical/src/ctcae/ctcae-5.0.json';
 const GRADES_PATH = 'apps/server/src/graftline/records/ctcae_grades.generated.json';
 const OPENAPI_PATH = 'apps/server/openapi.json';
 const API_TYPES_PATH = 'apps/mobile/src/api/schema.generated.ts';
@@ -25,22 +30,20 @@ function emitFile(path: string, content: string): void {
 
 /** Builds the server's table of allowed grades, one term a line. */
 function buildGradeTable(): string {
-  const catalog: { version: string; terms: { code: string; term: string; gradeDefs: (string | null)[] }[] } =
-    JSON.parse(readFileSync(CATALOG_PATH, 'utf8'));
-  const lines = catalog.terms.map((term) => {
-    const rules = {
-      grades: [1, 2, 3, 4, 5].filter((grade) => term.gradeDefs[grade - 1]),
-      requiresVerbatimTerm: term.term.endsWith('Other, specify'),
-    };
-    return `    "${term.code}": ${JSON.stringify(rules)}`;
-  });
-  return `{\n  "${catalog.version}": {\n${lines.join(',\n')}\n  }\n}\n`;
+  const lines = listCtcaeOrganClasses()
+    .flatMap((organClass) => organClass.terms)
+    .map((term) => {
+      const rules = { grades: getDefinedGrades(term), requiresVerbatimTerm: requiresVerbatimTerm(term) };
+      return `    "${term.code}": ${JSON.stringify(rules)}`;
+    })
+    .sort();
+  return `{\n  "${CTCAE_VERSION}": {\n${lines.join(',\n')}\n  }\n}\n`;
 }
 
 async function generateFiles(): Promise<void> {
-  if (existsSync(CATALOG_PATH)) emitFile(GRADES_PATH, buildGradeTable());
+  emitFile(GRADES_PATH, buildGradeTable());
 
-  const openApiDocument = execFileSync('poetry', ['-P', 'apps/server', 'run', 'graftline', 'openapi'], {
+  const openApiDocument = execFileSync('poetry', ['-C', 'apps/server', 'run', 'graftline', 'openapi'], {
     encoding: 'utf8',
   });
   emitFile(OPENAPI_PATH, openApiDocument);

@@ -4,3 +4,6 @@ export const PREVIEW_SETTING_KEYS = {
   /** Any value makes the mail stand-in report that the device has no mail account. */
   hasNoMailAccount: 'preview.hasNoMailAccount',
 };
+
+/** The secure storage stand-in keeps its values in localStorage under this prefix. */
+export const SECURE_KEY_PREFIX = 'preview.secure.';

@@ -1,11 +1,9 @@
 import type { DeviceServices } from '@/device/device-services';
 
-import { PREVIEW_SETTING_KEYS } from '../preview-settings';
+import { PREVIEW_SETTING_KEYS, SECURE_KEY_PREFIX } from '../preview-settings';
 import { browserDocuments } from './browser-documents';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { showDocumentDialog } from './DocumentDialog';
-
-const SECURE_KEY_PREFIX = 'preview.secure.';
 
 export const browserDeviceServices: DeviceServices = {
   secureStorage: {

@@ -1,0 +1,73 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure, render } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+
+import { createApiClient } from '@/api/api-client';
+import type { Role } from '@/api/api-types';
+import { createAuthorizedClient } from '@/api/authorized-client';
+import { AppProviders } from '@/AppProviders';
+import type { DeviceServices } from '@/device/device-services';
+
+import { SITE_KEY, USERS } from '../in-memory-server/fixed-site';
+import { createInMemoryServer, type InMemoryServer } from '../in-memory-server/in-memory-server';
+import type { PushItem } from '../seed/chart-builder';
+import { storeCredentials } from '../stand-ins/memory-secure-storage';
+import { TEST_PASSWORD } from '../test-logins';
+import { createMockDeviceServices } from './mock-device-services';
+
+const CONFIGURATION = { apiUrl: 'http://127.0.0.1', appVersion: '0.0.0', sentryDsn: null };
+
+// The first query of a suite also waits for Jest to load the screen's modules.
+configure({ asyncUtilTimeout: 20_000 });
+
+/** A WebSocket that never connects: the in-memory server has no live updates. */
+class IdleWebSocket extends EventTarget {
+  close(): void {}
+}
+
+interface RenderAppOptions {
+  path?: string;
+  /** The signed-in user's role, or null to start signed out. */
+  role?: Role | null;
+  isUnlocked?: boolean;
+  /** What the coordinator has pushed before the app starts. */
+  items?: PushItem[];
+  server?: InMemoryServer;
+  services?: DeviceServices;
+}
+
+/** Renders the app's real routes on an empty phone, against the in-memory server and with real timers. */
+export async function renderApp({
+  path = '/',
+  role = 'coordinator',
+  isUnlocked = true,
+  items = [],
+  server = createInMemoryServer(),
+  services = createMockDeviceServices(),
+}: RenderAppOptions = {}): Promise<{ server: InMemoryServer; services: DeviceServices }> {
+  await AsyncStorage.clear();
+  Object.assign(globalThis, { fetch: server.fetch, WebSocket: IdleWebSocket });
+
+  const connection = { baseUrl: CONFIGURATION.apiUrl, fetch: server.fetch };
+  const anonymousClient = createApiClient(connection);
+  const coordinatorSession = await anonymousClient.post('/auth/login', {
+    body: { email: USERS.coordinator.email, password: TEST_PASSWORD },
+  });
+  await createAuthorizedClient(connection, coordinatorSession).post('/sync', {
+    body: { userId: USERS.coordinator.id, historyId: null, items },
+  });
+  if (role !== null) {
+    const session = await anonymousClient.post('/auth/login', {
+      body: { email: USERS[role].email, password: TEST_PASSWORD },
+    });
+    await storeCredentials(services.secureStorage, session, isUnlocked ? SITE_KEY : null);
+  }
+
+  render(
+    <AppProviders services={services} configuration={CONFIGURATION}>
+      <ExpoRoot context={getMockContext('apps/mobile/app')} location={path} />
+    </AppProviders>,
+  );
+  return { server, services };
+}

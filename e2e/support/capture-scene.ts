@@ -1,0 +1,36 @@
+import { expect, type Page } from '@playwright/test';
+import axeCore from 'axe-core';
+
+declare const axe: typeof axeCore;
+
+const OUTPUT_DIRECTORY = 'output/screenshots';
+const PHONES = [
+  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+];
+const LAYOUT_DELAY_MS = 300;
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  if (await page.evaluate(() => typeof axe === 'undefined')) await page.evaluate(axeCore.source);
+  const { violations } = await page.evaluate(() => axe.run({ iframes: false, resultTypes: ['violations'] }));
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+}
+
+/** Saves the screen at both phone sizes in both themes, and fails the test on a serious axe finding. */
+export async function captureScene(page: Page, sceneName: string): Promise<void> {
+  const devTools = await page.context().newCDPSession(page);
+  for (const { viewport, insets } of PHONES) {
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${sceneName}.${viewport.width}.${colorScheme}.png`,
+      });
+    }
+  }
+  expect.soft(await findSeriousViolations(page), `axe findings in ${sceneName}`).toEqual([]);
+}
