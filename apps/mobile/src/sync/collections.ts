@@ -1,0 +1,40 @@
+export function groupBy<Element, Key>(
+  elements: readonly Element[],
+  getKey: (element: Element) => Key,
+): Map<Key, Element[]> {
+  const groups = new Map<Key, Element[]>();
+  for (const element of elements) {
+    const key = getKey(element);
+    const group = groups.get(key);
+    if (group) group.push(element);
+    else groups.set(key, [element]);
+  }
+  return groups;
+}
+
+export function splitIntoChunks<Element>(elements: readonly Element[], chunkSize: number): Element[][] {
+  return Array.from({ length: Math.ceil(elements.length / chunkSize) }, (_, index) =>
+    elements.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
+/** Compares by identity and order. */
+export function hasSameElements<Element>(first: readonly Element[], second: readonly Element[]): boolean {
+  return first.length === second.length && first.every((element, index) => element === second[index]);
+}
+
+/** Compares JSON values whose object keys are in the same order. */
+export function isSameJson(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** Replaces the elements of `oldElements` that `newElements` repeats, and appends the others. */
+export function mergeById<Element extends { id: string }>(
+  oldElements: Element[],
+  newElements: Element[],
+): Element[] {
+  if (newElements.length === 0) return oldElements;
+  const elementsById = new Map<string, Element>();
+  for (const element of [...oldElements, ...newElements]) elementsById.set(element.id, element);
+  return [...elementsById.values()];
+}

@@ -1,0 +1,13 @@
+export class EventEmitter<Event = void> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  /** Returns the function that removes `listener`. It is bound, for `useSyncExternalStore`. */
+  readonly addListener = (listener: (event: Event) => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  emit(event: Event): void {
+    for (const listener of [...this.listeners]) listener(event);
+  }
+}

@@ -1,0 +1,43 @@
+import { listChangedFields, pickFields } from '../edits';
+import { isRejected, isUnsent, reissueItem, type OutboxItem } from '../outbox-item';
+
+/**
+ * Merges each rejected create or update with the later updates of its record, which would otherwise wait for
+ * it forever, and queues the result in the rejected item's position.
+ */
+export function foldCorrections(items: OutboxItem[], createId: () => string): OutboxItem[] {
+  let foldedItems = items;
+  for (const rejectedItem of items.filter(isCorrectable)) {
+    const index = foldedItems.indexOf(rejectedItem);
+    if (index === -1) continue;
+    const laterItems = foldedItems.slice(index + 1);
+    const isCorrection = (item: OutboxItem): boolean =>
+      item.recordId === rejectedItem.recordId && item.action === 'update' && isUnsent(item);
+    if (!laterItems.some(isCorrection)) continue;
+    const correctedItem = laterItems.filter(isCorrection).reduce(mergeUpdate, rejectedItem);
+    const isReverted = Object.keys(correctedItem.payload).length === 0;
+    foldedItems = [
+      ...foldedItems.slice(0, index),
+      ...(isReverted ? [] : [reissueItem(correctedItem, createId())]),
+      ...laterItems.filter((item) => !isCorrection(item)),
+    ];
+  }
+  return foldedItems;
+}
+
+function isCorrectable(item: OutboxItem): boolean {
+  return isRejected(item) && (item.action === 'create' || item.action === 'update');
+}
+
+function mergeUpdate(item: OutboxItem, update: OutboxItem): OutboxItem {
+  const payload = { ...item.payload, ...update.payload };
+  if (item.action === 'create') return { ...item, payload };
+  const previousValues = { ...update.previousValues, ...item.previousValues };
+  const changedFields = listChangedFields(previousValues, payload);
+  return {
+    ...item,
+    payload: pickFields(payload, changedFields),
+    previousValues: pickFields(previousValues, changedFields),
+    reason: update.reason ?? item.reason,
+  };
+}
