@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import type { FieldChange } from '@/features/records/describe-field';
+import { Span } from '@/ui/Span';
+import { Text } from '@/ui/Text';
+
+/** One "old → new" line per change. A single change has no label, because the title above names its field. */
+export function FieldChangeLines({ changes }: { changes: FieldChange[] }): ReactNode {
+  return changes.map(({ label, oldText, newText }) => (
+    <Text key={label} variant="detail" aria-label={`${label} from ${oldText} to ${newText}`}>
+      {changes.length > 1 && `${label}: `}
+      <Span isStruck>{oldText}</Span> → <Span isBold>{newText}</Span>
+    </Text>
+  ));
+}

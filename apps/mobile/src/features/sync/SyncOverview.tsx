@@ -1,0 +1,57 @@
+import { formatDateTime } from '@graftline/clinical';
+import type { ReactNode } from 'react';
+
+import type { SyncStatus } from '@/sync/sync-status';
+import { useSyncRefresh } from '@/sync/useSyncRefresh';
+import { useSyncStatus } from '@/sync/useSyncStatus';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { CardHeader } from '@/ui/CardHeader';
+import { Column } from '@/ui/Column';
+import { HeroCard } from '@/ui/HeroCard';
+import { Icon } from '@/ui/Icon';
+import type { IconName } from '@/ui/icons';
+import { Notice } from '@/ui/Notice';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
+import { describeSyncFailure, describeSyncStatus } from './describe-sync-status';
+import { WrongClockNotice } from './WrongClockNotice';
+
+/** The top of Settings › Sync: the status, the last sync, and what keeps the phone from syncing. */
+export function SyncOverview(): ReactNode {
+  const status = useSyncStatus();
+  const { isRefreshing, refresh } = useSyncRefresh();
+  const { lastSyncedAt, firstSyncProgress } = status;
+
+  return (
+    <Column gap={spacing.md}>
+      <HeroCard
+        isCompact
+        leading={<Icon name={getStatusIcon(status)} size={32} color="onHero" />}
+        title={describeSyncStatus(status)}
+        subtitle={lastSyncedAt === null ? 'Not synced yet' : `Last sync ${formatDateTime(lastSyncedAt)}`}
+      />
+      {firstSyncProgress !== null && (
+        <Card>
+          <CardHeader
+            title="Downloading records"
+            trailing={<Text variant="number">{Math.round(firstSyncProgress * 100)}%</Text>}
+          />
+          <ProgressBar label="Downloading records" fraction={firstSyncProgress} />
+        </Card>
+      )}
+      {status.isOffline && <Notice message={describeSyncFailure(status)} />}
+      <WrongClockNotice />
+      <Button variant="tonal" icon="sync" label="Sync now" isLoading={isRefreshing} onPress={refresh} />
+    </Column>
+  );
+}
+
+function getStatusIcon(status: SyncStatus): IconName {
+  if (status.rejectedCount > 0 || status.missingRecordCount > 0) return 'error';
+  if (status.isOffline) return 'offline';
+  if (status.waitingCount > 0 || status.firstSyncProgress !== null) return 'sync';
+  return status.conflictCount > 0 ? 'conflict' : 'synced';
+}
