@@ -15,7 +15,3 @@ export function parseCrockfordCode(input: string, length: number): string | null
     code.length === length && [...code].every((character) => CROCKFORD_ALPHABET.includes(character));
   return isValid ? code : null;
 }
-
-export function splitCodeGroups(code: string): string[] {
-  return code.match(/.{1,4}/g) ?? [];
-}

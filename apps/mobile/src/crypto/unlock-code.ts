@@ -1,6 +1,6 @@
 import { type Bytes, encodeHex, encodeUtf8 } from './bytes';
 import { decryptBytes, encryptBytes } from './ciphertext';
-import { CROCKFORD_ALPHABET, parseCrockfordCode, splitCodeGroups } from './crockford-code';
+import { CROCKFORD_ALPHABET, parseCrockfordCode } from './crockford-code';
 import type { CryptoPrimitives } from './crypto-primitives';
 import { computeHmac } from './hmac';
 
@@ -26,7 +26,7 @@ export function parseUnlockCode(input: string): string | null {
 }
 
 export function formatUnlockCode(code: string): string {
-  return splitCodeGroups(code).join('-');
+  return code.replace(/.{4}/g, '$& ').trimEnd();
 }
 
 function deriveFromCode(primitives: CryptoPrimitives, code: string, label: string): Promise<Bytes> {

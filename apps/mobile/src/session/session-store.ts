@@ -89,7 +89,17 @@ export class SessionStore {
   async createSite(name: string, studyName: string): Promise<void> {
     const { api, session } = this.requireSignedInState();
     const body = { ...(await prepareSiteRequest(this.dependencies, session.user.id)), name, studyName };
-    await this.acceptSession(await api.post('/sites', { body }));
+    await this.enterSite(api.post('/sites', { body }));
+  }
+
+  async joinSite(code: string): Promise<void> {
+    await this.enterSite(this.requireSignedInState().api.post('/team/join', { body: { code } }));
+  }
+
+  /** Signs in only if the invitation is accepted, so that a mistyped address can still be corrected. */
+  async signInWithInvitation(session: Session, code: string): Promise<void> {
+    const api = createAuthorizedClient(this.dependencies.connection, session);
+    await this.acceptSession(await api.post('/team/join', { body: { code } }));
   }
 
   async confirmRecoveryCode(): Promise<void> {
@@ -120,6 +130,16 @@ export class SessionStore {
 
     const wrappedSiteKey = await wrapSiteKey(this.dependencies.cryptoPrimitives, code, siteKey);
     await api.post('/unlock-codes', { body: { kind, ...wrappedSiteKey } });
+  }
+
+  private async enterSite(reply: Promise<Session>): Promise<void> {
+    try {
+      await this.acceptSession(await reply);
+    } catch (error) {
+      // The account got its site on another phone, or by a request whose reply was lost.
+      if (!hasErrorCode(error, 'already_member')) throw error;
+      await this.requireSignedInState().api.refreshSession();
+    }
   }
 
   /** Runs transitions one at a time, so that a slow write cannot undo a later sign-out or sign-in. */

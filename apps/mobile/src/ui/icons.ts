@@ -59,6 +59,7 @@ export const icons = {
   show: defineIcon('eye', 'visibility'),
   signature: defineIcon('signature', 'signature'),
   signOut: defineIcon('rectangle.portrait.and.arrow.right', 'logout'),
+  site: defineIcon('building.2', 'domain'),
   stop: defineIcon('stop.circle', 'stop_circle'),
   strike: defineIcon('strikethrough', 'strikethrough_s'),
   study: defineIcon('testtube.2', 'science'),

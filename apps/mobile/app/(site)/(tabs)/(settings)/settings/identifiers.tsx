@@ -1,0 +1,1 @@
+export { IdentifiersScreen as default } from '@/features/identifiers/IdentifiersScreen';

@@ -1,0 +1,1 @@
+export { LinkRequestListScreen as default } from '@/features/registration/LinkRequestListScreen';

@@ -1,0 +1,1 @@
+export { StudyDetailScreen as default } from '@/features/studies/StudyDetailScreen';

@@ -1,0 +1,1 @@
+export { StudyListScreen as default } from '@/features/studies/StudyListScreen';

@@ -1,0 +1,1 @@
+export { InvitationFormScreen as default } from '@/features/team/InvitationFormScreen';

@@ -1,0 +1,1 @@
+export { LinkRequestFormScreen as default } from '@/features/registration/LinkRequestFormScreen';

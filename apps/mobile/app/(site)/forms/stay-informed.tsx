@@ -1,0 +1,1 @@
+export { StayInformedScreen as default } from '@/features/registration/StayInformedScreen';

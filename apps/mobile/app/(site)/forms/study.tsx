@@ -1,0 +1,1 @@
+export { StudyFormScreen as default } from '@/features/studies/StudyFormScreen';

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CenteredScreen } from '@/ui/CenteredScreen';
+import { IconCircle } from '@/ui/IconCircle';
+import type { IconName } from '@/ui/icons';
+import { Logo } from '@/ui/Logo';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
+interface OnboardingScreenProps {
+  /** Replaces the logo. */
+  icon?: IconName;
+  title: string;
+  message: string;
+  children: ReactNode;
+}
+
+/** The frame of every screen before a site. */
+export function OnboardingScreen({ icon, title, message, children }: OnboardingScreenProps): ReactNode {
+  return (
+    <CenteredScreen>
+      <View style={styles.header}>
+        {icon ? <IconCircle icon={icon} size={72} /> : <Logo />}
+        <Text
+          role="heading"
+          variant={icon ? 'title' : 'display'}
+          color="primary"
+          isCentered
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <Text color="textSecondary" isCentered style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {children}
+    </CenteredScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', marginBottom: spacing.lg, paddingHorizontal: spacing.md },
+  title: { marginTop: spacing.md, marginBottom: spacing.xs },
+  message: { alignSelf: 'stretch' },
+});

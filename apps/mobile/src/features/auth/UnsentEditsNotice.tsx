@@ -1,0 +1,28 @@
+import { formatCount } from '@graftline/clinical';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { countUnsentEdits } from '@/sync/count-unsent-edits';
+import { Notice } from '@/ui/Notice';
+
+async function describeUnsentEdits(): Promise<string | null> {
+  try {
+    const counts = Object.values(await countUnsentEdits(AsyncStorage));
+    const totalCount = counts.reduce((sum, count) => sum + count, 0);
+    if (totalCount === 0) return null;
+    return `${formatCount(totalCount, 'unsent change')} on this phone will sync when ${counts.length === 1 ? 'the author signs' : 'the authors sign'} in again.`;
+  } catch {
+    return 'This phone may hold unsent changes, but they could not be counted.';
+  }
+}
+
+/** Shows only a count, since the person at the sign-in screen may not be the author. */
+export function UnsentEditsNotice(): ReactNode {
+  const [message, setMessage] = useState<string | null>(null);
+
+  useEffect(() => {
+    void describeUnsentEdits().then(setMessage);
+  }, []);
+
+  return message !== null && <Notice icon="pending" message={message} />;
+}

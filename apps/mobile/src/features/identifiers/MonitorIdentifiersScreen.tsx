@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { NoPermissionScreen } from '@/features/settings/NoPermissionScreen';
+
+export function MonitorIdentifiersScreen(): ReactNode {
+  return (
+    <NoPermissionScreen
+      title="Patient identifiers"
+      message="A monitor sees subject IDs and initials, never MRNs or birth dates."
+    />
+  );
+}

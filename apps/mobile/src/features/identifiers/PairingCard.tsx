@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { describeError } from '@/api/error-messages';
+import { expoCryptoPrimitives } from '@/crypto/expo-crypto-primitives';
+import { generateUnlockCode } from '@/crypto/unlock-code';
+import { useSessionStore } from '@/session/SessionContext';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { CardHeader } from '@/ui/CardHeader';
+import { Notice } from '@/ui/Notice';
+
+import { PairingCodeSheet } from './PairingCodeSheet';
+
+export function PairingCard(): ReactNode {
+  const store = useSessionStore();
+  const pairing = useMutation({
+    async mutationFn() {
+      const code = generateUnlockCode(expoCryptoPrimitives);
+      await store.registerUnlockCode('pairing', code);
+      return code;
+    },
+  });
+
+  return (
+    <Card>
+      <CardHeader
+        title="Unlock a colleague’s phone"
+        subtitle="They read a code off this screen and type it on theirs. Both phones need a connection."
+      />
+      {pairing.isError && <Notice tone="error" message={describeError(pairing.error)} />}
+      <Button label="Show pairing code" isLoading={pairing.isPending} onPress={() => pairing.mutate()} />
+      {pairing.isSuccess && (
+        <PairingCodeSheet
+          code={pairing.data}
+          createdAtMs={pairing.submittedAt}
+          onRenew={() => pairing.mutate()}
+          onClose={pairing.reset}
+        />
+      )}
+    </Card>
+  );
+}

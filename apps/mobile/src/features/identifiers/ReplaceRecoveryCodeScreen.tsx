@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from 'react';
+
+import { ConnectionError } from '@/api/api-errors';
+import { describeError } from '@/api/error-messages';
+import { expoCryptoPrimitives } from '@/crypto/expo-crypto-primitives';
+import { generateUnlockCode } from '@/crypto/unlock-code';
+import { NoPermissionScreen } from '@/features/settings/NoPermissionScreen';
+import { useSessionStore } from '@/session/SessionContext';
+import { useCurrentMember } from '@/session/useCurrentMember';
+import { useIdentifierCipher } from '@/session/useIdentifierCipher';
+import { FieldGroup } from '@/ui/form/FieldGroup';
+import { FormScreen } from '@/ui/form/FormScreen';
+import { Notice } from '@/ui/Notice';
+
+import { RecoveryCodeFields } from './RecoveryCodeFields';
+import { useRecoveryCodeForm } from './useRecoveryCodeForm';
+
+const TITLE = 'Replace recovery code';
+
+function describeReplacementError(error: unknown): string {
+  const message = describeError(error);
+  return error instanceof ConnectionError ? `${message} Keep both codes until this succeeds.` : message;
+}
+
+/** Shows the new code before sending it, so that a lost reply cannot leave the site with a code nobody has. */
+export function ReplaceRecoveryCodeScreen(): ReactNode {
+  const store = useSessionStore();
+  const { isAdmin } = useCurrentMember();
+  const isLocked = useIdentifierCipher() === null;
+  const form = useRecoveryCodeForm();
+  const [code] = useState(() => generateUnlockCode(expoCryptoPrimitives));
+  if (!isAdmin || isLocked)
+    return <NoPermissionScreen title={TITLE} message="Only an admin can do this, on an unlocked phone." />;
+
+  return (
+    <FormScreen
+      title={TITLE}
+      form={form}
+      submitLabel="Replace code"
+      successMessage="Recovery code replaced"
+      onSubmit={() => store.registerUnlockCode('recovery', code)}
+      getErrorMessage={describeReplacementError}
+    >
+      <FieldGroup title="New recovery code">
+        <RecoveryCodeFields form={form} code={code} />
+      </FieldGroup>
+      <Notice message="This code takes the old one’s place when you tap Replace code. Unlocked phones stay unlocked." />
+    </FormScreen>
+  );
+}

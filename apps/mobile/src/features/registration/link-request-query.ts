@@ -1,0 +1,1 @@
+export const LINK_REQUEST_QUERY_KEY = ['linkRequests'];

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { useSyncStatus } from '@/sync/useSyncStatus';
+import { DetailScreen } from '@/ui/DetailScreen';
+import { EmptyState } from '@/ui/EmptyState';
+import { SkeletonList } from '@/ui/SkeletonList';
+
+export function MissingStudyScreen({ title }: { title: string }): ReactNode {
+  const { hasCompletedFirstSync, isOffline } = useSyncStatus();
+  return (
+    <DetailScreen title={title}>
+      {hasCompletedFirstSync || isOffline ? (
+        <EmptyState
+          icon="study"
+          title="Not on this phone"
+          message="Your site’s studies arrive when this phone syncs."
+        />
+      ) : (
+        <SkeletonList />
+      )}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,87 @@
+import { ACUTE_CRITERIA_LABELS } from '@graftline/clinical';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { describeError } from '@/api/error-messages';
+import { throwAtField } from '@/features/auth/throw-at-field';
+import { useApiClient } from '@/session/useApiClient';
+import type { Study } from '@/sync/local-records';
+import { useSiteDirectory } from '@/sync/useSiteDirectory';
+import { useSyncEngine } from '@/sync/useSyncEngine';
+import { ChoiceField } from '@/ui/form/ChoiceField';
+import { FieldGroup } from '@/ui/form/FieldGroup';
+import { FormScreen } from '@/ui/form/FormScreen';
+import { TextField } from '@/ui/form/TextField';
+import { Notice } from '@/ui/Notice';
+
+import { ACUTE_CRITERIA_DESCRIPTIONS } from './acute-criteria';
+import { acuteCriteriaSchema, createStudySchema, type StudyValues } from './study-schema';
+
+const CRITERIA_OPTIONS = acuteCriteriaSchema.options.map((value) => ({
+  value,
+  label: ACUTE_CRITERIA_LABELS[value],
+}));
+
+/** Edits `study`, or adds one without it. */
+export function StudyForm({ study }: { study?: Study }): ReactNode {
+  const api = useApiClient();
+  const engine = useSyncEngine();
+  const otherStudies = useSiteDirectory().studies.filter(({ id }) => id !== study?.id);
+  const form = useForm({
+    resolver: zodResolver(createStudySchema(otherStudies.map(({ name }) => name))),
+    defaultValues: {
+      name: study?.name ?? '',
+      protocolNo: study?.protocolNo ?? '',
+      acuteCriteria: study?.acuteCriteria ?? 'seattle',
+    },
+  });
+  const acuteCriteria = useWatch({ control: form.control, name: 'acuteCriteria' });
+
+  async function saveStudy(body: StudyValues): Promise<void> {
+    const request = study
+      ? api.patch('/studies/{studyId}', { path: { studyId: study.id }, body })
+      : api.post('/studies', { body });
+    await request.catch(throwAtField);
+    await engine.syncNow();
+  }
+
+  return (
+    <FormScreen
+      title={study ? 'Edit study' : 'Add study'}
+      form={form}
+      submitLabel="Save study"
+      successMessage="Study saved"
+      onSubmit={saveStudy}
+      getErrorMessage={describeError}
+    >
+      <FieldGroup>
+        <TextField
+          control={form.control}
+          name="name"
+          label="Study name"
+          autoCapitalize="words"
+          nextField="protocolNo"
+        />
+        <TextField
+          control={form.control}
+          name="protocolNo"
+          label="Protocol number (optional)"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          isMono
+        />
+        <ChoiceField
+          control={form.control}
+          name="acuteCriteria"
+          label="Acute GVHD criteria"
+          options={CRITERIA_OPTIONS}
+          hint={ACUTE_CRITERIA_DESCRIPTIONS[acuteCriteria]}
+        />
+      </FieldGroup>
+      {study && acuteCriteria !== study.acuteCriteria && (
+        <Notice message="The new criteria apply to new assessments. Saved ones keep their criteria and grade." />
+      )}
+    </FormScreen>
+  );
+}
