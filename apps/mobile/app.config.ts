@@ -33,6 +33,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    ['./plugins/with-launch-background', { color: BRAND_COLOR }],
+    './plugins/with-secure-window',
     './plugins/with-storage-size',
   ],
   extra: { apiUrl: process.env.GRAFTLINE_API_URL, sentryDsn: process.env.GRAFTLINE_SENTRY_DSN },

@@ -2,10 +2,12 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
 import { App } from '@/App';
-import { readAppConfiguration } from '@/device/read-app-configuration';
 import { expoDeviceServices } from '@/device/expo/expo-device-services';
+import { readAppConfiguration } from '@/device/read-app-configuration';
+import { startCrashReports } from '@/device/sentry/start-crash-reports';
 
 const configuration = readAppConfiguration();
+startCrashReports(configuration.sentryDsn);
 
 function PhoneApp(): ReactElement {
   return <App services={expoDeviceServices} configuration={configuration} />;

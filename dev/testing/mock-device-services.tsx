@@ -27,6 +27,7 @@ export function createMockDeviceServices(): DeviceServices {
     documents,
     mailComposer: { isAvailable: jest.fn(async () => true), openDraft: jest.fn(async () => undefined) },
     haptics: { signalSave: jest.fn(), signalStrike: jest.fn() },
+    reportCrash: jest.fn(),
     DatePicker: TypedDatePicker,
   };
 }

@@ -4,6 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppConfigurationContext, type AppConfiguration } from '@/device/AppConfigurationContext';
 import type { DeviceServices } from '@/device/device-services';
 import { DeviceServicesContext } from '@/device/DeviceServicesContext';
+import { CrashBoundary } from '@/features/crash/CrashBoundary';
+import { AppSwitcherCover } from '@/features/privacy/AppSwitcherCover';
 
 /** What an entry point passes to the app. */
 export interface AppDependencies {
@@ -19,7 +21,10 @@ export function AppProviders({
   return (
     <AppConfigurationContext value={configuration}>
       <DeviceServicesContext value={services}>
-        <GestureHandlerRootView>{children}</GestureHandlerRootView>
+        <GestureHandlerRootView>
+          <CrashBoundary onCrash={services.reportCrash}>{children}</CrashBoundary>
+          <AppSwitcherCover />
+        </GestureHandlerRootView>
       </DeviceServicesContext>
     </AppConfigurationContext>
   );

@@ -24,5 +24,6 @@ export const browserDeviceServices: DeviceServices = {
       }),
   },
   haptics: { signalSave: () => undefined, signalStrike: () => undefined },
+  reportCrash: (error) => window.reportError(error),
   DatePicker: BrowserDatePicker,
 };

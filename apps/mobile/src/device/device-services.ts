@@ -66,6 +66,7 @@ export interface DeviceServices {
   documents: DocumentService;
   mailComposer: MailComposer;
   haptics: Haptics;
+  reportCrash(error: unknown): void;
   /** The platform's inline calendar. */
   DatePicker: ComponentType<DatePickerProps>;
 }

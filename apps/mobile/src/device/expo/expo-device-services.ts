@@ -1,3 +1,5 @@
+import { captureException } from '@sentry/react-native';
+
 import type { DeviceServices } from '../device-services';
 import { expoDocuments } from './expo-documents';
 import { expoHaptics } from './expo-haptics';
@@ -10,5 +12,6 @@ export const expoDeviceServices: DeviceServices = {
   documents: expoDocuments,
   mailComposer: expoMailComposer,
   haptics: expoHaptics,
+  reportCrash: captureException,
   DatePicker: PlatformDatePicker,
 };
