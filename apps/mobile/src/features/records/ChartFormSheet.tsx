@@ -1,0 +1,16 @@
+import { type ReactNode } from 'react';
+import { type FieldValues } from 'react-hook-form';
+
+import { FormSheet, type FormSheetProps } from '@/ui/form/FormSheet';
+
+import { type EditSubmission, useSubmitEdits } from './useSubmitEdits';
+
+/** A `FormSheet` that saves to the outbox. */
+export function ChartFormSheet<Values extends FieldValues, Output>({
+  buildEdits,
+  confirmSave,
+  ...formProps
+}: EditSubmission<Output> & Omit<FormSheetProps<Values, Output>, 'onSubmit'>): ReactNode {
+  const { onSubmit } = useSubmitEdits(buildEdits, confirmSave);
+  return <FormSheet {...formProps} onSubmit={onSubmit} />;
+}

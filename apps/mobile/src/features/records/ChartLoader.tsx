@@ -1,0 +1,31 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode } from 'react';
+
+import { type PatientChart } from '@/sync/local-records';
+import { usePatientChart } from '@/sync/usePatientChart';
+import { DetailScreen } from '@/ui/DetailScreen';
+import { QueryView } from '@/ui/QueryView';
+
+import { MissingRecordScreen } from './MissingRecordScreen';
+
+export interface ChartLoaderProps {
+  /** The header's title in the loading, error and missing states. */
+  title: string;
+  /** Renders the whole screen, header included. */
+  children: (chart: PatientChart) => ReactNode;
+}
+
+/** Loads the chart of the route's `patientId`. */
+export function ChartLoader({ title, children }: ChartLoaderProps): ReactNode {
+  const { patientId } = useLocalSearchParams<{ patientId: string }>();
+  const chartQuery = usePatientChart(patientId);
+
+  if (chartQuery.data === undefined) {
+    return (
+      <DetailScreen title={title}>
+        <QueryView query={chartQuery}>{() => null}</QueryView>
+      </DetailScreen>
+    );
+  }
+  return chartQuery.data === null ? <MissingRecordScreen title={title} /> : children(chartQuery.data);
+}

@@ -1,0 +1,70 @@
+import { formatDate } from '@graftline/clinical';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { buildStrikeEdit } from '@/sync/edits';
+import { type Patient } from '@/sync/local-records';
+import { Column } from '@/ui/Column';
+import { SuggestedTextField } from '@/ui/form/SuggestedTextField';
+import { GradeTile } from '@/ui/GradeTile';
+import { InsetPanel } from '@/ui/InsetPanel';
+import { Text } from '@/ui/Text';
+
+import { ChartFormSheet } from './ChartFormSheet';
+import { formatPatientLabel } from './patient-label';
+import { createStrikeSchema } from './strike-schema';
+import { STRIKE_WORDING, type StrikeTarget } from './strike-target';
+import { useMrnCheck } from './useMrnCheck';
+
+interface StrikeSheetProps {
+  patient: Patient;
+  target: StrikeTarget;
+  onClose: () => void;
+  onStruck?: () => void;
+}
+
+export function StrikeSheet({ patient, target, onClose, onStruck }: StrikeSheetProps): ReactNode {
+  const { label, consequence, suggestedReasons } = STRIKE_WORDING[target.table];
+  const mrnCheck = useMrnCheck(patient);
+  const form = useForm({
+    resolver: zodResolver(createStrikeSchema(mrnCheck)),
+    defaultValues: { reason: '' },
+  });
+  const patientLabel = formatPatientLabel(patient);
+
+  return (
+    <ChartFormSheet
+      title={label}
+      message={`${consequence} This cannot be undone.`}
+      form={form}
+      buildEdits={({ reason }) => [buildStrikeEdit(target.table, target.record, reason)]}
+      submitLabel={label}
+      submitIcon="strike"
+      successMessage="Struck and kept in the audit trail"
+      isDestructive
+      onClose={onClose}
+      onSaved={onStruck}
+    >
+      <InsetPanel>
+        {target.tile && <GradeTile {...target.tile} />}
+        <Column isFlexible>
+          <Text variant="row" numberOfLines={3}>
+            {target.title}
+          </Text>
+          {target.table !== 'patients' && (
+            <Text variant="meta">
+              {target.date ? `${formatDate(target.date)} · ${patientLabel}` : patientLabel}
+            </Text>
+          )}
+        </Column>
+      </InsetPanel>
+      <SuggestedTextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        suggestions={suggestedReasons}
+      />
+    </ChartFormSheet>
+  );
+}

@@ -1,0 +1,62 @@
+import { type CalendarDate } from '@graftline/clinical';
+
+import { type LocalRecord, type RecordTable } from '@/sync/local-records';
+
+/** A record, with the description by which the user recognizes it before striking it. */
+export interface StrikeTarget {
+  table: RecordTable;
+  record: LocalRecord;
+  title: string;
+  date?: CalendarDate;
+  tile?: { label: string | number; severity: number | null };
+}
+
+interface StrikeWording {
+  label: string;
+  consequence: string;
+  suggestedReasons: string[];
+}
+
+const SINGLE_RECORD_CONSEQUENCE = 'It stays in the record, crossed out, with your name and reason.';
+
+const ASSESSMENT_WORDING: StrikeWording = {
+  label: 'Strike assessment',
+  consequence: SINGLE_RECORD_CONSEQUENCE,
+  suggestedReasons: ['Wrong patient', 'Wrong value', 'Duplicate'],
+};
+
+export const STRIKE_WORDING: Record<RecordTable, StrikeWording> = {
+  patients: {
+    label: 'Strike patient',
+    consequence:
+      'The patient leaves the list and every report. Their records stay in the audit trail, with your name and reason.',
+    suggestedReasons: ['Enrolled in error', 'Duplicate'],
+  },
+  toxicities: {
+    label: 'Strike toxicity',
+    consequence:
+      'It stays in the record with its scores and comments, crossed out, with your name and reason.',
+    suggestedReasons: ['Wrong patient', 'Wrong term', 'Duplicate'],
+  },
+  scoreEntries: {
+    label: 'Strike score',
+    consequence: SINGLE_RECORD_CONSEQUENCE,
+    suggestedReasons: ['Wrong patient', 'Wrong grade', 'Duplicate'],
+  },
+  comments: {
+    label: 'Strike comment',
+    consequence: `${SINGLE_RECORD_CONSEQUENCE} Reports leave out its text.`,
+    suggestedReasons: ['Wrong patient', 'Incorrect', 'Duplicate'],
+  },
+  acuteAssessments: ASSESSMENT_WORDING,
+  chronicAssessments: ASSESSMENT_WORDING,
+  drugCourses: {
+    label: 'Strike dose',
+    consequence: SINGLE_RECORD_CONSEQUENCE,
+    suggestedReasons: ['Wrong patient', 'Wrong dose', 'Duplicate'],
+  },
+};
+
+export function getStrikeLabel(table: RecordTable): string {
+  return STRIKE_WORDING[table].label;
+}
