@@ -1,0 +1,1 @@
+export { AdverseEventScreen as default } from '@/features/adverse-events/detail/AdverseEventScreen';

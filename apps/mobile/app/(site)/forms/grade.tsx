@@ -1,0 +1,1 @@
+export { NewGradeScreen as default } from '@/features/adverse-events/forms/NewGradeScreen';

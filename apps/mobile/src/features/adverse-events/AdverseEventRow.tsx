@@ -1,0 +1,91 @@
+import {
+  ATTRIBUTION_LABELS,
+  findInconsistencies,
+  formatDate,
+  formatGrade,
+  formatSaeCountdown,
+  getSaeDeadline,
+  isActive,
+} from '@graftline/clinical';
+import { router } from 'expo-router';
+import { type ReactNode } from 'react';
+
+import { getRecordHref } from '@/features/records/record-routes';
+import { type Toxicity } from '@/sync/local-records';
+import { Badge } from '@/ui/Badge';
+import { Card } from '@/ui/Card';
+import { Column } from '@/ui/Column';
+import { Row } from '@/ui/Row';
+import { SeverityBadge } from '@/ui/SeverityBadge';
+import { describeSyncState, SyncMark } from '@/ui/SyncMark';
+import { Text } from '@/ui/Text';
+
+import { type AdverseEvent } from './adverse-event';
+
+interface Flag {
+  label: string;
+  tone: 'neutral' | 'info' | 'error';
+}
+
+export function AdverseEventRow({ event, now }: { event: AdverseEvent; now: Date }): ReactNode {
+  const { toxicity, displayTerm, latestGrade } = event;
+  const { id: recordId, patientId, syncState } = toxicity;
+  const isStruck = !isActive(toxicity);
+  const gradeLabel = formatGrade(event.displayGrade);
+  const subtitle = describeToxicity(toxicity);
+  const flags = isStruck ? [] : listFlags(event, now);
+  const spokenParts = [
+    displayTerm,
+    gradeLabel,
+    ...flags.map((flag) => flag.label),
+    subtitle,
+    describeSyncState(syncState),
+  ];
+
+  return (
+    <Card
+      severity={latestGrade}
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      onPress={() =>
+        router.navigate(getRecordHref({ table: 'toxicities', patientId, recordId, parentId: null }))
+      }
+    >
+      <Row>
+        <Column gap={2} isFlexible>
+          <Row gap={6} isWrapping>
+            <Text variant="row" isStruck={isStruck}>
+              {displayTerm}
+            </Text>
+            {flags.map((flag) => (
+              <Badge key={flag.label} {...flag} />
+            ))}
+          </Row>
+          <Text variant="meta" numberOfLines={2}>
+            {subtitle}
+          </Text>
+          <SyncMark state={syncState} />
+        </Column>
+        <SeverityBadge label={gradeLabel} severity={latestGrade} isStruck={isStruck} />
+      </Row>
+    </Card>
+  );
+}
+
+function describeToxicity(toxicity: Toxicity): string {
+  if (!isActive(toxicity)) return `Struck: ${toxicity.struckReason}`;
+  const onset = formatDate(toxicity.onsetDate);
+  const dates =
+    toxicity.resolvedDate === null ? `Onset ${onset}` : `${onset} to ${formatDate(toxicity.resolvedDate)}`;
+  return `${ATTRIBUTION_LABELS[toxicity.attribution]} · ${dates}`;
+}
+
+function listFlags({ toxicity, scores }: AdverseEvent, now: Date): Flag[] {
+  const deadline = getSaeDeadline(toxicity);
+  const flags: Flag[] = [];
+  if (deadline !== null) flags.push({ label: `SAE ${formatSaeCountdown(deadline, now)}`, tone: 'error' });
+  else if (toxicity.serious) flags.push({ label: 'Serious', tone: 'info' });
+  if (toxicity.presentAtBaseline) flags.push({ label: 'Baseline', tone: 'neutral' });
+  if (findInconsistencies(toxicity, scores).length > 0)
+    flags.push({ label: 'Needs correction', tone: 'error' });
+  return flags;
+}

@@ -1,0 +1,13 @@
+import { type ReactNode } from 'react';
+
+import { Notice } from '@/ui/Notice';
+
+export function UnsentSaeNotice(): ReactNode {
+  return (
+    <Notice
+      tone="error"
+      icon="warning"
+      message="No one has been alerted yet: the serious event has not synced. Tell an investigator directly."
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { COMMENT_MAX_LENGTH } from '@/features/adverse-events/forms/child-entries';
+import { CommentField } from '@/features/adverse-events/forms/CommentField';
+import { ChartFormSheet } from '@/features/records/ChartFormSheet';
+import { createRequiredTextSchema } from '@/features/records/free-text-schema';
+import { useMrnCheck } from '@/features/records/useMrnCheck';
+import { useRecordId } from '@/features/records/useRecordId';
+import { buildCreateEdit } from '@/sync/edits';
+
+import { formatEventLabel } from './event-facts';
+import { type EventSheetProps } from './event-props';
+
+export function CommentSheet({ patient, event, onClose }: EventSheetProps): ReactNode {
+  const commentId = useRecordId();
+  const mrnCheck = useMrnCheck(patient);
+  const schema = z.object({
+    comment: createRequiredTextSchema(COMMENT_MAX_LENGTH, mrnCheck, 'Write a comment.'),
+  });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: { comment: '' } });
+  const parentIds = { patientId: patient.id, toxicityId: event.toxicity.id };
+
+  return (
+    <ChartFormSheet
+      title="New comment"
+      message={formatEventLabel(event, patient)}
+      form={form}
+      buildEdits={({ comment }) => [buildCreateEdit('comments', commentId, { ...parentIds, text: comment })]}
+      submitLabel="Save comment"
+      successMessage="Comment saved"
+      onClose={onClose}
+    >
+      <FormProvider {...form}>
+        <CommentField />
+      </FormProvider>
+    </ChartFormSheet>
+  );
+}

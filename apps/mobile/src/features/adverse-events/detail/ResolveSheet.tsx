@@ -1,0 +1,56 @@
+import { hasFatalGrade, isOngoingOutcome, OUTCOME_LABELS, toCalendarDate } from '@graftline/clinical';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { buildOptions } from '@/features/adverse-events/forms/options';
+import { ChartFormSheet } from '@/features/records/ChartFormSheet';
+import { buildUpdateEdits } from '@/sync/edits';
+import { ChoiceField } from '@/ui/form/ChoiceField';
+import { DateField } from '@/ui/form/DateField';
+
+import { formatEventLabel } from './event-facts';
+import { type EventSheetProps } from './event-props';
+import { createResolveSchema } from './sheet-schemas';
+
+const OUTCOME_OPTIONS = buildOptions(['recovered', 'recoveredWithSequelae', 'unknown'], OUTCOME_LABELS);
+
+export function ResolveSheet({ patient, event, onClose }: EventSheetProps): ReactNode {
+  const [shownToxicity] = useState(event.toxicity);
+  const isFatal = hasFatalGrade(event.scores);
+  const form = useForm({
+    resolver: zodResolver(createResolveSchema(event)),
+    defaultValues: {
+      resolvedDate: toCalendarDate(new Date()),
+      outcome: isOngoingOutcome(shownToxicity.outcome) ? null : shownToxicity.outcome,
+    },
+  });
+
+  return (
+    <ChartFormSheet
+      title="Mark resolved"
+      message={formatEventLabel(event, patient)}
+      form={form}
+      buildEdits={(fields) => buildUpdateEdits('toxicities', shownToxicity, fields)}
+      submitLabel="Save as resolved"
+      successMessage="Marked resolved"
+      onClose={onClose}
+    >
+      <DateField
+        control={form.control}
+        name="resolvedDate"
+        label="Resolved"
+        hint={isFatal ? 'For a fatal event, this is the date of death.' : undefined}
+      />
+      {!isFatal && (
+        <ChoiceField
+          control={form.control}
+          name="outcome"
+          label="Outcome · Optional"
+          options={OUTCOME_OPTIONS}
+          isClearable
+        />
+      )}
+    </ChartFormSheet>
+  );
+}

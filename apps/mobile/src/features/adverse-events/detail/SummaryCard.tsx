@@ -1,0 +1,67 @@
+import { formatGrade, isActive, isOpenToxicity } from '@graftline/clinical';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { TermHeading } from '@/features/adverse-events/TermHeading';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { LabelledValue } from '@/ui/LabelledValue';
+import { Row } from '@/ui/Row';
+import { SeverityBadge } from '@/ui/SeverityBadge';
+import { SyncMark } from '@/ui/SyncMark';
+import { spacing } from '@/ui/tokens';
+
+import { describeTerm, listEventFacts } from './event-facts';
+import { type EventSectionProps } from './event-props';
+import { ReopenSheet } from './ReopenSheet';
+import { ResolveSheet } from './ResolveSheet';
+
+export function SummaryCard({ patient, event, canEdit }: EventSectionProps): ReactNode {
+  const { toxicity, displayTerm, latestGrade, displayGrade } = event;
+  const [openSheet, setOpenSheet] = useState<'resolve' | 'reopen' | null>(null);
+  const sheetProps = { patient, event, onClose: () => setOpenSheet(null) };
+  const isStruck = !isActive(toxicity);
+
+  return (
+    <Card severity={latestGrade} style={{ gap: spacing.md }}>
+      <TermHeading
+        title={displayTerm}
+        subtitle={describeTerm(event)}
+        isStruck={isStruck}
+        trailing={
+          <SeverityBadge label={formatGrade(displayGrade)} severity={latestGrade} isStruck={isStruck} />
+        }
+      />
+      <Row gap={spacing.screen} isWrapping>
+        {listEventFacts(event).map((fact) => (
+          <LabelledValue key={fact.label} {...fact} isStruck={isStruck} />
+        ))}
+      </Row>
+      <SyncMark state={toxicity.syncState} />
+      {canEdit && (
+        <Row>
+          <Button
+            label="Edit"
+            variant="outline"
+            isFlexible
+            onPress={() =>
+              router.navigate(`/forms/edit-adverse-event?patientId=${patient.id}&toxicityId=${toxicity.id}`)
+            }
+          />
+          {isOpenToxicity(toxicity) ? (
+            <Button
+              label="Mark resolved"
+              variant="outline"
+              isFlexible
+              onPress={() => setOpenSheet('resolve')}
+            />
+          ) : (
+            <Button label="Reopen" variant="outline" isFlexible onPress={() => setOpenSheet('reopen')} />
+          )}
+        </Row>
+      )}
+      {openSheet === 'resolve' && <ResolveSheet {...sheetProps} />}
+      {openSheet === 'reopen' && <ReopenSheet {...sheetProps} />}
+    </Card>
+  );
+}

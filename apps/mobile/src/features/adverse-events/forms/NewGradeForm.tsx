@@ -1,0 +1,70 @@
+import { FATAL_GRADE, toCalendarDate } from '@graftline/clinical';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+
+import { type AdverseEvent, formatGradeAndOnset } from '@/features/adverse-events/adverse-event';
+import { TermHeading } from '@/features/adverse-events/TermHeading';
+import { ChartFormScreen } from '@/features/records/ChartFormScreen';
+import { useMrnCheck } from '@/features/records/useMrnCheck';
+import { useRecordId } from '@/features/records/useRecordId';
+import { type Patient } from '@/sync/local-records';
+import { Card } from '@/ui/Card';
+import { DateField } from '@/ui/form/DateField';
+import { ListGroup } from '@/ui/ListGroup';
+import { Notice } from '@/ui/Notice';
+
+import { CommentField } from './CommentField';
+import { GradeField } from './GradeField';
+import { buildNewGradeEdits, createNewGradeSchema } from './new-grade-form';
+
+interface NewGradeFormProps {
+  patient: Patient;
+  event: AdverseEvent;
+  initialComment?: string;
+}
+
+export function NewGradeForm({ patient, event, initialComment = '' }: NewGradeFormProps): ReactNode {
+  const { toxicity, term } = event;
+  const ids = { scoreId: useRecordId(), commentId: useRecordId() };
+  const mrnCheck = useMrnCheck(patient);
+  const form = useForm({
+    resolver: zodResolver(createNewGradeSchema(toxicity, mrnCheck)),
+    defaultValues: { grade: null, assessedOn: toCalendarDate(new Date()), comment: initialComment },
+  });
+  const isFatal = useWatch({ control: form.control, name: 'grade' }) === FATAL_GRADE;
+
+  return (
+    <ChartFormScreen
+      title="New grade"
+      patient={patient}
+      form={form}
+      buildEdits={(values) => buildNewGradeEdits(toxicity, ids, values)}
+      submitLabel="Save grade"
+      successMessage="Grade saved"
+    >
+      <FormProvider {...form}>
+        <Card>
+          <TermHeading title={event.displayTerm} subtitle={formatGradeAndOnset(event)} />
+          {term === undefined ? (
+            <Notice tone="error" message={`Update Graftline to grade CTCAE ${event.ctcaeVersion} terms.`} />
+          ) : (
+            <GradeField term={term} />
+          )}
+        </Card>
+        {isFatal && !toxicity.serious && (
+          <Notice
+            icon="clock"
+            message="Saving makes this event serious and starts its 24-hour reporting period."
+          />
+        )}
+        <ListGroup>
+          <DateField control={form.control} name="assessedOn" label="Assessed" variant="row" />
+        </ListGroup>
+        <Card>
+          <CommentField />
+        </Card>
+      </FormProvider>
+    </ChartFormScreen>
+  );
+}

@@ -1,0 +1,89 @@
+import { hasFatalGrade, isActive } from '@graftline/clinical';
+import { type z } from 'zod';
+
+import { type AdverseEvent } from '@/features/adverse-events/adverse-event';
+import { createFreeTextSchema, type MrnCheck, REASON_MAX_LENGTH } from '@/features/records/free-text-schema';
+import { buildCreateEdit, buildStrikeEdit, buildUpdateEdits, type Edit } from '@/sync/edits';
+import { type ScoreEntry, type Toxicity } from '@/sync/local-records';
+
+import {
+  getCurrentMinute,
+  normalizeToxicityFields,
+  type ToxicityFields,
+  toxicityFieldsSchema,
+  type ToxicityInput,
+} from './toxicity-fields';
+import {
+  addFieldErrors,
+  findOnsetDateError,
+  findReportTimeError,
+  findResolvedDateError,
+} from './toxicity-rules';
+
+type EditedEvent = Pick<AdverseEvent, 'toxicity' | 'scores'>;
+
+interface EditEventInput extends ToxicityInput {
+  reason: string;
+}
+
+export interface EditEventValues extends ToxicityFields {
+  reason: string | null;
+}
+
+export function getEditEventDefaults(toxicity: Toxicity): EditEventInput {
+  return { ...toxicity, awareAt: toxicity.serious ? toxicity.awareAt : getCurrentMinute(), reason: '' };
+}
+
+/**
+ * Returns the score that must move with the onset to `onsetDate`: the grade at onset, when the onset becomes
+ * later. If it would reach another score, nothing moves, because their order decides the latest grade.
+ */
+export function findMovedScore({ toxicity, scores }: EditedEvent, onsetDate: string): ScoreEntry | undefined {
+  const reachedScores = scores.filter((score) => isActive(score) && score.assessedOn <= onsetDate);
+  if (onsetDate <= toxicity.onsetDate || reachedScores.length > 1) return undefined;
+  return reachedScores.find((score) => score.assessedOn === toxicity.onsetDate);
+}
+
+export function createEditEventSchema(
+  event: EditedEvent,
+  mrnCheck: MrnCheck,
+): z.ZodType<EditEventValues, EditEventInput> {
+  return toxicityFieldsSchema
+    .extend({ reason: createFreeTextSchema(REASON_MAX_LENGTH, mrnCheck) })
+    .superRefine((values, context) => {
+      const fields = normalizeToxicityFields(values, hasFatalGrade(event.scores));
+      const movedScore = findMovedScore(event, fields.onsetDate);
+      const unmovedScores = event.scores.filter((score) => score !== movedScore);
+      addFieldErrors(context, {
+        onsetDate: findOnsetDateError(fields.onsetDate, unmovedScores),
+        resolvedDate: findResolvedDateError(fields, unmovedScores),
+        reportedAt: findReportTimeError(fields),
+      });
+    });
+}
+
+/** `movedScoreId` is the id of the replacement, should a score move with the onset. */
+export function buildEditEventEdits(
+  event: EditedEvent,
+  movedScoreId: string,
+  { reason, ...enteredFields }: EditEventValues,
+): Edit[] {
+  const fields = normalizeToxicityFields(enteredFields, hasFatalGrade(event.scores));
+  const updateEdits = buildUpdateEdits('toxicities', event.toxicity, fields, reason);
+  const movedScore = findMovedScore(event, fields.onsetDate);
+  if (movedScore === undefined) return updateEdits;
+
+  // The replacement goes first, so the grade survives a rejected update. The server refuses the later onset
+  // until the old score is struck.
+  const { patientId, toxicityId, grade } = movedScore;
+  return [
+    buildCreateEdit('scoreEntries', movedScoreId, {
+      patientId,
+      toxicityId,
+      grade,
+      assessedOn: fields.onsetDate,
+    }),
+    buildStrikeEdit('scoreEntries', movedScore, 'Onset date corrected'),
+    ...updateEdits,
+  ];
+}

@@ -1,0 +1,77 @@
+import { findCtcaeTerm } from '@graftline/clinical';
+
+import {
+  buildNewEventEdits,
+  createNewEventSchema,
+  getNewEventDefaults,
+  type NewEventInput,
+} from './new-event-form';
+
+const DIARRHEA = findCtcaeTerm('5.0', '10012727')!;
+const OTHER_INFECTION = findCtcaeTerm('5.0', '10021881')!;
+const IDS = { patientId: 'patient', toxicityId: 'toxicity', scoreId: 'score', commentId: 'comment' };
+
+async function submitForm(input: Partial<NewEventInput>, term = DIARRHEA) {
+  const schema = createNewEventSchema(term, async (text) => text.includes('7700014'));
+  const values = await schema.parseAsync({
+    ...getNewEventDefaults(),
+    grade: 2,
+    attribution: 'possible',
+    onsetDate: '2026-12-13',
+    ...input,
+  });
+  return buildNewEventEdits(IDS, term, values);
+}
+
+test('a routine event is a toxicity followed by a score on its onset date', async () => {
+  expect(await submitForm({})).toMatchObject([
+    {
+      table: 'toxicities',
+      payload: { termCode: DIARRHEA.code, verbatimTerm: null, attribution: 'possible' },
+    },
+    { table: 'scoreEntries', payload: { toxicityId: 'toxicity', grade: 2, assessedOn: '2026-12-13' } },
+  ]);
+});
+
+test('a comment is saved with the event', async () => {
+  const edits = await submitForm({ comment: ' Loperamide started. ' });
+
+  expect(edits[2]).toMatchObject({ table: 'comments', payload: { text: 'Loperamide started.' } });
+});
+
+test('grade 5 makes the event serious and fatal', async () => {
+  const [toxicityEdit] = await submitForm({ grade: 5, outcome: 'recovered' });
+
+  expect(toxicityEdit?.payload).toMatchObject({
+    serious: true,
+    seriousCriteria: ['death'],
+    outcome: 'fatal',
+    awareAt: expect.any(String),
+  });
+});
+
+test('serious details are not saved once Serious is switched off', async () => {
+  const [toxicityEdit] = await submitForm({ serious: false, seriousCriteria: ['hospitalization'] });
+
+  expect(toxicityEdit?.payload).toMatchObject({ seriousCriteria: [], awareAt: null });
+});
+
+test('an "Other, specify" term needs its verbatim text', async () => {
+  await expect(submitForm({ verbatimTerm: ' ' }, OTHER_INFECTION)).rejects.toThrow('Name the event');
+});
+
+test('verbatim text cannot contain the MRN', async () => {
+  await expect(submitForm({ verbatimTerm: 'BK 7700014' }, OTHER_INFECTION)).rejects.toThrow('MRN');
+});
+
+test.each<[Partial<NewEventInput>, string]>([
+  [{ grade: null }, 'Choose a grade'],
+  [{ attribution: null }, 'Choose an attribution'],
+  [{ onsetDate: '2099-01-01' }, 'today or an earlier date'],
+  [{ resolvedDate: '2026-12-12' }, 'The onset is 13 Dec 2026'],
+  [{ outcome: 'recoveredWithSequelae' }, 'needs a resolved date'],
+  [{ outcome: 'notRecovered', resolvedDate: '2026-12-14' }, 'this event continues'],
+  [{ serious: true, awareAt: '2026-12-13T10:00:00Z', reportedAt: '2026-12-13T09:59:00Z' }, 'became aware on'],
+])('%j is refused with "%s"', async (input, expectedMessage) => {
+  await expect(submitForm(input)).rejects.toThrow(expectedMessage);
+});

@@ -1,0 +1,46 @@
+import { FATAL_GRADE } from '@graftline/clinical';
+import { z } from 'zod';
+
+import { pastDateSchema } from '@/features/records/date-schema';
+import { createFreeTextSchema, type MrnCheck } from '@/features/records/free-text-schema';
+import { buildUpdateEdits, type Edit } from '@/sync/edits';
+import { type Toxicity } from '@/sync/local-records';
+
+import {
+  buildChildEntryEdits,
+  type ChildEntryIds,
+  type ChildEntryValues,
+  COMMENT_MAX_LENGTH,
+  gradeSchema,
+} from './child-entries';
+import { getFatalFields } from './toxicity-fields';
+import { addFieldErrors, findScoreDateError } from './toxicity-rules';
+
+interface NewGradeInput {
+  grade: number | null;
+  assessedOn: string | null;
+  comment: string;
+}
+
+export function createNewGradeSchema(
+  toxicity: Toxicity,
+  mrnCheck: MrnCheck,
+): z.ZodType<ChildEntryValues, NewGradeInput> {
+  return z
+    .object({
+      grade: gradeSchema,
+      assessedOn: pastDateSchema,
+      comment: createFreeTextSchema(COMMENT_MAX_LENGTH, mrnCheck),
+    })
+    .superRefine(({ assessedOn }, context) => {
+      addFieldErrors(context, { assessedOn: findScoreDateError(assessedOn, toxicity) });
+    });
+}
+
+export function buildNewGradeEdits(toxicity: Toxicity, ids: ChildEntryIds, values: ChildEntryValues): Edit[] {
+  const impliedFields = values.grade === FATAL_GRADE ? getFatalFields(toxicity) : {};
+  return [
+    ...buildUpdateEdits('toxicities', toxicity, impliedFields, 'Grade 5 recorded'),
+    ...buildChildEntryEdits(toxicity, ids, values),
+  ];
+}
