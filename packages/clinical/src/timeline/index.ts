@@ -1,1 +1,6 @@
-export {};
+export { type TimelineRange } from './axis';
+export * from './bar-layout';
+export * from './dose-steps';
+export { type TimelineChart } from './series';
+export { type TimelineTick } from './ticks';
+export * from './timeline';
