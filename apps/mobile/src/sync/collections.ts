@@ -18,6 +18,15 @@ export function splitIntoChunks<Element>(elements: readonly Element[], chunkSize
   );
 }
 
+/** Compares by identity, and keeps the order of `elements`. */
+export function subtractElements<Element>(
+  elements: readonly Element[],
+  excludedElements: Iterable<Element>,
+): Element[] {
+  const excludedSet = new Set(excludedElements);
+  return elements.filter((element) => !excludedSet.has(element));
+}
+
 /** Compares by identity and order. */
 export function hasSameElements<Element>(first: readonly Element[], second: readonly Element[]): boolean {
   return first.length === second.length && first.every((element, index) => element === second[index]);

@@ -1,4 +1,4 @@
-import { groupBy, hasSameElements } from '../collections';
+import { subtractElements } from '../collections';
 import type { OutboxItem } from '../outbox-item';
 import type { PushResult } from '../protocol/messages';
 import type { UserStore } from '../storage/user-store';
@@ -27,7 +27,7 @@ export class Outbox {
     const journal = (await store.readValue<EntryChange[]>(JOURNAL_NAME)) ?? null;
     for (const [name, items] of journal ?? []) entries.set(name, items);
     for (const [name, items] of entries) {
-      if (!Array.isArray(items) || items.some((item) => getEntryName(item) !== name)) {
+      if (!Array.isArray(items) || items.some((item) => getEntryName(item.position) !== name)) {
         throw new Error(`Stored value ${name} is not an outbox entry`);
       }
     }
@@ -89,19 +89,13 @@ export class Outbox {
   }
 }
 
-function getEntryName(item: OutboxItem): string {
-  return `${ENTRY_PREFIX}${item.position}`;
+function getEntryName(position: number): string {
+  return `${ENTRY_PREFIX}${position}`;
 }
 
 function listEntryChanges(oldItems: OutboxItem[], newItems: OutboxItem[]): EntryChange[] {
-  const oldEntries = groupBy(oldItems, getEntryName);
-  const newEntries = groupBy(newItems, getEntryName);
-  const changes: EntryChange[] = [];
-  newEntries.forEach((items, name) => {
-    if (!hasSameElements(items, oldEntries.get(name) ?? [])) changes.push([name, items]);
-  });
-  for (const name of oldEntries.keys()) {
-    if (!newEntries.has(name)) changes.push([name, []]);
-  }
-  return changes;
+  const changedItems = [...subtractElements(oldItems, newItems), ...subtractElements(newItems, oldItems)];
+  const itemsByPosition = new Map<number, OutboxItem[]>(changedItems.map((item) => [item.position, []]));
+  for (const item of newItems) itemsByPosition.get(item.position)?.push(item);
+  return [...itemsByPosition].map(([position, items]) => [getEntryName(position), items]);
 }

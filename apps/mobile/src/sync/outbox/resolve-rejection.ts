@@ -1,3 +1,4 @@
+import { subtractElements } from '../collections';
 import type { FieldValues } from '../edits';
 import { isRejected, reissueItem, resetToPending, type OutboxItem } from '../outbox-item';
 import { findDependents } from './find-dependents';
@@ -23,6 +24,5 @@ export function correctItem(
 /** Removes a rejected or blocked item with its dependents. The server may already have an item in another state. */
 export function discardItem(items: OutboxItem[], itemId: string): OutboxItem[] {
   const roots = items.filter((item) => item.id === itemId && (isRejected(item) || item.state === 'blocked'));
-  const discardedItems = new Set([...roots, ...findDependents(items, roots)]);
-  return items.filter((item) => !discardedItems.has(item));
+  return subtractElements(items, [...roots, ...findDependents(items, roots)]);
 }

@@ -1,3 +1,4 @@
+import { subtractElements } from '../collections';
 import { isRejected, isUnsent, type OutboxItem } from '../outbox-item';
 import { findDependents } from '../outbox/find-dependents';
 import type { PushItem } from './messages';
@@ -11,12 +12,11 @@ const MAX_BATCH_BYTE_COUNT = 1_000_000;
  */
 export function selectBatch(items: OutboxItem[], blockedItemIds: ReadonlySet<string>): OutboxItem[] {
   const stoppedItems = items.filter((item) => isRejected(item) || blockedItemIds.has(item.id));
-  const waitingItems = new Set([...stoppedItems, ...findDependents(items, stoppedItems)]);
+  const waitingItems = [...stoppedItems, ...findDependents(items, stoppedItems)];
   const encoder = new TextEncoder();
   const batch: OutboxItem[] = [];
   let byteCount = 0;
-  for (const item of items) {
-    if (!isUnsent(item) || waitingItems.has(item)) continue;
+  for (const item of subtractElements(items.filter(isUnsent), waitingItems)) {
     byteCount += encoder.encode(JSON.stringify(toPushItem(item))).length;
     if (batch.length === MAX_BATCH_ITEM_COUNT || (batch.length > 0 && byteCount > MAX_BATCH_BYTE_COUNT))
       break;
