@@ -11,7 +11,7 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
 import { getRecordHref } from '@/features/records/record-routes';
-import { type Toxicity } from '@/sync/local-records';
+import { type SyncState, type Toxicity } from '@/sync/local-records';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
@@ -29,7 +29,8 @@ interface Flag {
 
 export function AdverseEventRow({ event, now }: { event: AdverseEvent; now: Date }): ReactNode {
   const { toxicity, displayTerm, latestGrade } = event;
-  const { id: recordId, patientId, syncState } = toxicity;
+  const { id: recordId, patientId } = toxicity;
+  const syncState = getWorstSyncState(event);
   const isStruck = !isActive(toxicity);
   const gradeLabel = formatGrade(event.displayGrade);
   const subtitle = describeToxicity(toxicity);
@@ -69,6 +70,12 @@ export function AdverseEventRow({ event, now }: { event: AdverseEvent; now: Date
       </Row>
     </Card>
   );
+}
+
+function getWorstSyncState({ toxicity, scores, comments }: AdverseEvent): SyncState {
+  const states = [toxicity, ...scores, ...comments].map((record) => record.syncState);
+  if (states.includes('rejected')) return 'rejected';
+  return states.includes('pending') ? 'pending' : 'synced';
 }
 
 function describeToxicity(toxicity: Toxicity): string {

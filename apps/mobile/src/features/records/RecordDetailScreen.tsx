@@ -13,7 +13,7 @@ import { useNow } from '@/ui/useNow';
 
 import { formatPatientSubtitle } from './patient-label';
 import { getAuditHref } from './record-routes';
-import { getStrikeLabel, type StrikeTarget } from './strike-target';
+import { getStrikeWording, type StrikeTarget } from './strike-target';
 import { StrikeSheet } from './StrikeSheet';
 import { useCanEdit } from './useCanEdit';
 import { useStrikeDescription } from './useStrikeDescription';
@@ -52,7 +52,11 @@ export function RecordDetailScreen({
         onPress={() => router.navigate(getAuditHref(patient.id, { table, recordId: auditRecordId }))}
       />
       {canStrike && (
-        <IconButton icon="strike" label={getStrikeLabel(table)} onPress={() => setIsStriking(true)} />
+        <IconButton
+          icon="strike"
+          label={getStrikeWording(target).label}
+          onPress={() => setIsStriking(true)}
+        />
       )}
     </>
   );

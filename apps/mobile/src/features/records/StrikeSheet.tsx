@@ -14,7 +14,7 @@ import { Text } from '@/ui/Text';
 import { ChartFormSheet } from './ChartFormSheet';
 import { formatPatientLabel } from './patient-label';
 import { createStrikeSchema } from './strike-schema';
-import { STRIKE_WORDING, type StrikeTarget } from './strike-target';
+import { getStrikeWording, type StrikeTarget } from './strike-target';
 import { useMrnCheck } from './useMrnCheck';
 
 interface StrikeSheetProps {
@@ -25,7 +25,8 @@ interface StrikeSheetProps {
 }
 
 export function StrikeSheet({ patient, target, onClose, onStruck }: StrikeSheetProps): ReactNode {
-  const { label, consequence, suggestedReasons } = STRIKE_WORDING[target.table];
+  const { label, consequence, suggestedReasons } = getStrikeWording(target);
+  const records = [target.record, ...(target.additionalRecords ?? [])];
   const mrnCheck = useMrnCheck(patient);
   const form = useForm({
     resolver: zodResolver(createStrikeSchema(mrnCheck)),
@@ -38,7 +39,7 @@ export function StrikeSheet({ patient, target, onClose, onStruck }: StrikeSheetP
       title={label}
       message={`${consequence} This cannot be undone.`}
       form={form}
-      buildEdits={({ reason }) => [buildStrikeEdit(target.table, target.record, reason)]}
+      buildEdits={({ reason }) => records.map((record) => buildStrikeEdit(target.table, record, reason))}
       submitLabel={label}
       submitIcon="strike"
       successMessage="Struck and kept in the audit trail"

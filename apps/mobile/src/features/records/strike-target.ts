@@ -6,12 +6,16 @@ import { type LocalRecord, type RecordTable } from '@/sync/local-records';
 export interface StrikeTarget {
   table: RecordTable;
   record: LocalRecord;
+  /** Records of the same table that are struck with `record`, for the same reason. */
+  additionalRecords?: LocalRecord[];
   title: string;
   date?: CalendarDate;
   tile?: { label: string | number; severity: number | null };
+  /** Replaces the table's wording. */
+  wording?: StrikeWording;
 }
 
-interface StrikeWording {
+export interface StrikeWording {
   label: string;
   consequence: string;
   suggestedReasons: string[];
@@ -25,7 +29,7 @@ const ASSESSMENT_WORDING: StrikeWording = {
   suggestedReasons: ['Wrong patient', 'Wrong value', 'Duplicate'],
 };
 
-export const STRIKE_WORDING: Record<RecordTable, StrikeWording> = {
+const STRIKE_WORDING: Record<RecordTable, StrikeWording> = {
   patients: {
     label: 'Strike patient',
     consequence:
@@ -56,6 +60,10 @@ export const STRIKE_WORDING: Record<RecordTable, StrikeWording> = {
     suggestedReasons: ['Wrong patient', 'Wrong dose', 'Duplicate'],
   },
 };
+
+export function getStrikeWording(target: StrikeTarget): StrikeWording {
+  return target.wording ?? STRIKE_WORDING[target.table];
+}
 
 export function getStrikeLabel(table: RecordTable): string {
   return STRIKE_WORDING[table].label;

@@ -2,6 +2,7 @@ import { formatDateTime, isActive } from '@graftline/clinical';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { StrikableRow } from '@/features/records/StrikableRow';
 import { useStrikeDescription } from '@/features/records/useStrikeDescription';
 import { type Comment } from '@/sync/local-records';
 import { useMemberName } from '@/sync/useMemberName';
@@ -13,7 +14,6 @@ import { spacing } from '@/ui/tokens';
 
 import { CommentSheet } from './CommentSheet';
 import { type EventSectionProps } from './event-props';
-import { StrikableRow } from './StrikableRow';
 
 export function CommentSection(props: EventSectionProps): ReactNode {
   const { patient, event, canEdit } = props;

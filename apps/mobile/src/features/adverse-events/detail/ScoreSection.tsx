@@ -2,6 +2,7 @@ import { formatDate, formatDateWithTransplantDay, isActive, sortLatestFirst } fr
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
+import { StrikableRow } from '@/features/records/StrikableRow';
 import { useStrikeDescription } from '@/features/records/useStrikeDescription';
 import { type ScoreEntry } from '@/sync/local-records';
 import { useMemberName } from '@/sync/useMemberName';
@@ -13,7 +14,6 @@ import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
 
 import { type EventSectionProps } from './event-props';
-import { StrikableRow } from './StrikableRow';
 
 export function ScoreSection(props: EventSectionProps): ReactNode {
   const { patient, event, canEdit } = props;

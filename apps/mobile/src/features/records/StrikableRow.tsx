@@ -1,8 +1,6 @@
 import { isActive } from '@graftline/clinical';
 import { type ReactNode, useState } from 'react';
 
-import { type StrikeTarget } from '@/features/records/strike-target';
-import { StrikeSheet } from '@/features/records/StrikeSheet';
 import { type Patient } from '@/sync/local-records';
 import { Column } from '@/ui/Column';
 import { IconButton } from '@/ui/IconButton';
@@ -10,6 +8,9 @@ import { LongPressArea } from '@/ui/LongPressArea';
 import { Row } from '@/ui/Row';
 import { SyncMark } from '@/ui/SyncMark';
 import { spacing } from '@/ui/tokens';
+
+import { type StrikeTarget } from './strike-target';
+import { StrikeSheet } from './StrikeSheet';
 
 interface StrikableRowProps {
   patient: Patient;
