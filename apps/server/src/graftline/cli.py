@@ -10,6 +10,9 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session, sessionmaker
 
 from graftline.api import build_api
+from graftline.audit.restore import mark_sites_restored
+from graftline.audit.verify import verify_sites
+from graftline.clock import get_system_time
 from graftline.database.engine import create_database_engine, create_session_factory
 from graftline.database.migrate import migrate_database
 from graftline.registration.subscriber_export import write_subscribers
@@ -57,6 +60,19 @@ def run_export_subscribers(_arguments: Namespace) -> None:
         write_subscribers(session, sys.stdout)
 
 
+def run_verify_audit(_arguments: Namespace) -> None:
+    """Check each site's audit chain, and that each record equals what its events produce."""
+    if problem_count := verify_sites(open_database(), sys.stdout):
+        raise SystemExit(f"Verification failed. Problems: {problem_count}")
+
+
+def run_mark_restored(_arguments: Namespace) -> None:
+    """After restoring a backup, make the phones send their recent edits again."""
+    with open_database().begin() as session:
+        site_count = mark_sites_restored(session, get_system_time())
+    print(f"Sites marked as restored: {site_count}")
+
+
 def run_openapi(_arguments: Namespace) -> None:
     """Print the OpenAPI document."""
     print(json.dumps(build_api().openapi(), indent=2))
@@ -66,6 +82,8 @@ COMMANDS: dict[str, Callable[[Namespace], None]] = {
     "migrate": run_migrate,
     "serve": run_serve,
     "worker": run_worker,
+    "verify-audit": run_verify_audit,
+    "mark-restored": run_mark_restored,
     "export-subscribers": run_export_subscribers,
     "openapi": run_openapi,
 }

@@ -1,11 +1,13 @@
 """The Celery worker's tasks and their schedule."""
 
+from functools import partial
 from typing import Any
 
 from celery import Celery
 from celery.schedules import crontab
 from sqlalchemy.exc import NoResultFound, OperationalError
 
+from graftline.alerts.delivery import deliver_due_alerts
 from graftline.auth.password_reset import build_reset_mail, issue_reset_code
 from graftline.clock import get_system_time
 from graftline.database.engine import create_database_engine, create_session_factory
@@ -18,6 +20,7 @@ from graftline.mail.queue import (
     DELIVER_LINK_REQUEST_TASK,
     DELIVER_MAIL_TASK,
     DELIVER_RESET_CODE_TASK,
+    DELIVER_SERIOUS_ALERTS_TASK,
     create_celery_app,
 )
 from graftline.mail.smtp import MailDeliveryError, send_mail
@@ -32,6 +35,7 @@ RETRY_OPTIONS: dict[str, Any] = {
     "retry_jitter": False,
     "max_retries": 150,
 }
+ALERT_SWEEP_SECONDS = 60
 
 
 def create_worker(settings: Settings) -> Celery:
@@ -59,11 +63,16 @@ def create_worker(settings: Settings) -> Celery:
             attachment = load_attachment(link_request)
         send_mail(settings, mail, attachment)
 
+    @celery.task(name=DELIVER_SERIOUS_ALERTS_TASK)
+    def deliver_serious_alerts() -> None:
+        deliver_due_alerts(database, partial(send_mail, settings), get_system_time())
+
     @celery.task(name="purge_expired_rows")
     def purge_expired_rows() -> None:
         with database.begin() as session:
             delete_expired_rows(session, get_system_time())
 
+    celery.add_periodic_task(ALERT_SWEEP_SECONDS, deliver_serious_alerts.s(), expires=ALERT_SWEEP_SECONDS)
     celery.add_periodic_task(crontab(minute=30), purge_expired_rows.s())
     return celery
 

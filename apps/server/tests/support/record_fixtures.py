@@ -7,6 +7,12 @@ from tests.support.sync import add_child, save_record
 
 
 @pytest.fixture
+def second_study_id(admin_client, study_id):
+    study = {"name": "Second Study", "protocolNo": None, "acuteCriteria": "magic"}
+    return admin_client.post("/studies", json=study).raise_for_status().json()["id"]
+
+
+@pytest.fixture
 def patient(coordinator_client, study_id):
     return save_record(coordinator_client, build_create("patients", studyId=study_id))
 

@@ -7,6 +7,7 @@ from sqlalchemy import MetaData
 from graftline.database.columns import Base
 
 PACKAGES_WITH_MODELS = [
+    "alerts",
     "audit",
     "auth",
     "records",

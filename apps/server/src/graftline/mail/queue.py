@@ -1,6 +1,7 @@
 """The API's side of the Celery queue. `graftline.worker` defines the tasks."""
 
 import logging
+from contextlib import suppress
 from dataclasses import asdict
 
 from celery import Celery
@@ -16,6 +17,7 @@ logger = logging.getLogger(__name__)
 DELIVER_MAIL_TASK = "deliver_mail"
 DELIVER_RESET_CODE_TASK = "deliver_reset_code"
 DELIVER_LINK_REQUEST_TASK = "deliver_link_request"
+DELIVER_SERIOUS_ALERTS_TASK = "deliver_serious_alerts"
 
 # With Celery's defaults, a request would wait for minutes on a broker that does not answer.
 PUBLISH_OPTIONS = {"socket_timeout": 1, "socket_connect_timeout": 1, "max_retries": 0}
@@ -45,11 +47,16 @@ class MailQueue:
     def enqueue_link_request(self, link_request_id: str) -> None:
         self._enqueue_task(DELIVER_LINK_REQUEST_TASK, link_request_id)
 
-    def _enqueue_task(self, task_name: str, argument: object) -> None:
+    def enqueue_serious_alerts(self) -> None:
+        """The alerts are in the database, so if the broker is down the worker's schedule delivers them."""
+        with suppress(ApiError):
+            self._enqueue_task(DELIVER_SERIOUS_ALERTS_TASK)
+
+    def _enqueue_task(self, task_name: str, *arguments: object) -> None:
         try:
             with self._celery.connection_for_write(transport_options=PUBLISH_OPTIONS) as connection:
                 self._celery.send_task(
-                    task_name, [argument], argsrepr="(hidden)", connection=connection, retry=False
+                    task_name, arguments, argsrepr="(hidden)", connection=connection, retry=False
                 )
         except (OperationalError, RedisError) as error:
             logger.error("Could not enqueue %s: %s", task_name, type(error).__name__)

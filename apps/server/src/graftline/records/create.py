@@ -22,7 +22,7 @@ def build_record(batch: Batch, edit: Edit) -> Record:
         "struck_reason": None,
         "struck_by": None,
         "created_by": batch.author.id,
-        "created_at": batch.now,
+        "created_at": edit.first_applied_at or batch.now,
     }
     schema: type[Record] = edit.record_type.record_schema
     return schema.model_validate(edit.values | metadata | edit.record_type.build_server_fields(batch, edit))

@@ -80,7 +80,7 @@ def build_json_object(table: Table, hidden_fields: tuple[str, ...]) -> ColumnEle
     for column in table.columns:
         field = to_camel(column.name)
         arguments += [field, null() if field in hidden_fields else convert_to_json_value(column)]
-    return func.json_object(*arguments, type_=String)
+    return func.json_object(*arguments, type_=String).label("json")
 
 
 def select_json(table: Table, site_id: str, hidden_fields: tuple[str, ...] = ()) -> Select[str]:

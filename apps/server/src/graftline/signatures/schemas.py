@@ -2,6 +2,7 @@ from typing import Annotated
 
 from pydantic import Field
 
+from graftline.auth.schemas import EnteredPassword
 from graftline.records.fields import SequenceNumber, Timestamp
 from graftline.schemas import ApiModel, UuidString
 
@@ -26,7 +27,7 @@ class ShownToxicity(ApiModel):
 
 
 class SignRequest(ApiModel):
-    password: Annotated[str, Field(max_length=256)]
+    password: EnteredPassword
     history_id: UuidString = Field(description="The history that each shownSequence belongs to.")
     toxicities: Annotated[list[ShownToxicity], Field(min_length=1, max_length=500)]
 

@@ -1,10 +1,11 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, BackgroundTasks, Query, Response
 
+from graftline.alerts.service import store_serious_alerts
 from graftline.audit.restore import check_history
 from graftline.auth.dependencies import CurrentMember
-from graftline.dependencies import CurrentTime, Database
+from graftline.dependencies import AppMailQueue, CurrentTime, Database
 from graftline.errors import ApiError, ErrorCode
 from graftline.records.batch import Batch
 from graftline.records.fields import SequenceNumber
@@ -19,7 +20,14 @@ router = APIRouter(tags=["sync"])
 
 
 @router.post("/sync")
-def push_changes(body: PushRequest, member: CurrentMember, database: Database, now: CurrentTime) -> PushReply:
+def push_changes(
+    body: PushRequest,
+    member: CurrentMember,
+    database: Database,
+    now: CurrentTime,
+    mail_queue: AppMailQueue,
+    background_tasks: BackgroundTasks,
+) -> PushReply:
     """Apply outbox items in order. An item that was accepted before changes nothing."""
     if body.user_id != member.id:
         raise ApiError(403, ErrorCode.FORBIDDEN, "userId must be the id of the signed-in user.", "userId")
@@ -27,7 +35,12 @@ def push_changes(body: PushRequest, member: CurrentMember, database: Database, n
     with database.begin() as session:
         site = lock_site(session, member.site_id)
         check_history(site, body.history_id)
-        results = push_items(Batch(session, site, member, now), items)
+        batch = Batch(session, site, member, now)
+        results = push_items(batch, items)
+        alert_count = store_serious_alerts(batch)
+    if alert_count > 0:
+        # This runs after the reply is sent, so a slow broker does not delay the phone.
+        background_tasks.add_task(mail_queue.enqueue_serious_alerts)
     return PushReply(history_id=site.history_id, server_time=now, results=results)
 
 

@@ -1,4 +1,4 @@
-"""Create the tables for clinical records, the audit trail and signatures."""
+"""Create the tables for clinical records, the audit trail, signatures and serious event alerts."""
 
 import sqlalchemy as sa
 from sqlalchemy.schema import SchemaItem
@@ -192,5 +192,17 @@ def create_review_tables() -> None:
         sa.Column("content_hash", SHA256, nullable=False),
         sa.Column("signed_sequence", sa.BigInteger, nullable=False),
         sa.UniqueConstraint("site_id", "id"),
+        reference_record("toxicity_id", "toxicities"),
+    )
+    create_table(
+        "serious_alerts",
+        sa.Column("id", UUID, primary_key=True),
+        sa.Column("site_id", UUID, nullable=False),
+        sa.Column("toxicity_id", UUID, nullable=False),
+        sa.Column("recipient_id", UUID, sa.ForeignKey("users.id"), nullable=False),
+        sa.Column("created_at", DATETIME, nullable=False),
+        sa.Column("next_attempt_at", DATETIME, index=True),
+        sa.Column("sent_at", DATETIME),
+        sa.UniqueConstraint("site_id", "toxicity_id", "recipient_id"),
         reference_record("toxicity_id", "toxicities"),
     )

@@ -1,0 +1,155 @@
+from concurrent.futures import ThreadPoolExecutor
+from io import StringIO
+
+import pytest
+from sqlalchemy import text
+
+from graftline import cli
+from graftline.audit import paging
+from graftline.audit.verify import verify_sites
+from graftline.database.columns import generate_id
+from graftline.records.models import TABLES_BY_API_NAME
+from tests.support.items import (
+    build_child_create,
+    build_confirm,
+    build_dose_change,
+    build_strike,
+    build_update,
+)
+from tests.support.statements import watch_statements
+from tests.support.sync import add_child, apply_items, list_events, post_signatures, push_items
+
+
+@pytest.fixture
+def verify_after(engine, capsys):
+    """Run SQL outside the API, expect `verify-audit` to fail, and return the problems that it prints."""
+
+    def verify_after(statement):
+        with engine.begin() as connection:
+            connection.execute(text(statement) if isinstance(statement, str) else statement)
+        with pytest.raises(SystemExit, match="Verification failed"):
+            cli.main(["verify-audit"])
+        return [line.partition(": ")[2] for line in capsys.readouterr().out.splitlines()]
+
+    return verify_after
+
+
+def test_intact_site_prints_its_last_sequence_and_hash(admin_client, capsys, score):
+    cli.main(["verify-audit"])
+
+    event = list_events(admin_client)[-1]
+    expected = f"Site {event['siteId']}: verified to event {event['sequence']}, {event['chainHash']}\n"
+    assert capsys.readouterr().out == expected
+
+
+def test_every_kind_of_change_verifies_across_pages(
+    monkeypatch, database, admin_client, investigator_client, patient, toxicity
+):
+    monkeypatch.setattr(paging, "PAGE_ROW_COUNT", 1)
+    drug_entry = add_child(admin_client, "drugCourses", patient)
+    post_signatures(investigator_client, toxicity).raise_for_status()
+    results = push_items(
+        investigator_client,
+        build_update(patient, mrnEnc=None, mrnIndex=None),
+        build_update(toxicity, onsetDate="2024-03-01", awareAt="2024-03-10T10:00:00Z"),
+        build_update(toxicity, onsetDate="2024-03-02"),
+        build_confirm(toxicity),
+        build_child_create("scoreEntries", toxicity),
+        build_strike(toxicity),
+        build_strike(toxicity, "struck twice"),
+        build_update(toxicity, serious=True),
+        build_child_create("comments", toxicity),
+        build_dose_change(drug_entry, dose=0.5),
+        build_update(drug_entry, stopDate="2024-05-01"),
+        build_dose_change(drug_entry, dose=0.25),
+    )
+
+    assert {result["outcome"] for result in results} == {"applied", "conflict"}
+    assert verify_sites(database, StringIO()) == 0
+
+
+def test_push_during_verification_is_not_a_problem(admin_client, database, toxicity):
+    unsent_items = [build_update(toxicity, serious=True)]
+
+    def push_before_events_are_read(statement):
+        if "FROM audit_events" in statement and unsent_items:
+            with ThreadPoolExecutor() as executor:
+                executor.submit(apply_items, admin_client, unsent_items.pop()).result()
+
+    with watch_statements(database, push_before_events_are_read):
+        assert (verify_sites(database, StringIO()), unsent_items) == (0, [])
+
+
+@pytest.mark.parametrize(
+    "assignment", ["new_value = '{'", "user_id = NULL", "at = at + INTERVAL 1 MICROSECOND", "is_conflict = 1"]
+)
+def test_altered_event_is_reported(verify_after, toxicity, score, assignment):
+    sequence = toxicity["sequence"]
+
+    problems = verify_after(f"UPDATE audit_events SET {assignment} WHERE sequence = {sequence}")
+
+    assert problems == [f"event {sequence} does not match its chain_hash"]
+
+
+def test_removed_first_event_is_reported(verify_after, score):
+    assert verify_after("DELETE FROM audit_events WHERE sequence = 1") == ["event 1 is missing"]
+
+
+def test_removed_last_event_is_reported(verify_after, score):
+    sequence = score["sequence"]
+
+    assert verify_after(f"DELETE FROM audit_events WHERE sequence = {sequence}") == [
+        f"event {sequence} is missing"
+    ]
+
+
+def test_emptied_trail_is_reported(verify_after, score):
+    assert verify_after("DELETE FROM audit_events") == [f"events 1 to {score['sequence']} are missing"]
+
+
+def test_removed_last_event_is_reported_if_the_sites_sequence_is_lowered_too(verify_after, score):
+    sequence = score["sequence"]
+    verify_after(f"DELETE FROM audit_events WHERE sequence = {sequence}")
+
+    problems = verify_after("UPDATE sites SET sequence = sequence - 1")
+
+    assert problems == [f"event {sequence - 1} does not match the site's sequence and last_chain_hash"]
+
+
+def test_changed_grade_is_reported(verify_after, score):
+    problems = verify_after("UPDATE score_entries SET grade = 1")
+
+    assert problems == [f"score_entries row {score['id']} differs from its audit events in grade"]
+
+
+def test_changed_signature_is_reported(verify_after, investigator_client, toxicity):
+    [signature] = post_signatures(investigator_client, toxicity).json()["signatures"]
+
+    problems = verify_after("UPDATE signatures SET signer_name = 'Admin'")
+
+    assert problems == [f"signatures row {signature['id']} differs from its audit events in signerName"]
+
+
+def test_undone_strike_is_reported(verify_after, admin_client, record):
+    apply_items(admin_client, build_strike(record))
+    table = TABLES_BY_API_NAME[record["table"]]
+
+    problems = verify_after(table.update().values(status="active"))
+
+    assert problems == [f"{table.name} row {record['id']} differs from its audit events in status"]
+
+
+def test_removed_record_is_reported(verify_after, record):
+    table = TABLES_BY_API_NAME[record["table"]]
+
+    assert verify_after(table.delete().filter_by(id=record["id"])) == [
+        f"{table.name} row {record['id']} is missing"
+    ]
+
+
+def test_added_record_is_reported(verify_after, database, score):
+    table = TABLES_BY_API_NAME["scoreEntries"]
+    with database() as session:
+        row = session.execute(table.select()).one()._asdict() | {"id": generate_id(), "created_sequence": 0}
+
+    assert verify_after(table.insert().values(row)) == [f"score_entries row {row['id']} has no audit event"]
