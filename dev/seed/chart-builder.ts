@@ -207,10 +207,16 @@ export class ChartBuilder {
     });
   }
 
-  addDoseChange(courseId: string, dose: number, startDate: string, reason: string | null = null): string {
+  addDoseChange(
+    courseId: string,
+    dose: number,
+    startDate: string,
+    reason: string | null = null,
+    fields: Partial<Schemas['DrugCoursePayload']> = {},
+  ): string {
     const latestDose = this.latestDoseByCourseId.get(courseId);
     if (latestDose === undefined) throw new Error(`courseId ${courseId} is not in this chart`);
-    const payload = { ...latestDose, dose, startDate, notes: null };
+    const payload = { ...latestDose, dose, startDate, notes: null, ...fields };
     this.latestDoseByCourseId.set(courseId, payload);
     const previousValues = { dose: latestDose.dose, unit: latestDose.unit };
     return this.addItem({

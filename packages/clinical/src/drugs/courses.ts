@@ -61,6 +61,11 @@ export function listCourses<Entry extends DoseEntry>(
   return [...entriesByCourseId.values()].map((courseEntries) => buildCourse(courseEntries, today));
 }
 
+/** Returns whether the dose applies on some day, past or future. */
+export function takesEffect({ state }: DosePeriod): boolean {
+  return state !== 'struck' && state !== 'cancelled';
+}
+
 function buildCourse<Entry extends DoseEntry>(
   entries: [Entry, ...Entry[]],
   today: CalendarDate,

@@ -42,4 +42,5 @@ export const DOSES_PER_DAY: ReadonlyMap<string, number> = new Map([
   ['Every 4 weeks', 1 / 28],
 ]);
 
-export const DRUG_FREQUENCIES = [...DOSES_PER_DAY.keys(), 'Single dose', 'As needed'];
+export const SINGLE_DOSE_FREQUENCY = 'Single dose';
+export const DRUG_FREQUENCIES = [...DOSES_PER_DAY.keys(), SINGLE_DOSE_FREQUENCY, 'As needed'];

@@ -1,4 +1,4 @@
-import { type Course, DOSES_PER_DAY, type Regimen } from '../drugs';
+import { type Course, DOSES_PER_DAY, type Regimen, takesEffect } from '../drugs';
 import { addCalendarDays, type CalendarDate } from '../values';
 import { listDaySpans } from './day-spans';
 
@@ -20,19 +20,17 @@ const OPEN_PLANNED_DAY_COUNT = 7;
  */
 export function listDoseSteps(course: Course, today: CalendarDate): DoseStep[] {
   const displayScale = measureRegimen(course.displayEntry).scale;
-  const periods = course.periods
-    .filter(({ state }) => state !== 'struck' && state !== 'cancelled')
-    .map(({ entry, endDate }) => {
-      const { startDate } = entry;
-      const { amount, scale } = measureRegimen(entry);
-      const isPlanned = startDate > today;
-      return {
-        startDate,
-        endDate: endDate ?? (isPlanned ? addCalendarDays(startDate, OPEN_PLANNED_DAY_COUNT - 1) : null),
-        amount: scale === displayScale ? amount : null,
-        isPlanned,
-      };
-    });
+  const periods = course.periods.filter(takesEffect).map(({ entry, endDate }) => {
+    const { startDate } = entry;
+    const { amount, scale } = measureRegimen(entry);
+    const isPlanned = startDate > today;
+    return {
+      startDate,
+      endDate: endDate ?? (isPlanned ? addCalendarDays(startDate, OPEN_PLANNED_DAY_COUNT - 1) : null),
+      amount: scale === displayScale ? amount : null,
+      isPlanned,
+    };
+  });
   const highestAmount = Math.max(...periods.map(({ amount }) => amount ?? 0));
 
   return listDaySpans(periods, course.startDate, today).map(({ period, startDay, endDay }) => ({

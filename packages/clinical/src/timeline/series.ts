@@ -8,7 +8,7 @@ import {
   type ToxicityState,
   type ToxicityTerm,
 } from '../adverse-events';
-import { DOSE_UNIT_LABELS, type DoseEntry, formatDose, listCourses } from '../drugs';
+import { DOSE_UNIT_LABELS, type DoseEntry, formatDose, listCourses, takesEffect } from '../drugs';
 import {
   type AcuteStages,
   CHRONIC_SEVERITIES,
@@ -118,9 +118,7 @@ export function listAdverseEventSeries(chart: TimelineChart, ctcaeVersion: strin
 /** Leaves out planned doses and planned days: the timeline shows what has happened. */
 export function listDoseSeries(chart: TimelineChart, today: CalendarDate): Series[] {
   return listCourses(chart.drugCourses, today).map(({ courseId, drug, displayEntry, periods }) => {
-    const givenPeriods = periods.filter(
-      ({ entry, state }) => state !== 'struck' && state !== 'cancelled' && entry.startDate <= today,
-    );
+    const givenPeriods = periods.filter((period) => takesEffect(period) && period.entry.startDate <= today);
     const hasOneUnit = givenPeriods.every(({ entry }) => entry.unit === displayEntry.unit);
     return {
       label: hasOneUnit ? `${drug}, ${DOSE_UNIT_LABELS[displayEntry.unit]}` : drug,

@@ -1,0 +1,1 @@
+export { DoseChangeScreen as default } from '@/features/drugs/forms/DoseChangeScreen';

@@ -1,0 +1,77 @@
+import { describeDosePeriod, formatCount, formatDose } from '@graftline/clinical';
+import { router } from 'expo-router';
+import { type ReactNode } from 'react';
+
+import { getRecordHref } from '@/features/records/record-routes';
+import { Card } from '@/ui/Card';
+import { Column } from '@/ui/Column';
+import { Pressable } from '@/ui/Pressable';
+import { describeSyncState, SyncMark } from '@/ui/SyncMark';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
+import { getCourseSyncState, getLatestEntry, listCardPeriods } from './course-entries';
+import { describeStop, formatAdministration } from './course-text';
+import { CourseActions } from './CourseActions';
+import { CourseHeading } from './CourseHeading';
+import { DoseLines } from './DoseLines';
+import { StepChart } from './StepChart';
+import { type LocalCourse } from './useCourses';
+
+interface CourseCardProps {
+  course: LocalCourse;
+  canEdit: boolean;
+  onStop: () => void;
+}
+
+export function CourseCard({ course, canEdit, onStop }: CourseCardProps): ReactNode {
+  const { courseId, state, displayEntry } = course;
+  const periods = listCardPeriods(course);
+  const syncState = getCourseSyncState(course);
+  const footnote = buildFootnote(course, course.periods.length - periods.length);
+  const href = getRecordHref({
+    table: 'drugCourses',
+    patientId: displayEntry.patientId,
+    recordId: displayEntry.id,
+    parentId: courseId,
+  });
+  const accessibleName = [
+    `${course.drug}, ${state}, ${formatDose(displayEntry)}, ${formatAdministration(displayEntry)}`,
+    ...periods.map((period) => `${formatDose(period.entry)}, ${describeDosePeriod(period)}`),
+    footnote,
+    describeSyncState(syncState),
+  ]
+    .filter(Boolean)
+    .join('. ');
+
+  return (
+    <Card style={{ gap: spacing.md }}>
+      <Pressable
+        aria-label={accessibleName}
+        onPress={() => router.navigate(href)}
+        style={{ gap: spacing.md }}
+      >
+        <CourseHeading course={course} />
+        <StepChart course={course} height={48} />
+        <Column gap={6}>
+          <DoseLines periods={periods} />
+          {footnote !== '' && <Text variant="meta">{footnote}</Text>}
+          <SyncMark state={syncState} />
+        </Column>
+      </Pressable>
+      {canEdit && (state === 'current' || state === 'planned') && (
+        <CourseActions course={course} onStop={onStop} />
+      )}
+    </Card>
+  );
+}
+
+function buildFootnote(course: LocalCourse, hiddenEntryCount: number): string {
+  if (course.state === 'struck') return `Struck: ${getLatestEntry(course).struckReason}`;
+  return [
+    describeStop(course),
+    hiddenEntryCount > 0 && formatCount(hiddenEntryCount, 'more entry', 'more entries'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

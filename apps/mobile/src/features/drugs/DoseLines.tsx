@@ -1,0 +1,42 @@
+import { describeDosePeriod, formatDose } from '@graftline/clinical';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
+import { type LocalCourse } from './useCourses';
+
+const NO_BREAK_SPACE = '\u00a0';
+
+export function DoseLines({ periods }: Pick<LocalCourse, 'periods'>): ReactNode {
+  // The font is monospaced, so doses of one length align the dates at any text size.
+  const doseLength = Math.max(...periods.map(({ entry }) => formatDose(entry).length));
+
+  return periods.map((period) => (
+    <View key={period.entry.id} style={styles.line}>
+      <Text variant="numberSmall" color={period.state === 'current' ? 'text' : 'textSecondary'}>
+        {formatDose(period.entry).padEnd(doseLength, NO_BREAK_SPACE)}
+      </Text>
+      <View style={styles.details}>
+        <Text variant="meta">{describeDosePeriod(period)}</Text>
+        {period.entry.changeReason !== null && (
+          <Text variant="meta" numberOfLines={1}>
+            {period.entry.changeReason}
+          </Text>
+        )}
+      </View>
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: spacing.lg },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,75 @@
+import { capitalizeFirstLetter, type CourseState } from '@graftline/clinical';
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { useCanEdit } from '@/features/records/useCanEdit';
+import { type PatientChart } from '@/sync/local-records';
+import { useSyncEngine } from '@/sync/useSyncEngine';
+import { Button, type ButtonAction } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { ScreenList } from '@/ui/ScreenList';
+import { ScreenScroll } from '@/ui/ScreenScroll';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { SwitchRow } from '@/ui/SwitchRow';
+
+import { buildCourseListItems, type CourseListItem } from './course-list-items';
+import { CourseCard } from './CourseCard';
+import { StopSheet } from './forms/StopSheet';
+import { type LocalCourse, useCourses } from './useCourses';
+
+export function DrugSegment({ chart }: { chart: PatientChart }): ReactNode {
+  const { patient } = chart;
+  const engine = useSyncEngine();
+  const courses = useCourses(chart);
+  const canEdit = useCanEdit(patient);
+  const [showsStruck, setShowsStruck] = useState(false);
+  // Not state of the card: saving moves the course to Past, and the list then recycles its card.
+  const [courseToStop, setCourseToStop] = useState<LocalCourse | null>(null);
+
+  const addAction: ButtonAction = {
+    label: 'Add drug',
+    icon: 'add',
+    onPress: () => router.navigate(`/forms/drug-course?patientId=${patient.id}`),
+  };
+  const sectionActions: Partial<Record<CourseState, ReactNode>> = {
+    current: canEdit && <Button {...addAction} variant="tonal" isCompact />,
+    struck: <SwitchRow label="Show struck" isOn={showsStruck} onChange={setShowsStruck} isCompact />,
+  };
+
+  function renderItem({ item }: { item: CourseListItem }): ReactElement {
+    if (item.type === 'course') {
+      return (
+        <CourseCard course={item.course} canEdit={canEdit} onStop={() => setCourseToStop(item.course)} />
+      );
+    }
+    const title = capitalizeFirstLetter(item.key);
+    return <SectionHeader title={title} count={item.courseCount} action={sectionActions[item.key]} />;
+  }
+
+  if (courses.length === 0) {
+    return (
+      <ScreenScroll onRefresh={() => engine.syncNow()}>
+        <EmptyState
+          icon="drug"
+          title="No drugs"
+          message="Each immunosuppressant recorded for this patient appears here with its dose history."
+          action={canEdit ? addAction : undefined}
+        />
+      </ScreenScroll>
+    );
+  }
+  return (
+    <>
+      <ScreenList
+        data={buildCourseListItems(courses, showsStruck)}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={renderItem}
+        onRefresh={() => engine.syncNow()}
+      />
+      {courseToStop && (
+        <StopSheet patient={patient} course={courseToStop} onClose={() => setCourseToStop(null)} />
+      )}
+    </>
+  );
+}

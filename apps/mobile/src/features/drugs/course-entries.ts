@@ -1,0 +1,26 @@
+import { type DrugCourse, type SyncState } from '@/sync/local-records';
+
+import { type LocalCourse } from './useCourses';
+
+const EARLIER_CARD_DOSE_COUNT = 2;
+const LATER_CARD_DOSE_COUNT = 1;
+
+/** The active doses around the one that a course's card is headed with, latest first. */
+export function listCardPeriods({ periods, displayEntry }: LocalCourse): LocalCourse['periods'] {
+  const activePeriods = periods.filter(({ state }) => state !== 'struck');
+  const index = activePeriods.findIndex(({ entry }) => entry === displayEntry);
+  return activePeriods
+    .slice(Math.max(0, index - EARLIER_CARD_DOSE_COUNT), index + 1 + LATER_CARD_DOSE_COUNT)
+    .reverse();
+}
+
+/** The latest active entry, planned ones included, or the latest entry of a struck course. */
+export function getLatestEntry({ activeEntries, displayEntry }: LocalCourse): DrugCourse {
+  return activeEntries.at(-1) ?? displayEntry;
+}
+
+export function getCourseSyncState({ periods }: LocalCourse): SyncState {
+  const states = periods.map(({ entry }) => entry.syncState);
+  if (states.includes('rejected')) return 'rejected';
+  return states.includes('pending') ? 'pending' : 'synced';
+}

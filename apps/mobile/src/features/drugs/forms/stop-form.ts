@@ -1,0 +1,41 @@
+import { type CalendarDate, formatDate } from '@graftline/clinical';
+import { z } from 'zod';
+
+import { createFreeTextSchema, type MrnCheck, REASON_MAX_LENGTH } from '@/features/records/free-text-schema';
+import { buildUpdateEdits, type Edit } from '@/sync/edits';
+
+import { getLatestEntry } from '../course-entries';
+import { type LocalCourse } from '../useCourses';
+import { createChoiceSchema } from './dose-fields';
+
+interface StopInput {
+  stopDate: CalendarDate | null;
+  reason: string;
+}
+
+interface StopValues {
+  stopDate: CalendarDate;
+  reason: string | null;
+}
+
+export function describeEarlyStop(startDate: CalendarDate): string {
+  return `Choose the start date, ${formatDate(startDate)}, or a later one.`;
+}
+
+export function createStopSchema(
+  { startDate }: LocalCourse,
+  mrnCheck: MrnCheck,
+): z.ZodType<StopValues, StopInput> {
+  return z.object({
+    stopDate: createChoiceSchema('Choose a date.').refine(
+      (stopDate) => stopDate >= startDate,
+      describeEarlyStop(startDate),
+    ),
+    reason: createFreeTextSchema(REASON_MAX_LENGTH, mrnCheck),
+  });
+}
+
+/** Updates one entry: the server copies its stop date to the others. */
+export function buildStopEdits(shownCourse: LocalCourse, { stopDate, reason }: StopValues): Edit[] {
+  return buildUpdateEdits('drugCourses', getLatestEntry(shownCourse), { stopDate }, reason);
+}

@@ -1,0 +1,55 @@
+import { type BarLayout, type TimelinePeriod } from '@graftline/clinical';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getSeverityColors } from '@/ui/severity';
+import { Text } from '@/ui/Text';
+import { fonts, type SeverityColors, type Theme } from '@/ui/tokens';
+import { useTheme } from '@/ui/useTheme';
+
+import { MAXIMUM_LABEL_SCALE, TRACK_HEIGHT } from './track-metrics';
+
+const BAR_GAP = 1;
+
+export function Bar({ bar: { period }, left, right, isLabelVisible }: BarLayout): ReactNode {
+  const { stripe, fill, text } = getBarColors(useTheme(), period);
+  const width = right - left - BAR_GAP;
+
+  return (
+    <View
+      style={[
+        styles.bar,
+        period.isPartial && styles.partial,
+        { left, width, zIndex: period.severity ?? 0, backgroundColor: fill, borderColor: stripe },
+      ]}
+    >
+      {isLabelVisible && (
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={MAXIMUM_LABEL_SCALE}
+          style={{ fontFamily: fonts.mono, color: text }}
+        >
+          {period.label}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function getBarColors(theme: Theme, { table, severity }: TimelinePeriod): SeverityColors {
+  if (table !== 'drugCourses') return getSeverityColors(theme, severity);
+  const { inputBorder, primarySubtle, primary } = theme.colors;
+  return { stripe: inputBorder, fill: primarySubtle, text: primary };
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    height: TRACK_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+    borderWidth: 1,
+  },
+  partial: { borderStyle: 'dashed' },
+});
