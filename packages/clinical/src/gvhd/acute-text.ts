@@ -1,12 +1,12 @@
 import { capitalizeFirstLetter, formatList, formatNumber } from '../values';
 import {
+  ACUTE_ORGANS,
   type AcuteCriteria,
   type AcuteInputs,
   type AcuteOrgan,
   type AcuteStages,
   getAcuteOrganStage,
   gradeAcuteStages,
-  isPartialAcuteAssessment,
   listUnassessedAcuteOrgans,
 } from './acute-grade';
 
@@ -51,26 +51,39 @@ export function formatAcuteGrade(overallGrade: number): string {
   return numeral;
 }
 
-/** `Rash 30% · Stool 1,200 mL/day`: the entered inputs only. */
-export function describeAcuteInputs(inputs: Omit<AcuteInputs, 'criteria'>): string {
+/** Lists what was entered for `organ`, such as `Rash 30%`. */
+export function listAcuteFindings(inputs: Omit<AcuteInputs, 'criteria'>, organ: AcuteOrgan): string[] {
   const { skinBsaPct, bilirubinMgDl, stoolMlDay, pediatricWeightKg } = inputs;
-  return [
-    skinBsaPct !== null && `Rash ${skinBsaPct}%`,
-    inputs.hasBullaeOrDesquamation && ACUTE_FINDING_LABELS.hasBullaeOrDesquamation,
-    bilirubinMgDl !== null && `Bilirubin ${bilirubinMgDl} mg/dL`,
-    stoolMlDay !== null && `Stool ${formatNumber(stoolMlDay)} mL/day`,
-    pediatricWeightKg !== null && `Child’s weight ${pediatricWeightKg} kg`,
-    inputs.upperGi && ACUTE_FINDING_LABELS.upperGi,
-    inputs.hasSeverePainOrIleus && ACUTE_FINDING_LABELS.hasSeverePainOrIleus,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const findingsByOrgan: Record<AcuteOrgan, (string | false)[]> = {
+    skin: [
+      skinBsaPct !== null && `Rash ${skinBsaPct}%`,
+      inputs.hasBullaeOrDesquamation && ACUTE_FINDING_LABELS.hasBullaeOrDesquamation,
+    ],
+    liver: [bilirubinMgDl !== null && `Bilirubin ${bilirubinMgDl} mg/dL`],
+    gi: [
+      stoolMlDay !== null && `Stool ${formatNumber(stoolMlDay)} mL/day`,
+      pediatricWeightKg !== null && `Child’s weight ${pediatricWeightKg} kg`,
+      inputs.upperGi && ACUTE_FINDING_LABELS.upperGi,
+      inputs.hasSeverePainOrIleus && ACUTE_FINDING_LABELS.hasSeverePainOrIleus,
+    ],
+  };
+  return findingsByOrgan[organ].filter((finding) => finding !== false);
 }
 
-/** `Skin and liver not assessed.` */
-export function describeUnassessedAcuteOrgans(stages: AcuteStages): string {
-  const organNames = listUnassessedAcuteOrgans(stages).map((organ) => ORGAN_NAMES_IN_SENTENCE[organ]);
-  return `${capitalizeFirstLetter(formatList(organNames))} not assessed.`;
+/** `Rash 30% · Stool 1,200 mL/day` */
+export function describeAcuteInputs(inputs: Omit<AcuteInputs, 'criteria'>): string {
+  return ACUTE_ORGANS.flatMap((organ) => listAcuteFindings(inputs, organ)).join(' · ');
+}
+
+/** `skin and GI` */
+export function formatAcuteOrgans(organs: readonly AcuteOrgan[]): string {
+  return formatList(organs.map((organ) => ORGAN_NAMES_IN_SENTENCE[organ]));
+}
+
+/** `Skin and liver not assessed.`, or null when every organ is staged. */
+export function describeUnassessedAcuteOrgans(stages: AcuteStages): string | null {
+  const organs = listUnassessedAcuteOrgans(stages);
+  return organs.length === 0 ? null : `${capitalizeFirstLetter(formatAcuteOrgans(organs))} not assessed.`;
 }
 
 /** `Set by GI stage 2. Liver not assessed.`, for an assessment with at least one staged organ. */
@@ -81,7 +94,7 @@ export function explainAcuteGrade(assessment: AcuteInputs & AcuteStages): string
   );
   return [
     causes.length > 0 ? `Set by ${formatList(causes)}.` : 'Every assessed organ is stage 0.',
-    isPartialAcuteAssessment(assessment) && describeUnassessedAcuteOrgans(assessment),
+    describeUnassessedAcuteOrgans(assessment),
     giStage === 1 && stoolMlDay === null && 'Stool volume not assessed.',
     pediatricWeightKg !== null &&
       stoolMlDay !== null &&

@@ -5,6 +5,7 @@ import {
   type ChronicOrgan,
   type ChronicScores,
   type ChronicSeverity,
+  getFev1Score,
   isPartialChronicAssessment,
   listOrganScores,
   listUnassessedChronicOrgans,
@@ -41,9 +42,10 @@ export function describeChronicScores({ scores, fev1Pct, nonGvhdOrgans }: Chroni
   return fev1Pct === null ? description : `${description} · FEV1 ${fev1Pct}%`;
 }
 
-/** `Liver and lungs not assessed.` */
-export function describeUnassessedChronicOrgans(scores: ChronicScores): string {
-  return `${capitalizeFirstLetter(formatOrgans(listUnassessedChronicOrgans(scores)))} not assessed.`;
+/** `Liver and lungs not assessed.`, or null when every organ is scored. */
+export function describeUnassessedChronicOrgans(scores: ChronicScores): string | null {
+  const organs = listUnassessedChronicOrgans(scores);
+  return organs.length === 0 ? null : `${capitalizeFirstLetter(formatOrgans(organs))} not assessed.`;
 }
 
 /**
@@ -61,6 +63,16 @@ export function explainChronicSeverity(assessment: ChronicInputs): string {
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** Says how FEV1 relates to the lung score. Null without FEV1. */
+export function explainLungScore({ scores, fev1Pct }: ChronicInputs): string | null {
+  if (fev1Pct === null) return null;
+  const fev1Score = getFev1Score(fev1Pct);
+  const bandText = `FEV1 ${fev1Pct}% is score ${fev1Score}.`;
+  return (scores.lungs ?? 0) > fev1Score
+    ? `${bandText} The higher score stands, though NIH 2014 prefers FEV1.`
+    : bandText;
 }
 
 function describeCause(assessment: ChronicInputs): string {

@@ -1,0 +1,1 @@
+export { AcuteDetailScreen as default } from '@/features/gvhd/acute/AcuteDetailScreen';

@@ -1,0 +1,1 @@
+export { ChronicDetailScreen as default } from '@/features/gvhd/chronic/ChronicDetailScreen';

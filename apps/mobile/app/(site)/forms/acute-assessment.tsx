@@ -1,0 +1,1 @@
+export { AcuteFormScreen as default } from '@/features/gvhd/acute/AcuteFormScreen';

@@ -1,0 +1,1 @@
+export { ChronicFormScreen as default } from '@/features/gvhd/chronic/ChronicFormScreen';

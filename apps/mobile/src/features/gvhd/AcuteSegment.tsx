@@ -1,0 +1,21 @@
+import { summarizeAcuteGvhd } from '@graftline/clinical';
+import { type ReactElement } from 'react';
+
+import { type PatientChart } from '@/sync/local-records';
+
+import { buildAcuteView } from './acute/acute-view';
+import { AssessmentSegment } from './AssessmentSegment';
+
+export function AcuteSegment({ chart }: { chart: PatientChart }): ReactElement {
+  return (
+    <AssessmentSegment
+      patient={chart.patient}
+      assessments={chart.acuteAssessments}
+      summary={summarizeAcuteGvhd(chart.acuteAssessments)}
+      buildView={buildAcuteView}
+      formPath="/forms/acute-assessment"
+      emptyTitle="No acute GVHD assessments"
+      emptyMessage="Stage the skin, liver and GI tract to follow the overall grade from visit to visit."
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { type CalendarDate, formatDateWithTransplantDay, isActive } from '@graftline/clinical';
+import { type ReactElement } from 'react';
+
+import { useStrikeDescription } from '@/features/records/useStrikeDescription';
+import { Badge } from '@/ui/Badge';
+import { Card } from '@/ui/Card';
+import { Column } from '@/ui/Column';
+import { Row } from '@/ui/Row';
+import { SeverityBadge } from '@/ui/SeverityBadge';
+import { describeSyncState, SyncMark } from '@/ui/SyncMark';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
+import { type AssessmentView, describeResult } from './assessment-view';
+import { openAssessment } from './open-assessment';
+
+interface AssessmentCardProps {
+  view: AssessmentView;
+  transplantDate: CalendarDate | null;
+}
+
+export function AssessmentCard({ view, transplantDate }: AssessmentCardProps): ReactElement {
+  const { record, banner, description, isPartial } = view;
+  const describeStrike = useStrikeDescription();
+  const isStruck = !isActive(record);
+  const dateText = formatDateWithTransplantDay(record.date, transplantDate);
+  const subtitle = isStruck ? describeStrike(record) : description;
+  const accessibleName = [dateText, describeResult(view), subtitle, describeSyncState(record.syncState)]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Card
+      severity={isStruck ? null : banner.severity}
+      aria-label={accessibleName}
+      onPress={() => openAssessment(view)}
+    >
+      <Row>
+        <Column gap={2} isFlexible>
+          <Text variant="row" isStruck={isStruck}>
+            {dateText}
+          </Text>
+          <Text variant="meta">{subtitle}</Text>
+          <SyncMark state={record.syncState} />
+        </Column>
+        <Column gap={spacing.xs} isCentered>
+          <SeverityBadge label={banner.result} severity={banner.severity} isStruck={isStruck} />
+          {isPartial && <Badge label="Partial" />}
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { formatDateTime, formatDateWithTransplantDay, isActive } from '@graftline/clinical';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement } from 'react';
+
+import { MissingRecordScreen } from '@/features/records/MissingRecordScreen';
+import { RecordDetailScreen } from '@/features/records/RecordDetailScreen';
+import { type PatientChart } from '@/sync/local-records';
+import { useMemberName } from '@/sync/useMemberName';
+import { Badge } from '@/ui/Badge';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+import { ResultBanner } from '@/ui/ResultBanner';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { SyncMark } from '@/ui/SyncMark';
+
+import { type AssessmentView } from './assessment-view';
+import { OrganRow } from './OrganRow';
+
+interface AssessmentDetailProps<Assessment> {
+  title: string;
+  organsHeading: string;
+  chart: PatientChart;
+  assessments: readonly Assessment[];
+  buildView: (assessment: Assessment) => AssessmentView;
+}
+
+/** Shows the one of `assessments` that the route's `assessmentId` names. */
+export function AssessmentDetail<Assessment extends AssessmentView['record']>({
+  title,
+  organsHeading,
+  chart,
+  assessments,
+  buildView,
+}: AssessmentDetailProps<Assessment>): ReactElement {
+  const { assessmentId } = useLocalSearchParams<{ assessmentId: string }>();
+  const getMemberName = useMemberName();
+  const record = assessments.find(({ id }) => id === assessmentId);
+  if (record === undefined) return <MissingRecordScreen title={title} />;
+
+  const { table, banner, isPartial, organs } = buildView(record);
+  const target = { table, record, title: `${title}: ${banner.result}`, date: record.date };
+
+  return (
+    <RecordDetailScreen title={title} chart={chart} target={target}>
+      <ResultBanner {...banner} isStruck={!isActive(record)} />
+      <ListGroup>
+        <ListRow
+          icon="calendar"
+          title={formatDateWithTransplantDay(record.date, chart.patient.transplantDate)}
+          trailing={isPartial && <Badge label="Partial" />}
+        />
+        <ListRow
+          icon="person"
+          title={getMemberName(record.createdBy)}
+          subtitle={`Entered ${formatDateTime(record.createdAt)}`}
+          trailing={<SyncMark state={record.syncState} isIconOnly />}
+        />
+      </ListGroup>
+      <SectionHeader title={organsHeading} />
+      <ListGroup>
+        {organs.map((organ) => (
+          <OrganRow key={organ.label} organ={organ} />
+        ))}
+      </ListGroup>
+    </RecordDetailScreen>
+  );
+}

@@ -1,0 +1,98 @@
+import { type AssessmentSummary, isActive, sortLatestFirst } from '@graftline/clinical';
+import { router } from 'expo-router';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { useCanEdit } from '@/features/records/useCanEdit';
+import { type Patient } from '@/sync/local-records';
+import { useSyncEngine } from '@/sync/useSyncEngine';
+import { Button, type ButtonAction } from '@/ui/Button';
+import { Column } from '@/ui/Column';
+import { EmptyState } from '@/ui/EmptyState';
+import { ScreenList } from '@/ui/ScreenList';
+import { ScreenScroll } from '@/ui/ScreenScroll';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { spacing } from '@/ui/tokens';
+
+import { type AssessmentView, describeResult } from './assessment-view';
+import { AssessmentCard } from './AssessmentCard';
+import { AssessmentGrid } from './grid/AssessmentGrid';
+
+interface AssessmentSegmentProps<Assessment> {
+  patient: Patient;
+  assessments: readonly Assessment[];
+  summary: AssessmentSummary<Assessment> | null;
+  buildView: (assessment: Assessment) => AssessmentView;
+  formPath: string;
+  emptyTitle: string;
+  emptyMessage: string;
+}
+
+type ListItem = AssessmentView | 'struckHeader';
+
+export function AssessmentSegment<Assessment extends AssessmentView['record']>({
+  patient,
+  assessments,
+  summary,
+  buildView,
+  formPath,
+  emptyTitle,
+  emptyMessage,
+}: AssessmentSegmentProps<Assessment>): ReactElement {
+  const engine = useSyncEngine();
+  const canEdit = useCanEdit(patient);
+  const [isShowingStruck, setIsShowingStruck] = useState(false);
+  const views = useMemo(
+    () => sortLatestFirst(assessments, ({ date }) => date).map(buildView),
+    [assessments, buildView],
+  );
+  const activeViews = views.filter(({ record }) => isActive(record));
+  const struckViews = views.filter(({ record }) => !isActive(record));
+
+  const items: ListItem[] = [...activeViews];
+  if (struckViews.length > 0) items.push('struckHeader');
+  if (isShowingStruck) items.push(...struckViews);
+
+  const assessAction: ButtonAction | undefined = canEdit
+    ? { label: 'Assess', icon: 'add', onPress: () => router.navigate(`${formPath}?patientId=${patient.id}`) }
+    : undefined;
+
+  const header =
+    summary === null ? (
+      <EmptyState icon="assessment" title={emptyTitle} message={emptyMessage} action={assessAction} />
+    ) : (
+      <Column gap={spacing.md}>
+        <SectionHeader
+          title={`Current ${describeResult(buildView(summary.current))}\nMaximum ${buildView(summary.maximum).banner.result}`}
+          action={assessAction && <Button {...assessAction} variant="tonal" isCompact />}
+        />
+        <AssessmentGrid views={activeViews} transplantDate={patient.transplantDate} />
+      </Column>
+    );
+
+  // A list's header cannot grow to center the empty state.
+  if (items.length === 0) return <ScreenScroll onRefresh={() => engine.syncNow()}>{header}</ScreenScroll>;
+
+  return (
+    <ScreenList
+      data={items}
+      keyExtractor={(item) => (item === 'struckHeader' ? item : item.record.id)}
+      getItemType={(item) => (item === 'struckHeader' ? item : 'assessment')}
+      renderItem={({ item }) =>
+        item === 'struckHeader' ? (
+          <SectionHeader
+            title="Struck"
+            count={struckViews.length}
+            action={
+              <SwitchRow label="Show struck" isOn={isShowingStruck} onChange={setIsShowingStruck} isCompact />
+            }
+          />
+        ) : (
+          <AssessmentCard view={item} transplantDate={patient.transplantDate} />
+        )
+      }
+      ListHeaderComponent={header}
+      onRefresh={() => engine.syncNow()}
+    />
+  );
+}

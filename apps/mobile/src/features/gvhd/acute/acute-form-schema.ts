@@ -1,0 +1,46 @@
+import { GVHD_INPUT_LIMITS, toCalendarDate } from '@graftline/clinical';
+import { z } from 'zod';
+
+import { pastDateSchema } from '@/features/records/date-schema';
+import { createNumberSchema } from '@/features/records/number-schema';
+
+/** One schema per organ, so that an invalid value in one organ leaves the live stages of the others. */
+export const acuteOrganSchemas = {
+  skin: z.object({
+    skinBsaPct: createNumberSchema(GVHD_INPUT_LIMITS.skinBsaPct),
+    hasBullaeOrDesquamation: z.boolean(),
+  }),
+  liver: z.object({
+    bilirubinMgDl: createNumberSchema(GVHD_INPUT_LIMITS.bilirubinMgDl),
+  }),
+  gi: z.object({
+    stoolMlDay: createNumberSchema(GVHD_INPUT_LIMITS.stoolMlDay),
+    upperGi: z.boolean(),
+    hasSeverePainOrIleus: z.boolean(),
+    pediatricWeightKg: createNumberSchema(GVHD_INPUT_LIMITS.pediatricWeightKg),
+  }),
+};
+
+export const acuteFindingsSchema = z.object({
+  ...acuteOrganSchemas.skin.shape,
+  ...acuteOrganSchemas.liver.shape,
+  ...acuteOrganSchemas.gi.shape,
+});
+
+export const acuteFormSchema = acuteFindingsSchema.extend({ date: pastDateSchema });
+
+export type AcuteFormInput = z.input<typeof acuteFormSchema>;
+export type AcuteFormValues = z.output<typeof acuteFormSchema>;
+
+export function createBlankAcuteForm(now: Date): AcuteFormInput {
+  return {
+    date: toCalendarDate(now),
+    skinBsaPct: '',
+    hasBullaeOrDesquamation: false,
+    bilirubinMgDl: '',
+    stoolMlDay: '',
+    upperGi: false,
+    hasSeverePainOrIleus: false,
+    pediatricWeightKg: '',
+  };
+}

@@ -1,0 +1,28 @@
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Severity, useSeverityColors } from '@/ui/severity';
+import { Text } from '@/ui/Text';
+import { radius } from '@/ui/tokens';
+
+interface GridCellProps {
+  label: string;
+  severity: Severity;
+  height: number;
+  variant: 'control' | 'number';
+}
+
+export function GridCell({ label, severity, height, variant }: GridCellProps): ReactElement {
+  const { fill, text } = useSeverityColors(severity);
+  return (
+    <View style={[styles.cell, { height, backgroundColor: fill }]}>
+      <Text variant={variant} numberOfLines={1} style={{ color: text }}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.badge },
+});

@@ -1,0 +1,73 @@
+import {
+  type CalendarDate,
+  formatDateWithTransplantDay,
+  formatDayAndMonth,
+  formatSignedDay,
+  getTransplantDay,
+} from '@graftline/clinical';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Pressable } from '@/ui/Pressable';
+import { Text } from '@/ui/Text';
+
+import { type AssessmentView, describeResult, getOrganTile } from '../assessment-view';
+import { openAssessment } from '../open-assessment';
+import { GridCell } from './GridCell';
+import { GRID_GAP, useGridRowHeights } from './useGridRowHeights';
+
+interface VisitColumnProps {
+  view: AssessmentView;
+  transplantDate: CalendarDate | null;
+  width: number;
+}
+
+export function VisitColumn({ view, transplantDate, width }: VisitColumnProps): ReactElement {
+  const heights = useGridRowHeights();
+  const { date } = view.record;
+  const year = date.slice(0, 4);
+
+  return (
+    <Pressable
+      aria-label={describeVisit(view, transplantDate)}
+      onPress={() => openAssessment(view)}
+      style={{ width, gap: GRID_GAP, paddingLeft: GRID_GAP }}
+    >
+      <View style={{ height: heights.heading, alignItems: 'center' }}>
+        <Text variant="numberSmall" numberOfLines={1}>
+          {transplantDate === null ? year : formatSignedDay(getTransplantDay(transplantDate, date))}
+        </Text>
+        <Text variant="caption" numberOfLines={1}>
+          {formatDayAndMonth(date)}
+        </Text>
+      </View>
+      <GridCell
+        label={view.shortResult}
+        severity={view.banner.severity}
+        height={heights.overall}
+        variant="control"
+      />
+      {view.organs.map((organ) => {
+        const { label, severity } = getOrganTile(organ);
+        return (
+          <GridCell
+            key={organ.label}
+            label={organ.hasNonGvhdCause ? `${label}*` : label}
+            severity={severity}
+            height={heights.organ}
+            variant="number"
+          />
+        );
+      })}
+    </Pressable>
+  );
+}
+
+function describeVisit(view: AssessmentView, transplantDate: CalendarDate | null): string {
+  const organTexts = view.organs.map(
+    ({ label, levelLabel, hasNonGvhdCause }) =>
+      `${label}: ${levelLabel}${hasNonGvhdCause ? ', another cause' : ''}`,
+  );
+  const dateText = formatDateWithTransplantDay(view.record.date, transplantDate);
+  return [`Visit on ${dateText}`, describeResult(view), ...organTexts].join('. ');
+}
