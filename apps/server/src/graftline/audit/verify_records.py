@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 from graftline.audit.models import audit_events
 from graftline.audit.paging import read_pages
 from graftline.records.fields import format_timestamp
-from graftline.records.tables import select_json
+from graftline.records.json_rows import select_json
 
 CREATING_ACTIONS = ("create", "comment", "sign")
 

@@ -5,9 +5,9 @@ from typing import Any
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
+from graftline.records.json_rows import build_rows, select_json
 from graftline.records.record_type import RecordT, RecordType
 from graftline.records.rules import MissingRecordError
-from graftline.records.tables import build_rows, select_json
 
 RecordsById = dict[str, Any]
 

@@ -10,8 +10,8 @@ from graftline.audit.chain import AuditChange, append_audit_events
 from graftline.auth.dependencies import SiteMember
 from graftline.database.columns import generate_id
 from graftline.errors import ApiError, ErrorCode
+from graftline.records.json_rows import build_rows, select_json
 from graftline.records.store import RecordStore
-from graftline.records.tables import build_rows, select_json
 from graftline.records.types.patient import PATIENT
 from graftline.records.types.score_entry import SCORE_ENTRY, ScoreEntry
 from graftline.records.types.toxicity import TOXICITY, Toxicity

@@ -2,14 +2,14 @@
 
 from datetime import datetime
 
-from sqlalchemy import Table
+from sqlalchemy import Table, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from graftline.audit.restore import check_history
 from graftline.auth.dependencies import SiteMember
 from graftline.auth.models import Role, User
+from graftline.records.json_rows import select_json
 from graftline.records.models import TABLES_BY_API_NAME
-from graftline.records.tables import select_json
 from graftline.records.types.patient import IDENTIFIER_FIELDS
 from graftline.sites.models import Site, Study
 from graftline.sites.tenancy import select_in_site
@@ -18,14 +18,28 @@ from graftline.sync.schemas import PullPageHeader
 # No two rows of a site share a sequence, so this also bounds the rows of a page.
 PAGE_SEQUENCE_COUNT = 5000
 
+PULLED_TABLES = {"studies": Study.__table__, "members": User.__table__, **TABLES_BY_API_NAME}
+LAST_SEQUENCES_QUERY = select(
+    *(
+        select(func.max(table.c.sequence)).where(table.c.site_id == bindparam("site_id")).label(name)
+        for name, table in PULLED_TABLES.items()
+    )
+)
 
-def read_records_json(session: Session, member: SiteMember, table: Table, sequences: range) -> str:
-    if not sequences:
-        return "[]"
+
+def find_changed_tables(session: Session, site: Site, since: int) -> set[str]:
+    """Return the names of the tables that changed after `since`. Most pulls need only one or two."""
+    if since == site.sequence:
+        return set()
+    last_sequences = session.execute(LAST_SEQUENCES_QUERY, {"site_id": site.id}).mappings().one()
+    return {name for name in PULLED_TABLES if (last_sequences[name] or 0) > since}
+
+
+def read_records_json(session: Session, member: SiteMember, table: Table, since: int, cursor: int) -> str:
     hidden_fields = IDENTIFIER_FIELDS if member.role == Role.MONITOR else ()
     query = (
         select_json(table, member.site_id, hidden_fields)
-        .where(table.c.sequence.between(sequences[0], sequences[-1]))
+        .where(table.c.sequence.between(since + 1, cursor))
         # gzip finds a repeated patient or toxicity id only within the last 32 KB.
         .order_by(table.c.patient_id, table.c.sequence)
     )
@@ -33,12 +47,11 @@ def read_records_json(session: Session, member: SiteMember, table: Table, sequen
 
 
 def list_changed_rows(
-    session: Session, site_id: str, model: type[Study | User], sequences: range
+    session: Session, site: Site, model: type[Study | User], since: int, cursor: int
 ) -> list[object]:
-    if not sequences:
-        return []
-    query = select_in_site(model, site_id).where(model.sequence.between(sequences[0], sequences[-1]))
-    return list(session.scalars(query))
+    return list(
+        session.scalars(select_in_site(model, site.id).where(model.sequence.between(since + 1, cursor)))
+    )
 
 
 def read_page_json(
@@ -49,17 +62,17 @@ def read_page_json(
     site = session.get_one(Site, member.site_id)
     check_history(site, history_id, since)
     cursor = min(since + PAGE_SEQUENCE_COUNT, site.sequence)
-    sequences = range(since + 1, cursor + 1)
 
-    studies = list_changed_rows(session, site.id, Study, sequences)
-    members = list_changed_rows(session, site.id, User, sequences)
-    records_json = ",".join(
-        f'"{name}":{read_records_json(session, member, table, sequences)}'
+    changed_tables = find_changed_tables(session, site, since)
+    studies = list_changed_rows(session, site, Study, since, cursor) if "studies" in changed_tables else []
+    members = list_changed_rows(session, site, User, since, cursor) if "members" in changed_tables else []
+    json_by_table = {
+        name: read_records_json(session, member, table, since, cursor) if name in changed_tables else "[]"
         for name, table in TABLES_BY_API_NAME.items()
-    )
-    if sequences:
+    }
+    if changed_tables:
         # A row that changed during those queries has moved to a later page, so this one is not the last.
-        session.refresh(site)
+        session.refresh(site, ["sequence"])
 
     header = PullPageHeader(
         history_id=site.history_id,
@@ -71,4 +84,5 @@ def read_page_json(
         studies=studies,
         members=members,
     )
+    records_json = ",".join(f'"{name}":{text}' for name, text in json_by_table.items())
     return header.model_dump_json().removesuffix("}") + ',"records":{' + records_json + "}}"

@@ -1,0 +1,57 @@
+"""Converts between table rows and the API's JSON.
+
+MySQL builds the JSON text of a row, because PyMySQL decodes each cell in Python, which would dominate a pull.
+"""
+
+from collections.abc import Iterable
+from functools import cache
+from typing import Any
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import Boolean, Column, ColumnElement, Date, Select, String, Table, literal_column, select
+
+from graftline.database.columns import UtcDateTime
+from graftline.schemas import ApiModel
+
+
+def build_value_sql(column: Column[Any]) -> str:
+    """Return the SQL expression for the JSON text of the column's value."""
+    name = f"`{column.name}`"
+    match column.type:
+        case Boolean():
+            expression = f"ELT({name} + 1, 'false', 'true')"
+        case String():
+            expression = f"JSON_QUOTE({name})"
+        case Date():
+            expression = f"""CONCAT('"', {name}, '"')"""
+        case UtcDateTime():
+            expression = f"""CONCAT('"', REPLACE({name}, ' ', 'T'), 'Z"')"""
+        case _:
+            # The text of a number or of a JSON column is JSON already.
+            expression = name
+    return f"IFNULL({expression}, 'null')"
+
+
+@cache
+def build_json_column(table: Table, hidden_fields: tuple[str, ...]) -> ColumnElement[str]:
+    """JSON_OBJECT would give the same value as this CONCAT, but takes MySQL 1.6 times as long."""
+    arguments = []
+    for index, column in enumerate(table.columns):
+        field = to_camel(column.name)
+        separator = "{" if index == 0 else ","
+        arguments.append(f"""'{separator}"{field}":'""")
+        arguments.append("'null'" if field in hidden_fields else build_value_sql(column))
+    return literal_column(f"CONCAT({', '.join(arguments)}, '}}')", String).label("json")
+
+
+def select_json(table: Table, site_id: str, hidden_fields: tuple[str, ...] = ()) -> Select[str]:
+    """Select the site's rows as JSON text, with null in `hidden_fields`."""
+    return select(build_json_column(table, hidden_fields)).where(table.c.site_id == site_id)
+
+
+def build_rows(table: Table, records: Iterable[ApiModel]) -> list[dict[str, object]]:
+    """Rename only the top-level keys: the content of a JSON column keeps the API's camelCase."""
+    column_names = {to_camel(column.name): column.name for column in table.columns}
+    return [
+        {column_names[field]: value for field, value in record.model_dump().items()} for record in records
+    ]
