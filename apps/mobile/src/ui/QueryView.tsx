@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { ApiError, ConnectionError } from '@/api/api-errors';
+
 import { EmptyState } from './EmptyState';
 import { NoPermissionState } from './NoPermissionState';
 import { SkeletonList } from './SkeletonList';
@@ -26,10 +28,10 @@ export function QueryView<Data>({
   const { data, error, refetch } = query;
   if (data !== undefined) return children(data);
   if (error === null) return skeleton;
-  if ('status' in error && error.status === 403) return <NoPermissionState />;
+  if (error instanceof ApiError && error.status === 403) return <NoPermissionState />;
 
   const retryAction = { label: 'Try again', onPress: refetch };
-  if (error.name === 'ConnectionError') {
+  if (error instanceof ConnectionError) {
     return (
       <EmptyState
         icon="offline"

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/features/settings/SettingsScreen';
+export { PatientListScreen as default } from '@/features/patients/list/PatientListScreen';

@@ -1,0 +1,8 @@
+const COMBINING_MARKS = /[\u0300-\u036F]/g;
+// Whitespace, punctuation, and the zero-width characters and dashes that pasted text carries.
+const SEPARATORS = /[\s.,·_/#\u200B-\u200D\u2010-\u2015\u2212-]/g;
+
+/** Upper-cases `text` and removes its accents and separators. Leading zeros are significant. */
+export function toSearchText(text: string): string {
+  return text.normalize('NFKD').replace(COMBINING_MARKS, '').replace(SEPARATORS, '').toUpperCase();
+}
