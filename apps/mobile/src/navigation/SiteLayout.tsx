@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { SyncProvider } from '@/features/sync/SyncProvider';
 import { MemberProvider } from '@/session/MemberProvider';
+import { ConfirmationProvider } from '@/ui/ConfirmationProvider';
 
 import { useMembershipRefresh } from './useMembershipRefresh';
 import { useStackOptions } from './useStackOptions';
@@ -17,7 +18,10 @@ export function SiteLayout(): ReactNode {
   return (
     <MemberProvider>
       <SyncProvider>
-        <SiteStack />
+        {/* A confirmation can name a patient, so it must unmount with the session. */}
+        <ConfirmationProvider>
+          <SiteStack />
+        </ConfirmationProvider>
       </SyncProvider>
     </MemberProvider>
   );

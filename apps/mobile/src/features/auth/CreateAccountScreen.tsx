@@ -43,7 +43,7 @@ export function CreateAccountScreen(): ReactNode {
           control={form.control}
           name="displayName"
           label="Name (optional)"
-          hint="Shown on your entries. Your e-mail address is used if blank."
+          hint="Shown on your entries in place of your address."
           icon="person"
           autoCapitalize="words"
           autoComplete="name"

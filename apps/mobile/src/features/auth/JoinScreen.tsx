@@ -33,11 +33,7 @@ export function JoinScreen(): ReactNode {
   }
 
   return (
-    <OnboardingScreen
-      icon="patients"
-      title="Join your team"
-      message="Use the code in your invitation e-mail."
-    >
+    <OnboardingScreen icon="patients" title="Join your team" message="Use the code in your invitation.">
       {state.status === 'signedIn' ? (
         <SignedInJoinForm key={code} initialCode={code} />
       ) : (

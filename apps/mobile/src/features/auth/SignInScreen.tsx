@@ -35,7 +35,7 @@ export function SignInScreen(): ReactNode {
       {endedSession?.reason === 'expired' && (
         <Notice
           icon="clock"
-          message="Your session has expired. Sign in again to continue. Nothing was lost."
+          message="Your session has expired. Sign in again. Your saved entries are safe."
         />
       )}
       {endedSession?.reason === 'deactivated' && (

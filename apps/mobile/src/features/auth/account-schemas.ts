@@ -18,7 +18,7 @@ export const emailSchema = z
   // Mail apps copy an address as "Name <address>" or as a mailto link.
   .transform((text) =>
     text
-      .replace(/^.*<|>\s*$|^\s*mailto:/gi, '')
+      .replace(/^[^<]*<|>\s*$|^\s*mailto:/gi, '')
       .trim()
       .toLowerCase(),
   )

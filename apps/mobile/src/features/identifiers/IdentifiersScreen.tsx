@@ -13,6 +13,7 @@ import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { ScreenScroll } from '@/ui/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
+import { spacing } from '@/ui/tokens';
 
 import { MonitorIdentifiersScreen } from './MonitorIdentifiersScreen';
 import { PairingCard } from './PairingCard';
@@ -41,7 +42,7 @@ export function IdentifiersScreen(): ReactNode {
           <Button icon="unlock" label="Unlock with a code" onPress={() => router.navigate('/forms/unlock')} />
         )}
         {isUnlocked && isAdmin && (
-          <Card>
+          <Card style={{ gap: spacing.md }}>
             <CardHeader
               title="Recovery code"
               subtitle="It unlocks a phone when no unlocked one is at hand. Replace it if it was lost or shared."

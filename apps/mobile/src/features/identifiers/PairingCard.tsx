@@ -9,6 +9,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { CardHeader } from '@/ui/CardHeader';
 import { Notice } from '@/ui/Notice';
+import { spacing } from '@/ui/tokens';
 
 import { PairingCodeSheet } from './PairingCodeSheet';
 
@@ -23,7 +24,7 @@ export function PairingCard(): ReactNode {
   });
 
   return (
-    <Card>
+    <Card style={{ gap: spacing.md }}>
       <CardHeader
         title="Unlock a colleague’s phone"
         subtitle="They read a code off this screen and type it on theirs. Both phones need a connection."

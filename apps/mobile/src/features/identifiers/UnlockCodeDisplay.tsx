@@ -27,5 +27,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.field,
     backgroundColor: colors.primarySubtle,
   },
-  code: { maxWidth: 270, fontSize: 26, lineHeight: 40, letterSpacing: 1 },
+  code: { maxWidth: 270, fontSize: 24, lineHeight: 38, letterSpacing: 1 },
 }));

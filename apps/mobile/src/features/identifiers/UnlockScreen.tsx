@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { hasErrorCode } from '@/api/api-errors';
 import { describeError } from '@/api/error-messages';
+import { UNLOCK_CODE_LENGTH } from '@/crypto/unlock-code';
 import { CodeField } from '@/features/auth/CodeField';
 import { useSessionStore } from '@/session/SessionContext';
 import { useCurrentMember } from '@/session/useCurrentMember';
@@ -48,7 +49,7 @@ export function UnlockScreen(): ReactNode {
           name="code"
           label="Pairing or recovery code"
           hint="Upper or lower case, with or without spaces."
-          placeholder="XXXX XXXX XXXX XXXX XXXX"
+          placeholder={`${UNLOCK_CODE_LENGTH} letters and digits`}
           icon={undefined}
           autoComplete="off"
           submitsForm

@@ -70,7 +70,7 @@ export function RegistrationForm({
           control={control}
           name="role"
           label="Role"
-          placeholder="Research nurse"
+          placeholder="Your job title"
           nextField="organization"
         />
         <TextField

@@ -1,8 +1,10 @@
 import { ACUTE_CRITERIA_LABELS, CTCAE_VERSION, getCtcaeDefinitionSource } from '@graftline/clinical';
 import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
 
 import { useAppConfiguration } from '@/device/AppConfigurationContext';
 import { ACUTE_CRITERIA_DESCRIPTIONS } from '@/features/studies/acute-criteria';
+import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { CardHeader } from '@/ui/CardHeader';
 import { Column } from '@/ui/Column';
@@ -15,6 +17,8 @@ import { SectionHeader } from '@/ui/SectionHeader';
 import { Span } from '@/ui/Span';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
+
+const CTCAE_URL = 'https://ctep.cancer.gov/protocolDevelopment/electronic_applications/ctc.htm';
 
 const DEFINITION_SOURCE_TEXTS = {
   nci: 'Grade definitions are NCI’s own wording.',
@@ -47,6 +51,12 @@ export function AboutScreen(): ReactNode {
             National Cancer Institute (NCI). {DEFINITION_SOURCE_TEXTS[getCtcaeDefinitionSource()]} NCI does
             not endorse Graftline.
           </Text>
+          <Button
+            variant="outline"
+            icon="link"
+            label="Open NCI’s CTCAE page"
+            onPress={() => Linking.openURL(CTCAE_URL)}
+          />
         </Card>
         <Card>
           <CardHeader title="Acute GVHD" subtitle="Chosen for each study" />

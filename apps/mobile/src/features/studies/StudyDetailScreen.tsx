@@ -53,9 +53,13 @@ export function StudyDetailScreen(): ReactNode {
         </ListGroup>
         <SectionHeader title="Grading criteria" />
         <ListGroup>
-          <ListRow icon="adverseEvent" title="Adverse events" value={`CTCAE ${study.ctcaeVersion}`} />
-          <ListRow icon="assessment" title="Acute GVHD" value={ACUTE_CRITERIA_LABELS[study.acuteCriteria]} />
-          <ListRow icon="assessment" title="Chronic GVHD" value="NIH 2014" />
+          <ListRow icon="adverseEvent" title="Adverse events" subtitle={`CTCAE ${study.ctcaeVersion}`} />
+          <ListRow
+            icon="assessment"
+            title="Acute GVHD"
+            subtitle={ACUTE_CRITERIA_LABELS[study.acuteCriteria]}
+          />
+          <ListRow icon="assessment" title="Chronic GVHD" subtitle="NIH consensus criteria, 2014" />
         </ListGroup>
       </ScreenScroll>
     </DetailScreen>
