@@ -2,6 +2,13 @@
 
 from tests.support.clients import PASSWORD
 
+LINK_REQUEST_FORM = {
+    "contactName": "IT Lead",
+    "contactEmail": "it@example.org",
+    "systemName": "Hospital EHR",
+    "message": "We need a nightly export.",
+}
+
 
 def get_error(response):
     return response.status_code, response.json()["code"]
@@ -31,12 +38,32 @@ def update_member(admin_client, member_client, **fields):
     return admin_client.patch(f"/team/members/{member_client.user_id}", json=fields)
 
 
+def create_unlock_code(client, kind, site_key):
+    return client.post("/unlock-codes", json={"kind": kind, **site_key})
+
+
+def redeem_unlock_code(client, site_key):
+    return client.post("/unlock-codes/redeem", json={"lookupId": site_key["lookupId"]})
+
+
+def send_link_request(client, attachment=None, **fields):
+    files = {"attachment": attachment} if attachment else None
+    return client.post("/link-requests", data=LINK_REQUEST_FORM | fields, files=files)
+
+
+def list_link_requests(client):
+    return client.get("/link-requests").json()["linkRequests"]
+
+
 def add_study(admin_client, name="Second Study"):
     return admin_client.post("/studies", json={"name": name}).raise_for_status().json()
 
 
-def pull_site(client):
-    return client.get("/sync", params={"since": 0}).raise_for_status().json()
+def pull_site(client, previous_pull=None):
+    params = {"since": 0}
+    if previous_pull is not None:
+        params = {"since": previous_pull["cursor"], "historyId": previous_pull["historyId"]}
+    return client.get("/sync", params=params).raise_for_status().json()
 
 
 def list_audit_events(client, entity_type):

@@ -1,0 +1,60 @@
+from tests.support.accounts import get_error, list_audit_events, pull_site, refresh_session, sign_in
+from tests.support.clients import PASSWORD, SignedInClient
+
+NEW_PASSWORD = "a new password"
+
+
+def change_password(client, current_password=PASSWORD):
+    return client.post(
+        "/auth/password", json={"currentPassword": current_password, "newPassword": NEW_PASSWORD}
+    )
+
+
+def test_changed_password_signs_in(anonymous_client, admin_client):
+    change_password(admin_client)
+
+    assert sign_in(anonymous_client, admin_client.email, NEW_PASSWORD).status_code == 200
+
+
+def test_changing_the_password_replaces_every_session(app, admin_client):
+    new_client = SignedInClient(app, change_password(admin_client).json())
+
+    assert refresh_session(new_client).status_code == 200
+    assert get_error(refresh_session(admin_client)) == (401, "invalid_token")
+
+
+def test_wrong_current_password_does_not_end_the_session(admin_client):
+    assert get_error(change_password(admin_client, "wrong")) == (403, "wrong_password")
+    assert refresh_session(admin_client).status_code == 200
+
+
+def test_name_is_stored_on_one_line(new_user_client):
+    new_user_client.patch("/profile", json={"displayName": "  Study \n Nurse "})
+
+    assert refresh_session(new_user_client).json()["user"]["displayName"] == "Study Nurse"
+
+
+def test_phones_pull_a_new_name(admin_client, monitor_client):
+    previous_pull = pull_site(admin_client)
+
+    monitor_client.patch("/profile", json={"displayName": "Sponsor Monitor"})
+
+    members = pull_site(admin_client, previous_pull)["members"]
+    assert [member["displayName"] for member in members] == ["Sponsor Monitor"]
+
+
+def test_new_name_is_audited(admin_client):
+    admin_client.patch("/profile", json={"displayName": "Site Admin"})
+
+    event = list_audit_events(admin_client, "members")[-1]
+    assert (event["field"], event["oldValue"], event["newValue"]) == (
+        "displayName",
+        '"Admin"',
+        '"Site Admin"',
+    )
+
+
+def test_profile_cannot_set_the_role(coordinator_client):
+    response = coordinator_client.patch("/profile", json={"displayName": "Coordinator", "role": "admin"})
+
+    assert get_error(response) == (422, "invalid_request")
