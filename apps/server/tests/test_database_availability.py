@@ -21,8 +21,8 @@ def client(admin_client, mysql_proxy):
         yield client
 
 
-def test_health_is_ok_with_both_services(anonymous_client):
-    assert anonymous_client.get("/health").json() == {"status": "ok"}
+def test_health_is_ok_with_both_services(client):
+    assert client.get("/health").json() == {"status": "ok"}
 
 
 @pytest.mark.parametrize("path", ["/health", "/team"])

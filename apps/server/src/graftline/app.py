@@ -1,7 +1,6 @@
-import asyncio
 import logging
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager
 
 import httpx
 from fastapi import FastAPI
@@ -33,11 +32,8 @@ def create_app(settings: Settings, npi_registry: NpiRegistry, clock: Clock = get
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         relay = RedisRelay(redis, settings.redis_key_prefix, live_hub)
         listen_for_site_commits(database, relay.announce_sequence)
-        relay_task = asyncio.create_task(relay.relay_messages())
-        yield
-        relay_task.cancel()
-        with suppress(asyncio.CancelledError):
-            await relay_task
+        async with relay.relay_messages():
+            yield
         await redis.aclose()
         engine.dispose()
 

@@ -35,7 +35,7 @@ BLANK_AS_NONE = BeforeValidator(convert_blank_to_none)
 Name = Annotated[str, StringConstraints(min_length=1, max_length=120), SINGLE_LINE]
 UuidString = Annotated[str, StringConstraints(pattern=UUID_PATTERN)]
 HexDigest = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{64}$")]
-EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email_address)]
+EmailAddress = Annotated[EmailStr, SINGLE_LINE, AfterValidator(normalize_email_address)]
 
 
 class ApiModel(BaseModel):

@@ -1,5 +1,6 @@
-from tests.support.accounts import get_error, list_audit_events, pull_site, refresh_session, sign_in
+from tests.support.accounts import get_error, list_entity_events, pull_changes, refresh_session, sign_in
 from tests.support.clients import PASSWORD, SignedInClient
+from tests.support.sync import pull_page
 
 NEW_PASSWORD = "a new password"
 
@@ -35,18 +36,18 @@ def test_name_is_stored_on_one_line(new_user_client):
 
 
 def test_phones_pull_a_new_name(admin_client, monitor_client):
-    previous_pull = pull_site(admin_client)
+    previous_page = pull_page(admin_client)
 
     monitor_client.patch("/profile", json={"displayName": "Sponsor Monitor"})
 
-    members = pull_site(admin_client, previous_pull)["members"]
+    members = pull_changes(admin_client, previous_page)["members"]
     assert [member["displayName"] for member in members] == ["Sponsor Monitor"]
 
 
 def test_new_name_is_audited(admin_client):
     admin_client.patch("/profile", json={"displayName": "Site Admin"})
 
-    event = list_audit_events(admin_client, "members")[-1]
+    event = list_entity_events(admin_client, "members")[-1]
     assert (event["field"], event["oldValue"], event["newValue"]) == (
         "displayName",
         '"Admin"',

@@ -4,10 +4,11 @@ import pytest
 from redis import Redis
 
 from graftline.live import router
-from tests.support.accounts import add_study, pull_site, update_member
+from tests.support.accounts import add_study, update_member
 from tests.support.apps import connect_client, serve_app
 from tests.support.live import connect_socket, open_socket, receive_close_code, receive_sequence
 from tests.support.processes import run_api, run_hung_server, wait_until
+from tests.support.sync import pull_page
 from tests.support.tcp_proxy import run_tcp_proxy
 
 
@@ -41,7 +42,7 @@ def count_subscribers(settings):
 
 def test_socket_starts_with_the_current_sequence(port, admin_client):
     with open_socket(port, admin_client.access_token) as socket:
-        assert receive_sequence(socket) == pull_site(admin_client)["siteSequence"]
+        assert receive_sequence(socket) == pull_page(admin_client)["siteSequence"]
 
 
 def test_rolled_back_write_is_not_announced(port, admin_client):

@@ -5,11 +5,22 @@ import httpx
 import pytest
 
 from graftline import cli
+from graftline.dependencies import get_npi_registry
 from tests.support.accounts import get_error
 from tests.support.apps import create_npi_registry
 
 NPI = "1234567893"
 FORM = {"name": "Study Nurse", "role": "Research nurse", "organization": "Example Hospital"}
+
+
+@pytest.fixture
+def replace_registry(app, monkeypatch):
+    def set_handler(handle_request):
+        monkeypatch.setitem(
+            app.dependency_overrides, get_npi_registry, lambda: create_npi_registry(handle_request)
+        )
+
+    return set_handler
 
 
 def save_registration(client, **fields):
@@ -71,11 +82,9 @@ def test_provider_name_needs_an_npi(admin_client):
     assert get_registration(admin_client)["providerName"] is None
 
 
-def test_lookup_returns_the_registry_name(app, admin_client, monkeypatch):
+def test_lookup_returns_the_registry_name(admin_client, replace_registry):
     reply = {"result_count": 1, "results": [{"basic": {"organization_name": "EXAMPLE HOSPITAL"}}]}
-    monkeypatch.setattr(
-        app.state, "npi_registry", create_npi_registry(lambda _: httpx.Response(200, json=reply))
-    )
+    replace_registry(lambda _: httpx.Response(200, json=reply))
 
     assert admin_client.get(f"/registration/npi/{NPI}").json()["providerName"] == "EXAMPLE HOSPITAL"
 
@@ -84,11 +93,11 @@ def test_lookup_refuses_a_wrong_check_digit(admin_client):
     assert get_error(admin_client.get("/registration/npi/1234567890")) == (422, "invalid_request")
 
 
-def test_form_saves_after_a_lookup_timeout(app, admin_client, monkeypatch):
+def test_form_saves_after_a_lookup_timeout(admin_client, replace_registry):
     def raise_timeout(_request):
         raise httpx.ReadTimeout("Timed out")
 
-    monkeypatch.setattr(app.state, "npi_registry", create_npi_registry(raise_timeout))
+    replace_registry(raise_timeout)
 
     assert get_error(admin_client.get(f"/registration/npi/{NPI}")) == (503, "registry_unavailable")
     assert save_registration(admin_client, npi=NPI).json()["registration"]["npi"] == NPI

@@ -1,8 +1,9 @@
 import pytest
 
-from tests.support.accounts import get_error, pull_site, redeem_unlock_code
+from tests.support.accounts import get_error, redeem_unlock_code
 from tests.support.clients import build_site_request, build_wrapped_site_key
 from tests.support.processes import run_in_parallel
+from tests.support.sync import pull_page
 
 
 @pytest.fixture
@@ -19,7 +20,7 @@ def test_creator_becomes_the_admin(new_user_client, site_request):
 def test_first_study_has_the_default_criteria(new_user_client, site_request):
     new_user_client.post("/sites", json=site_request)
 
-    [study] = pull_site(new_user_client)["studies"]
+    [study] = pull_page(new_user_client)["studies"]
     assert (study["name"], study["ctcaeVersion"], study["acuteCriteria"]) == ("First Study", "5.0", "seattle")
 
 
@@ -32,10 +33,10 @@ def test_recovery_code_is_stored_with_the_site(new_user_client, site_request):
 
 def test_retry_changes_nothing(new_user_client, site_request):
     new_user_client.post("/sites", json=site_request)
-    expected_sequence = pull_site(new_user_client)["siteSequence"]
+    expected_sequence = pull_page(new_user_client)["siteSequence"]
 
     assert new_user_client.post("/sites", json=site_request).status_code == 200
-    assert pull_site(new_user_client)["siteSequence"] == expected_sequence
+    assert pull_page(new_user_client)["siteSequence"] == expected_sequence
 
 
 def test_parallel_retries_all_succeed(new_user_client, site_request):

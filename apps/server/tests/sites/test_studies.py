@@ -1,5 +1,6 @@
 from graftline.database.columns import generate_id
-from tests.support.accounts import add_study, get_error, list_audit_events, pull_site
+from tests.support.accounts import add_study, get_error, list_entity_events, pull_changes
+from tests.support.sync import pull_page
 
 STUDY_FIELDS = {"name": "GVHD Prophylaxis", "protocolNo": "BMT-01", "acuteCriteria": "magic"}
 
@@ -15,26 +16,26 @@ def test_new_study_has_the_given_fields(admin_client):
 
 
 def test_phones_pull_a_new_study(admin_client, coordinator_client):
-    previous_pull = pull_site(coordinator_client)
+    previous_page = pull_page(coordinator_client)
 
     study = add_study(admin_client)
 
-    assert pull_site(coordinator_client, previous_pull)["studies"] == [study]
+    assert pull_changes(coordinator_client, previous_page)["studies"] == [study]
 
 
 def test_phones_pull_an_edited_study(admin_client, coordinator_client, study_id):
-    previous_pull = pull_site(coordinator_client)
+    previous_page = pull_page(coordinator_client)
 
     update_study(admin_client, study_id, **STUDY_FIELDS)
 
-    [study] = pull_site(coordinator_client, previous_pull)["studies"]
+    [study] = pull_changes(coordinator_client, previous_page)["studies"]
     assert {field: study[field] for field in STUDY_FIELDS} == STUDY_FIELDS
 
 
 def test_only_changed_fields_are_audited(admin_client, study_id):
     update_study(admin_client, study_id, name="First Study", acuteCriteria="magic")
 
-    [_creation, event] = list_audit_events(admin_client, "studies")
+    [_creation, event] = list_entity_events(admin_client, "studies")
     assert (event["field"], event["oldValue"], event["newValue"]) == ("acuteCriteria", '"seattle"', '"magic"')
 
 

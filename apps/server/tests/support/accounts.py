@@ -1,6 +1,7 @@
 """Requests and checks that the account, site and team tests share."""
 
 from tests.support.clients import PASSWORD
+from tests.support.sync import list_events, pull_page
 
 LINK_REQUEST_FORM = {
     "contactName": "IT Lead",
@@ -59,14 +60,9 @@ def add_study(admin_client, name="Second Study"):
     return admin_client.post("/studies", json={"name": name}).raise_for_status().json()
 
 
-def pull_site(client, previous_pull=None):
-    params = {"since": 0}
-    if previous_pull is not None:
-        params = {"since": previous_pull["cursor"], "historyId": previous_pull["historyId"]}
-    return client.get("/sync", params=params).raise_for_status().json()
+def pull_changes(client, previous_page):
+    return pull_page(client, since=previous_page["cursor"])
 
 
-def list_audit_events(client, entity_type):
-    """Return the site's events about `entity_type`, oldest first."""
-    events = client.get("/audit").raise_for_status().json()["events"]
-    return [event for event in reversed(events) if event["entityType"] == entity_type]
+def list_entity_events(client, entity_type):
+    return [event for event in list_events(client) if event["entityType"] == entity_type]

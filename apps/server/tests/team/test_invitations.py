@@ -7,14 +7,14 @@ from tests.support.accounts import (
     get_error,
     invite_member,
     join_site,
-    list_audit_events,
-    pull_site,
+    list_entity_events,
     refresh_session,
 )
 from tests.support.clients import SignedInClient, add_user
 from tests.support.mail import get_body
 from tests.support.processes import run_in_parallel
 from tests.support.services import dump_database
+from tests.support.sync import pull_page
 
 pytestmark = pytest.mark.usefixtures("mailbox")
 
@@ -42,7 +42,7 @@ def test_mailed_code_joins_the_site_in_the_invited_role(admin_client, new_user_c
 def test_phones_pull_the_new_member(admin_client, new_user_client, code):
     join_site(new_user_client, code)
 
-    assert new_user_client.user_id in [member["id"] for member in pull_site(admin_client)["members"]]
+    assert new_user_client.user_id in [member["id"] for member in pull_page(admin_client)["members"]]
 
 
 def test_mail_names_the_inviter_site_and_role(invitation, mailbox):
@@ -135,7 +135,7 @@ def test_member_of_another_site_cannot_join(admin_client, other_site_client, mai
 def test_invitation_and_acceptance_are_audited(admin_client, new_user_client, code):
     join_site(new_user_client, code)
 
-    events = list_audit_events(admin_client, "invitations")
+    events = list_entity_events(admin_client, "invitations")
     assert [(event["action"], event["field"], event["userId"]) for event in events] == [
         ("create", None, admin_client.user_id),
         ("update", "accepted", new_user_client.user_id),

@@ -5,14 +5,15 @@ import pytest
 from graftline.auth.models import Role
 from tests.support.accounts import (
     get_error,
-    list_audit_events,
-    pull_site,
+    list_entity_events,
+    pull_changes,
     refresh_session,
     sign_in,
     update_member,
 )
 from tests.support.clients import add_member
 from tests.support.processes import run_in_parallel
+from tests.support.sync import pull_page
 
 
 @pytest.fixture
@@ -37,11 +38,11 @@ def test_new_role_applies_to_the_next_request(admin_client, coordinator_client):
 
 
 def test_phones_pull_a_new_role(admin_client, coordinator_client):
-    previous_pull = pull_site(coordinator_client)
+    previous_page = pull_page(coordinator_client)
 
     update_member(admin_client, coordinator_client, role="monitor")
 
-    assert [member["role"] for member in pull_site(coordinator_client, previous_pull)["members"]] == [
+    assert [member["role"] for member in pull_changes(coordinator_client, previous_page)["members"]] == [
         "monitor"
     ]
 
@@ -49,7 +50,7 @@ def test_phones_pull_a_new_role(admin_client, coordinator_client):
 def test_new_role_is_audited(admin_client, coordinator_client):
     update_member(admin_client, coordinator_client, role="monitor")
 
-    event = list_audit_events(admin_client, "members")[-1]
+    event = list_entity_events(admin_client, "members")[-1]
     assert (event["oldValue"], event["newValue"], event["userId"]) == (
         '"coordinator"',
         '"monitor"',
@@ -84,7 +85,7 @@ def test_wrong_password_does_not_reveal_a_deactivation(anonymous_client, deactiv
 
 @pytest.mark.usefixtures("deactivated_client")
 def test_phones_keep_the_name_of_a_deactivated_member(admin_client):
-    members = pull_site(admin_client)["members"]
+    members = pull_page(admin_client)["members"]
 
     assert [member["displayName"] for member in members if not member["isActive"]] == ["Coordinator"]
 

@@ -5,7 +5,7 @@ import pytest
 from tests.support.accounts import (
     create_unlock_code,
     get_error,
-    list_audit_events,
+    list_entity_events,
     redeem_unlock_code,
     refresh_session,
 )
@@ -98,7 +98,7 @@ def test_code_does_not_work_in_another_site(other_site_client, recovery_code):
 def test_audit_trail_shows_who_made_and_used_a_code(investigator_client, coordinator_client, pairing_code):
     redeem_unlock_code(coordinator_client, pairing_code)
 
-    events = list_audit_events(coordinator_client, "unlockCodes")[-2:]
+    events = list_entity_events(coordinator_client, "unlockCodes")[-2:]
     assert [(event["action"], event["field"], event["userId"]) for event in events] == [
         ("create", None, investigator_client.user_id),
         ("update", "redeemed", coordinator_client.user_id),

@@ -16,12 +16,6 @@ class InvalidTokenError(ApiError):
         super().__init__(401, ErrorCode.INVALID_TOKEN, "The token is missing, invalid, expired or revoked.")
 
 
-@dataclass(frozen=True)
-class AccessClaims:
-    refresh_token_id: str
-    expires_at: datetime
-
-
 def load_signing_key(secret_key: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret_key.get_secret_value(), SIGNING_ALGORITHM)
 
@@ -37,7 +31,8 @@ def encode_access_token(user: User, refresh_token_id: str, secret_key: SecretStr
     return jwt.encode(claims, load_signing_key(secret_key), SIGNING_ALGORITHM)
 
 
-def decode_access_token(access_token: str, secret_key: SecretStr, now: datetime) -> AccessClaims:
+def verify_access_token(access_token: str, secret_key: SecretStr, now: datetime) -> str:
+    """Check the signature and the expiry, and return the id of the session's refresh token."""
     try:
         claims = jwt.decode(
             access_token,
@@ -48,7 +43,6 @@ def decode_access_token(access_token: str, secret_key: SecretStr, now: datetime)
         )
     except jwt.InvalidTokenError:
         raise InvalidTokenError from None
-    expires_at = datetime.fromtimestamp(claims["exp"], UTC)
-    if expires_at <= now:
+    if claims["exp"] <= now.timestamp():
         raise InvalidTokenError
-    return AccessClaims(refresh_token_id=claims["sid"], expires_at=expires_at)
+    return str(claims["sid"])

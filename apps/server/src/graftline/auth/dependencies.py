@@ -8,7 +8,7 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from graftline.auth import schemas
-from graftline.auth.access_tokens import InvalidTokenError, decode_access_token
+from graftline.auth.access_tokens import InvalidTokenError, verify_access_token
 from graftline.auth.models import Role
 from graftline.auth.sessions import get_session_user
 from graftline.dependencies import AppSettings, CurrentTime, Database
@@ -35,10 +35,10 @@ def get_current_user(
 ) -> schemas.User:
     if credentials is None:
         raise InvalidTokenError
-    claims = decode_access_token(credentials.credentials, settings.secret_key, now)
+    refresh_token_id = verify_access_token(credentials.credentials, settings.secret_key, now)
     # The connection returns to the pool here, before the handler asks for its own.
     with database() as session:
-        return schemas.User.model_validate(get_session_user(session, claims.refresh_token_id))
+        return schemas.User.model_validate(get_session_user(session, refresh_token_id))
 
 
 CurrentUser = Annotated[schemas.User, Depends(get_current_user)]

@@ -5,8 +5,10 @@ Delivery is best effort: every socket also reads its site's sequence from the da
 
 import asyncio
 import logging
-from contextlib import suppress
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
 
+import anyio
 from redis import RedisError
 from redis.asyncio import Redis
 from redis.asyncio.retry import Retry
@@ -51,11 +53,14 @@ class RedisRelay:
         with suppress(asyncio.QueueFull):
             self._unpublished_messages.put_nowait(f"{site_id} {sequence}")
 
-    async def relay_messages(self) -> None:
-        """Run until cancelled."""
-        async with asyncio.TaskGroup() as tasks:
-            tasks.create_task(self._publish_messages())
-            tasks.create_task(self._maintain_subscription())
+    @asynccontextmanager
+    async def relay_messages(self) -> AsyncIterator[None]:
+        # AnyIO repeats a cancellation until the task ends. redis-py can swallow asyncio's single one.
+        async with anyio.create_task_group() as tasks:
+            tasks.start_soon(self._publish_messages)
+            tasks.start_soon(self._maintain_subscription)
+            yield
+            tasks.cancel_scope.cancel()
 
     async def _publish_messages(self) -> None:
         while True:

@@ -11,7 +11,7 @@ from pydantic import Field, SecretStr, ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Session, sessionmaker
 
-from graftline.auth.access_tokens import InvalidTokenError, decode_access_token
+from graftline.auth.access_tokens import InvalidTokenError, verify_access_token
 from graftline.auth.dependencies import SiteRequiredError
 from graftline.auth.sessions import get_session_user
 from graftline.clock import Clock
@@ -66,9 +66,9 @@ async def receive_access_token(websocket: WebSocket) -> str:
 def load_authorized_site(
     database: sessionmaker[Session], access_token: str, secret_key: SecretStr, clock: Clock
 ) -> Site:
-    claims = decode_access_token(access_token, secret_key, clock())
+    refresh_token_id = verify_access_token(access_token, secret_key, clock())
     with database() as session:
-        user = get_session_user(session, claims.refresh_token_id)
+        user = get_session_user(session, refresh_token_id)
         if user.site_id is None:
             raise SiteRequiredError
         return session.get_one(Site, user.site_id)
@@ -91,6 +91,7 @@ async def stream_sequences(websocket: WebSocket, hub: LiveHub, load_site: SiteLo
         finally:
             for task in tasks:
                 task.cancel()
+            await asyncio.gather(*tasks, return_exceptions=True)
 
 
 async def wait_for_disconnect(websocket: WebSocket) -> None:
