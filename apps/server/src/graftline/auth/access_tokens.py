@@ -1,5 +1,4 @@
-from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 
 import jwt
 from pydantic import SecretStr
