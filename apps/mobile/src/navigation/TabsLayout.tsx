@@ -5,9 +5,10 @@ import { OfflineBanner } from '@/features/sync/OfflineBanner';
 import { TabBar } from '@/ui/TabBar';
 import { TabsFrame } from '@/ui/TabsFrame';
 
+// A link to a shared screen opens in the alphabetically first group, which must be (patients).
 const TABS = {
   '(patients)': { label: 'Patients', icon: 'patients' },
-  '(activity)': { label: 'Activity', icon: 'history' },
+  '(site-activity)': { label: 'Activity', icon: 'history' },
   '(settings)': { label: 'Settings', icon: 'settings' },
 } as const;
 

@@ -3,6 +3,6 @@ export { TabStackLayout as default } from '@/navigation/TabStackLayout';
 // A link that opens a detail screen gets its tab's first screen beneath it, so that Back works.
 export const unstable_settings = {
   patients: { anchor: 'index' },
-  activity: { anchor: 'activity' },
+  'site-activity': { anchor: 'activity' },
   settings: { anchor: 'settings/index' },
 };
