@@ -49,11 +49,7 @@ export function IdentifierPanel({ patient, cipher, identifiers, onChange }: Iden
 
   return (
     <Pressable
-      aria-label={
-        identifiers === null
-          ? 'Show MRN and date of birth'
-          : `MRN ${mrnText}, date of birth ${birthDateText}. Hide`
-      }
+      aria-label={`${identifiers === null ? 'Show' : 'Hide'} MRN ${mrnText}, date of birth ${birthDateText}`}
       onPress={toggleMask}
     >
       <InsetPanel>

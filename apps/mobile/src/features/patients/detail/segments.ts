@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { AdverseEventSegment } from '@/features/adverse-events/AdverseEventSegment';
+import { DrugSegment } from '@/features/drugs/DrugSegment';
 import { AcuteSegment } from '@/features/gvhd/AcuteSegment';
 import { ChronicSegment } from '@/features/gvhd/ChronicSegment';
 import type { PatientChart } from '@/sync/local-records';
@@ -14,4 +15,5 @@ export const SEGMENTS: Segment[] = [
   { value: 'adverseEvents', label: 'AEs', Content: AdverseEventSegment },
   { value: 'acute', label: 'Acute GVHD', Content: AcuteSegment },
   { value: 'chronic', label: 'Chronic GVHD', Content: ChronicSegment },
+  { value: 'drugs', label: 'Drugs', Content: DrugSegment },
 ];

@@ -71,7 +71,7 @@ export function PatientForm({
   const isNew = patient === null;
   const studyOptions = studies.map(({ id, protocolNo, name }) => ({
     value: id,
-    label: protocolNo ? `${protocolNo} · ${name}` : name,
+    label: protocolNo ? `${name} · ${protocolNo}` : name,
   }));
   // Every tab has this route, so the group names the tab that opens it.
   const openNewPatient = (): void =>

@@ -24,7 +24,7 @@ export function NoMatchState({ isSearching, onShowAllStudies }: NoMatchStateProp
       title="No matching patient"
       message={
         isUnlocked
-          ? 'Check the subject ID or initials. An MRN must be typed in full, with its leading zeros.'
+          ? 'Check the subject ID or initials. Type an MRN in full, with its leading zeros.'
           : 'Check the subject ID or initials.'
       }
       action={action}

@@ -25,15 +25,14 @@ interface PatientRowProps {
 
 export const PatientRow = memo(function PatientRow({ entry, studyLabel, now }: PatientRowProps): ReactNode {
   const { patient, summary, syncState } = entry;
-  const { timing, acuteGrade, openAes, marks } = describePatientRow(entry, now);
+  const { timing, acuteGrade, chronicSeverity, openAes, marks } = describePatientRow(entry, now);
   const enrollment = [studyLabel, timing].filter(Boolean).join(' · ');
-  const chronicWarning = summary.chronicSeverity === 'severe' ? 'cGVHD severe' : null;
   const spokenParts = [
     formatPatientLabel(patient),
     ...marks.map(({ label }) => label),
-    enrollment,
     acuteGrade,
-    chronicWarning,
+    chronicSeverity,
+    enrollment,
     openAes,
     summary.highestOpenGrade !== null && `highest grade ${summary.highestOpenGrade}`,
     describeSyncState(syncState),
@@ -56,8 +55,11 @@ export const PatientRow = memo(function PatientRow({ entry, studyLabel, now }: P
         </View>
         <View style={styles.grades}>
           <SeverityBadge label={acuteGrade} severity={summary.latestAcute?.grade ?? null} />
-          {chronicWarning && (
-            <SeverityBadge label={chronicWarning} severity={getChronicSeverityLevel('severe')} />
+          {chronicSeverity && (
+            <SeverityBadge
+              label={chronicSeverity}
+              severity={getChronicSeverityLevel(summary.chronicSeverity)}
+            />
           )}
         </View>
       </View>

@@ -22,6 +22,8 @@ interface PatientRowText {
   /** The transplant day or the off-study date. */
   timing: string | null;
   acuteGrade: string;
+  /** Null unless the patient has chronic GVHD. */
+  chronicSeverity: string | null;
   openAes: string;
   marks: PatientMark[];
 }
@@ -37,6 +39,10 @@ function describeAcuteGrade({ latestAcute }: PatientSummary): string {
   return latestAcute.isPartial ? `${grade}, partial` : grade;
 }
 
+function describeChronicSeverity({ chronicSeverity }: PatientSummary): string | null {
+  return chronicSeverity === null || chronicSeverity === 'none' ? null : `cGVHD ${chronicSeverity}`;
+}
+
 export function describePatientRow({ patient, summary }: PatientListEntry, now: Date): PatientRowText {
   const today = toCalendarDate(now);
   const [earliestDeadline] = summary.saeDeadlines;
@@ -49,6 +55,7 @@ export function describePatientRow({ patient, summary }: PatientListEntry, now: 
   return {
     timing: describeTiming(patient, today),
     acuteGrade: describeAcuteGrade(summary),
+    chronicSeverity: describeChronicSeverity(summary),
     openAes: summary.openAeCount === 0 ? 'No open AEs' : formatCount(summary.openAeCount, 'open AE'),
     marks,
   };
