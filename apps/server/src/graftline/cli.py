@@ -22,6 +22,9 @@ from graftline.worker import start_worker
 MAX_SOCKET_MESSAGE_BYTES = 4096
 # Longer than the usual 60 seconds of a proxy, so that it never reuses a connection that is closing.
 KEEP_ALIVE_SECONDS = 75
+# A new process imports this module before it answers Uvicorn's health check. With the default of 5 seconds,
+# a busy host kills and restarts it forever.
+PROCESS_HEALTH_TIMEOUT_SECONDS = 60
 
 
 def open_database() -> sessionmaker[Session]:
@@ -45,6 +48,7 @@ def run_serve(arguments: Namespace) -> None:
         workers=arguments.processes,
         access_log=False,
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_worker_healthcheck=PROCESS_HEALTH_TIMEOUT_SECONDS,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
     )
 

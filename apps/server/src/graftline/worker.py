@@ -41,8 +41,13 @@ ALERT_SWEEP_SECONDS = 60
 def create_worker(settings: Settings) -> Celery:
     database = create_session_factory(create_database_engine(str(settings.database_url)))
     celery = create_celery_app(settings)
-    # A late acknowledgment returns the task of a killed worker to the queue.
-    celery.conf.update(task_acks_late=True, worker_enable_remote_control=False)
+    celery.conf.update(
+        # A late acknowledgment returns the task of a killed worker to the queue.
+        task_acks_late=True,
+        # By default the worker exits after 100 failed reconnections.
+        broker_connection_max_retries=None,
+        worker_enable_remote_control=False,
+    )
 
     @celery.task(name=DELIVER_MAIL_TASK, **RETRY_OPTIONS)
     def deliver_mail(mail_fields: dict[str, str]) -> None:
