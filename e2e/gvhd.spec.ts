@@ -40,8 +40,8 @@ test('acceptance 6: a 30% rash and 1200 mL of stool are skin 2, GI 2 and Grade I
   await page.getByLabel('Rash area').fill('30');
   await page.getByLabel('Stool volume').fill('1200');
 
-  await expect(page.getByRole('heading', { name: 'Skin: Stage 2' })).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'GI tract: Stage 2' })).toBeVisible();
+  await expect(page.getByRole('status', { name: 'Skin: Stage 2' })).toBeVisible();
+  await expect(page.getByRole('status', { name: 'GI tract: Stage 2' })).toBeVisible();
   await expect(getBanner(page)).toContainText('Grade III');
 });
 
@@ -75,6 +75,15 @@ test('acceptance 9: skin and mouth at 1 are Mild', async ({ openSegment }) => {
   await expect(getBanner(page)).toHaveAccessibleName(/: Mild\. Set by skin and mouth/);
 });
 
+test('a double tap on a score does not score the next organ', async ({ openSegment }) => {
+  const page = await openSegment('Chronic GVHD');
+  await pressButton(page, 'Assess');
+
+  await page.getByRole('radio', { name: 'Skin score 2' }).dblclick();
+
+  await expect(getBanner(page)).toContainText('1 of 8 organs scored');
+});
+
 test('a saved acute grade appears on the Patients list of another phone', async ({
   openSegment,
   openPhone,
@@ -103,9 +112,7 @@ test('a partial chronic assessment stays marked on another phone', async ({ open
   await pressButton(page, 'Save as partial');
 
   const otherPhone = await openSegment('Chronic GVHD', site.admin);
-  await expect(
-    otherPhone.getByRole('button', { name: 'Severe (partial), Lungs 3 · FEV1 35%' }),
-  ).toBeVisible();
+  await expect(otherPhone.getByRole('button', { name: 'Lungs 3 · FEV1 35%, Severe, partial' })).toBeVisible();
 });
 
 test('striking the latest assessment makes the previous one current', async ({ chart, openSegment }) => {
@@ -119,7 +126,9 @@ test('striking the latest assessment makes the previous one current', async ({ c
   await page.getByRole('dialog').getByRole('button', { name: 'Strike assessment' }).click();
   await pressButton(page, 'Back');
 
-  await expect(page.getByRole('heading', { name: /^Current/ })).toHaveText('Current Grade I Maximum Grade I');
+  await expect(page.getByRole('heading', { name: /^Current/ })).toHaveText(
+    'Current: Grade I Maximum: Grade I',
+  );
 });
 
 test('a grid of 100 visits opens on the latest and scrolls back to the first', async ({

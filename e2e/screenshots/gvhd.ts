@@ -32,10 +32,11 @@ test('chronic GVHD form', async ({ sampleSite, openPhone }) => {
   for (const name of ['Skin score 1', 'Mouth score 0', 'Eyes score 2']) {
     await page.getByRole('radio', { name }).click();
   }
-  await page.getByRole('button', { name: /^Eyes, Score 2/ }).click();
+  await page.getByRole('button', { name: /^Score 2, Eyes/ }).click();
   await captureScene(page, 'chronic-form');
 
   await page.getByLabel('FEV1', { exact: true }).fill('52');
+  await page.getByRole('button', { name: 'Lungs: Done' }).scrollIntoViewIfNeeded();
   await captureScene(page, 'chronic-form-lungs');
 
   await page.getByRole('checkbox', { name: 'Lungs: Entirely from another cause' }).click();

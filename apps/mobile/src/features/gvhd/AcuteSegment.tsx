@@ -15,7 +15,7 @@ export function AcuteSegment({ chart }: { chart: PatientChart }): ReactElement {
       buildView={buildAcuteView}
       formPath="/forms/acute-assessment"
       emptyTitle="No acute GVHD assessments"
-      emptyMessage="Stage the skin, liver and GI tract to follow the overall grade from visit to visit."
+      emptyMessage="Stage the skin, liver and GI tract to follow the overall grade over time."
     />
   );
 }

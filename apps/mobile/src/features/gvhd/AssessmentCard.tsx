@@ -25,7 +25,7 @@ export function AssessmentCard({ view, transplantDate }: AssessmentCardProps): R
   const isStruck = !isActive(record);
   const dateText = formatDateWithTransplantDay(record.date, transplantDate);
   const subtitle = isStruck ? describeStrike(record) : description;
-  const accessibleName = [dateText, describeResult(view), subtitle, describeSyncState(record.syncState)]
+  const accessibleName = [dateText, subtitle, describeSyncState(record.syncState), describeResult(view)]
     .filter(Boolean)
     .join(', ');
 

@@ -63,7 +63,7 @@ export function AssessmentSegment<Assessment extends AssessmentView['record']>({
     ) : (
       <Column gap={spacing.md}>
         <SectionHeader
-          title={`Current ${describeResult(buildView(summary.current))}\nMaximum ${buildView(summary.maximum).banner.result}`}
+          title={`Current: ${describeResult(buildView(summary.current))}\nMaximum: ${buildView(summary.maximum).banner.result}`}
           action={assessAction && <Button {...assessAction} variant="tonal" isCompact />}
         />
         <AssessmentGrid views={activeViews} transplantDate={patient.transplantDate} />

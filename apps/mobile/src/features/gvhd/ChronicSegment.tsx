@@ -15,7 +15,7 @@ export function ChronicSegment({ chart }: { chart: PatientChart }): ReactElement
       buildView={buildChronicView}
       formPath="/forms/chronic-assessment"
       emptyTitle="No chronic GVHD assessments"
-      emptyMessage="Score eight organs to follow the NIH global severity from visit to visit."
+      emptyMessage="Score eight organs to follow the NIH global severity over time."
     />
   );
 }

@@ -19,7 +19,7 @@ export function OrganRow({ organ, trailing, onPress }: OrganRowProps): ReactElem
       subtitle={organ.level === null ? organ.levelLabel : organ.findings.join('\n')}
       trailing={trailing}
       onPress={onPress}
-      aria-label={[organ.label, organ.levelLabel, ...organ.findings].join(', ')}
+      aria-label={[organ.levelLabel, organ.label, ...organ.findings].join(', ')}
     />
   );
 }

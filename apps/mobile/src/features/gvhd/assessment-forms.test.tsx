@@ -178,7 +178,7 @@ describe('the chronic form', () => {
   test('a cleared score is blank again', async () => {
     await openForm('chronic');
     await pressControl(/^Skin score 3/);
-    await pressControl(/^Skin, Score 3/);
+    await pressControl(/^Score 3, Skin/);
 
     await pressControl('Skin: Clear score');
 

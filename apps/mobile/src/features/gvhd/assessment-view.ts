@@ -27,9 +27,9 @@ export interface AssessmentView {
   organs: OrganView[];
 }
 
-/** `Grade III`, or `Grade III (partial)` */
+/** `Grade III`, or `Grade III, partial` */
 export function describeResult({ banner, isPartial }: AssessmentView): string {
-  return isPartial ? `${banner.result} (partial)` : banner.result;
+  return isPartial ? `${banner.result}, partial` : banner.result;
 }
 
 /** An organ with a non-GVHD cause shows its score in gray, because it does not count toward the result. */

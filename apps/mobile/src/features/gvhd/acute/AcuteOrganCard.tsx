@@ -1,11 +1,12 @@
 import { type AcuteCriteria, type AcuteOrgan, getAcuteOrganStage, gradeAcuteGvhd } from '@graftline/clinical';
 import { type ReactElement, type ReactNode } from 'react';
 import { type Control } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/ui/Card';
 import { CardHeader } from '@/ui/CardHeader';
 import { SeverityBadge } from '@/ui/SeverityBadge';
+import { spacing } from '@/ui/tokens';
 
 import { type AcuteFormInput, type AcuteFormValues, acuteOrganSchemas } from './acute-form-schema';
 import { formatStage } from './acute-view';
@@ -19,6 +20,7 @@ export interface AcuteCardProps {
 interface AcuteOrganCardProps extends Omit<AcuteCardProps, 'control'> {
   organ: AcuteOrgan;
   title: string;
+  action?: ReactElement;
   children: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function AcuteOrganCard({
   title,
   input,
   criteria,
+  action,
   children,
 }: AcuteOrganCardProps): ReactElement {
   const findings = acuteOrganSchemas[organ].safeParse(input);
@@ -38,10 +41,23 @@ export function AcuteOrganCard({
 
   return (
     <Card>
-      <View accessible role="heading" aria-label={`${title}: ${stageLabel}`}>
-        <CardHeader title={title} trailing={<SeverityBadge label={stageLabel} severity={stage} />} />
-      </View>
+      <CardHeader
+        title={title}
+        trailing={
+          <>
+            {action && <View style={styles.action}>{action}</View>}
+            <View accessible role="status" aria-label={`${title}: ${stageLabel}`}>
+              <SeverityBadge label={stageLabel} severity={stage} />
+            </View>
+          </>
+        }
+      />
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target overhangs the header, which then has the same height in every card.
+  action: { marginVertical: -spacing.sm, marginRight: spacing.xs },
+});

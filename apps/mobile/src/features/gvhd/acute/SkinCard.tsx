@@ -2,9 +2,7 @@ import { type RashExtentByRegion } from '@graftline/clinical';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/ui/Button';
-import { Column } from '@/ui/Column';
 import { NumberField } from '@/ui/form/NumberField';
-import { Row } from '@/ui/Row';
 
 import { type AcuteCardProps, AcuteOrganCard } from './AcuteOrganCard';
 import { BodyRegionSheet } from './BodyRegionSheet';
@@ -19,7 +17,13 @@ export function SkinCard({ control, input, criteria, onEstimate }: SkinCardProps
   const [extents, setExtents] = useState<RashExtentByRegion>({});
 
   return (
-    <AcuteOrganCard organ="skin" title="Skin" input={input} criteria={criteria}>
+    <AcuteOrganCard
+      organ="skin"
+      title="Skin"
+      input={input}
+      criteria={criteria}
+      action={<Button variant="text" label="By region" onPress={() => setIsSheetOpen(true)} />}
+    >
       <NumberField
         control={control}
         name="skinBsaPct"
@@ -28,12 +32,7 @@ export function SkinCard({ control, input, criteria, onEstimate }: SkinCardProps
         nextField="bilirubinMgDl"
         isLabelHidden
       />
-      <Row>
-        <Column isFlexible>
-          <FindingCheckbox control={control} criteria={criteria} name="hasBullaeOrDesquamation" />
-        </Column>
-        <Button variant="text" label="By region" onPress={() => setIsSheetOpen(true)} />
-      </Row>
+      <FindingCheckbox control={control} criteria={criteria} name="hasBullaeOrDesquamation" />
       {isSheetOpen && (
         <BodyRegionSheet
           extents={extents}

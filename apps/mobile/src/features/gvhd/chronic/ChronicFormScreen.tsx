@@ -49,7 +49,7 @@ function ChronicForm({ chart: { patient, chronicAssessments } }: { chart: Patien
   const remainingOrgans = listUnassessedChronicOrgans(findings.scores).filter(hasValidEntry);
 
   function collapseOrgans(organs: readonly ChronicOrgan[]): void {
-    setCollapsedOrgans([...collapsedOrgans, ...organs.filter(hasValidEntry)]);
+    setCollapsedOrgans((previousOrgans) => [...previousOrgans, ...organs.filter(hasValidEntry)]);
   }
 
   function expandOrgan(organ: ChronicOrgan): void {

@@ -6,7 +6,7 @@ import {
   getChronicCriteria,
   getFev1Score,
 } from '@graftline/clinical';
-import { type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 
 import { Button } from '@/ui/Button';
@@ -36,6 +36,9 @@ interface ChronicOrganCardProps {
   onCollapse: () => void;
 }
 
+// Without a delay, the second tap of a double tap would score the organ that moves up under the finger.
+const COLLAPSE_DELAY_MS = 300;
+
 export function ChronicOrganCard({
   form,
   organ,
@@ -47,11 +50,12 @@ export function ChronicOrganCard({
   const { scores, fev1Pct, nonGvhdOrgans } = findings;
   const label = CHRONIC_ORGAN_LABELS[organ];
   const isScored = scores[organ] !== null;
-  const minimumScore = organ === 'lungs' && fev1Pct !== null ? getFev1Score(fev1Pct) : 0;
+  const [wasScoredOnOpen] = useState(isScored);
+  const fev1Score = organ === 'lungs' && fev1Pct !== null ? getFev1Score(fev1Pct) : null;
 
   function chooseScore(score: number): void {
     field.onChange(score);
-    onCollapse();
+    setTimeout(onCollapse, COLLAPSE_DELAY_MS);
   }
 
   function changeCause(hasNonGvhdCause: boolean): void {
@@ -91,7 +95,7 @@ export function ChronicOrganCard({
               description={getChronicCriteria(organ, score)}
               aria-label={`${label} score ${score}: ${getChronicCriteria(organ, score)}`}
               isSelected={score === scores[organ]}
-              isDisabled={score < minimumScore}
+              isDisabled={fev1Score !== null && score < fev1Score}
               onPress={() => chooseScore(score)}
             />
           ))}
@@ -103,7 +107,7 @@ export function ChronicOrganCard({
         isChecked={nonGvhdOrgans.includes(organ)}
         onChange={changeCause}
       />
-      {isScored && (
+      {(wasScoredOnOpen || fev1Score !== null) && (
         <Row>
           {field.value !== null && (
             <Button

@@ -7,15 +7,16 @@ import { radius } from '@/ui/tokens';
 
 interface GridCellProps {
   label: string;
+  accessibleName: string;
   severity: Severity;
   height: number;
   variant: 'control' | 'number';
 }
 
-export function GridCell({ label, severity, height, variant }: GridCellProps): ReactElement {
+export function GridCell({ label, accessibleName, severity, height, variant }: GridCellProps): ReactElement {
   const { fill, text } = useSeverityColors(severity);
   return (
-    <View style={[styles.cell, { height, backgroundColor: fill }]}>
+    <View role="img" aria-label={accessibleName} style={[styles.cell, { height, backgroundColor: fill }]}>
       <Text variant={variant} numberOfLines={1} style={{ color: text }}>
         {label}
       </Text>

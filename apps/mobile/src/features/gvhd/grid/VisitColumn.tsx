@@ -28,12 +28,12 @@ export function VisitColumn({ view, transplantDate, width }: VisitColumnProps): 
   const year = date.slice(0, 4);
 
   return (
-    <Pressable
-      aria-label={describeVisit(view, transplantDate)}
-      onPress={() => openAssessment(view)}
-      style={{ width, gap: GRID_GAP, paddingLeft: GRID_GAP }}
-    >
-      <View style={{ height: heights.heading, alignItems: 'center' }}>
+    <Pressable onPress={() => openAssessment(view)} style={{ width, gap: GRID_GAP, paddingLeft: GRID_GAP }}>
+      <View
+        role="img"
+        aria-label={`Visit on ${formatDateWithTransplantDay(date, transplantDate)}.`}
+        style={{ height: heights.heading, alignItems: 'center' }}
+      >
         <Text variant="numberSmall" numberOfLines={1}>
           {transplantDate === null ? year : formatSignedDay(getTransplantDay(transplantDate, date))}
         </Text>
@@ -43,6 +43,7 @@ export function VisitColumn({ view, transplantDate, width }: VisitColumnProps): 
       </View>
       <GridCell
         label={view.shortResult}
+        accessibleName={`${describeResult(view)}.`}
         severity={view.banner.severity}
         height={heights.overall}
         variant="control"
@@ -53,6 +54,7 @@ export function VisitColumn({ view, transplantDate, width }: VisitColumnProps): 
           <GridCell
             key={organ.label}
             label={organ.hasNonGvhdCause ? `${label}*` : label}
+            accessibleName={`${organ.label}: ${organ.levelLabel}${organ.hasNonGvhdCause ? ', another cause' : ''}.`}
             severity={severity}
             height={heights.organ}
             variant="number"
@@ -61,13 +63,4 @@ export function VisitColumn({ view, transplantDate, width }: VisitColumnProps): 
       })}
     </Pressable>
   );
-}
-
-function describeVisit(view: AssessmentView, transplantDate: CalendarDate | null): string {
-  const organTexts = view.organs.map(
-    ({ label, levelLabel, hasNonGvhdCause }) =>
-      `${label}: ${levelLabel}${hasNonGvhdCause ? ', another cause' : ''}`,
-  );
-  const dateText = formatDateWithTransplantDay(view.record.date, transplantDate);
-  return [`Visit on ${dateText}`, describeResult(view), ...organTexts].join('. ');
 }
