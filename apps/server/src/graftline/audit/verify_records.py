@@ -53,13 +53,14 @@ def load_applied_events(
 ) -> dict[str, list[RowMapping]]:
     query = (
         select(audit_events)
-        .filter_by(site_id=site_id, entity_type=entity_type, is_applied=True)
+        .filter_by(site_id=site_id, entity_type=entity_type)
         .where(audit_events.c.entity_id.in_(record_ids))
         .order_by(audit_events.c.entity_id, audit_events.c.sequence)
     )
     events_by_record_id = defaultdict(list)
     for event in session.execute(query).mappings():
-        events_by_record_id[event["entity_id"]].append(event)
+        if event["is_applied"]:
+            events_by_record_id[event["entity_id"]].append(event)
     return events_by_record_id
 
 

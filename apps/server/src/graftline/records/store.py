@@ -1,7 +1,9 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable
+from functools import cache
 from typing import Any
 
+from sqlalchemy import Insert, Table
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
@@ -10,6 +12,13 @@ from graftline.records.record_type import RecordT, RecordType
 from graftline.records.rules import MissingRecordError
 
 RecordsById = dict[str, Any]
+
+
+@cache
+def build_upsert(table: Table) -> Insert:
+    """PyMySQL sends many rows of an INSERT at once, but each row of an UPDATE in its own round trip."""
+    statement = insert(table)
+    return statement.on_duplicate_key_update(statement.inserted)
 
 
 class RecordStore:
@@ -58,12 +67,9 @@ class RecordStore:
         self._changed_by_table[record_type.name][record.id] = record
 
     def save_changed_records(self, record_types: Iterable[RecordType[Any]]) -> None:
-        """Write with one upsert a table, since PyMySQL would send each UPDATE in its own round trip."""
         for record_type in record_types:
             if records := self.list_changed_records(record_type):
-                statement = insert(record_type.table)
-                upsert = statement.on_duplicate_key_update(statement.inserted)
-                self._session.execute(upsert, build_rows(record_type.table, records))
+                self._session.execute(build_upsert(record_type.table), build_rows(record_type.table, records))
 
     def _index_record(self, record_type: RecordType[RecordT], record: RecordT) -> None:
         self._by_table[record_type.name][record.id] = record

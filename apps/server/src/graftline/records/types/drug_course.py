@@ -137,7 +137,8 @@ class DrugCourseType(RecordType[DrugCourse]):
     def check_update(self, batch: Batch, edit: Edit, stored: DrugCourse, merged: DrugCourse) -> None:
         if merged.stop_date is None:
             raise RuleError(ErrorCode.INVALID_VALUE, "stopDate", "cannot be cleared")
-        check_stop_date(merged.stop_date, list_active_entries(batch, merged.course_id))
+        if not edit.is_replay:
+            check_stop_date(merged.stop_date, list_active_entries(batch, merged.course_id))
 
     def cascade_change(self, batch: Batch, edit: Edit, stored: DrugCourse | None, record: DrugCourse) -> None:
         for entry in list_active_entries(batch, record.course_id):

@@ -1,0 +1,171 @@
+"""After a restore, each phone replays its acknowledged items. The phones reconnect in any order."""
+
+from io import StringIO
+
+import pytest
+
+from graftline.audit.verify import verify_sites
+from tests.support.history import History
+from tests.support.items import (
+    TABLES,
+    build_child_create,
+    build_confirm,
+    build_create,
+    build_dose_change,
+    build_strike,
+    build_update,
+)
+from tests.support.sync import (
+    apply_items,
+    pull_record,
+    pull_records,
+    push_for_rejection,
+)
+
+POSITION_FIELDS = ("sequence", "createdSequence", "version")
+
+
+@pytest.fixture
+def history(database, clock, investigator_client, toxicity):
+    return History(database, clock)
+
+
+@pytest.fixture(params=[list, reversed], ids=["original order", "reverse order"])
+def order(request):
+    return request.param
+
+
+def pull_contents(client):
+    records = [record for table in TABLES for record in pull_records(client, table)]
+    return sorted(
+        (record | dict.fromkeys(POSITION_FIELDS) for record in records), key=lambda record: record["id"]
+    )
+
+
+def assert_replay_restores_records(history, client, order):
+    expected = pull_contents(client)
+    history.restore_backup()
+    assert pull_contents(client) != expected
+
+    history.replay_items(order)
+
+    assert pull_contents(client) == expected
+    assert verify_sites(history.database, StringIO()) == 0
+
+
+def test_records_that_depend_on_another_phones_come_back_once(
+    history, order, admin_client, coordinator_client, patient
+):
+    toxicity = history.save_record(admin_client, build_child_create("toxicities", patient))
+    history.save_record(coordinator_client, build_child_create("scoreEntries", toxicity))
+    drug_entry = history.save_record(coordinator_client, build_child_create("drugCourses", patient))
+    history.save_record(admin_client, build_dose_change(drug_entry, dose=1))
+    history.save_record(coordinator_client, build_update(drug_entry, stopDate="2024-05-01"))
+
+    assert_replay_restores_records(history, admin_client, order)
+
+
+def test_score_of_a_toxicity_struck_later_comes_back(
+    history, order, admin_client, coordinator_client, toxicity
+):
+    history.save_record(coordinator_client, build_child_create("scoreEntries", toxicity))
+    history.save_record(admin_client, build_strike(toxicity))
+
+    assert_replay_restores_records(history, admin_client, order)
+
+
+def test_record_of_a_patient_struck_later_comes_back(
+    history, order, admin_client, coordinator_client, patient
+):
+    history.save_record(coordinator_client, build_child_create("acuteAssessments", patient))
+    history.save_record(admin_client, build_strike(patient))
+
+    assert_replay_restores_records(history, admin_client, order)
+
+
+def test_patient_with_a_reused_subject_id_comes_back(
+    history, order, admin_client, coordinator_client, study_id
+):
+    first = history.save_record(
+        coordinator_client, build_create("patients", studyId=study_id, subjectId="S-2")
+    )
+    history.save_record(admin_client, build_strike(first))
+    history.save_record(admin_client, build_create("patients", studyId=study_id, subjectId="S-2"))
+
+    assert_replay_restores_records(history, admin_client, order)
+
+
+def test_score_that_needs_a_corrected_onset_comes_back(
+    history, order, admin_client, coordinator_client, toxicity
+):
+    history.save_record(admin_client, build_update(toxicity, onsetDate="2024-03-01"))
+    history.save_record(
+        coordinator_client, build_child_create("scoreEntries", toxicity, assessedOn="2024-03-02")
+    )
+
+    assert_replay_restores_records(history, admin_client, order)
+
+
+def test_field_ends_with_the_value_written_last_originally(
+    history, order, admin_client, coordinator_client, toxicity
+):
+    updated = history.save_record(admin_client, build_update(toxicity, onsetDate="2024-03-01", serious=True))
+    history.save_record(coordinator_client, build_update(updated, onsetDate="2024-03-02"))
+
+    assert_replay_restores_records(history, admin_client, order)
+
+
+def test_outcome_that_needs_another_phones_date_comes_back(
+    history, order, admin_client, coordinator_client, toxicity
+):
+    resolved = history.save_record(admin_client, build_update(toxicity, resolvedDate="2024-03-20"))
+    history.save_record(coordinator_client, build_update(resolved, outcome="recovered"))
+
+    assert_replay_restores_records(history, admin_client, order)
+
+
+def test_confirmed_attribution_comes_back(history, order, coordinator_client, investigator_client, toxicity):
+    updated = history.save_record(coordinator_client, build_update(toxicity, attribution="probable"))
+    history.save_record(investigator_client, build_confirm(updated))
+
+    assert_replay_restores_records(history, investigator_client, order)
+
+
+def test_replay_does_not_overwrite_an_edit_made_after_the_restore(
+    history, admin_client, coordinator_client, toxicity
+):
+    history.save_record(admin_client, build_update(toxicity, onsetDate="2024-03-01"))
+    history.restore_backup()
+    apply_items(coordinator_client, build_update(toxicity, onsetDate="2024-03-02"))
+
+    history.replay_items(list)
+
+    assert pull_record(admin_client, toxicity)["onsetDate"] == "2024-03-02"
+
+
+def test_replay_is_rejected_if_its_subject_was_enrolled_again(
+    history, admin_client, coordinator_client, study_id
+):
+    history.save_record(admin_client, build_create("patients", studyId=study_id, subjectId="S-2"))
+    history.restore_backup()
+    apply_items(coordinator_client, build_create("patients", studyId=study_id, subjectId="S-2"))
+
+    [item] = history.retained_items[admin_client]
+
+    assert push_for_rejection(admin_client, item) == ("duplicate_subject_id", "subjectId")
+
+
+def test_replay_is_still_subject_to_the_attribution_rule(history, admin_client, toxicity):
+    history.restore_backup()
+
+    item = build_update(toxicity, attribution="definite") | {"firstAppliedAt": toxicity["createdAt"]}
+
+    assert push_for_rejection(admin_client, item) == ("attribution_locked", "attribution")
+
+
+def test_item_is_no_replay_at_a_site_that_was_never_restored(admin_client, patient):
+    apply_items(admin_client, build_strike(patient))
+
+    item = build_child_create("toxicities", patient) | {"firstAppliedAt": "2024-01-01T00:00:00Z"}
+
+    assert push_for_rejection(admin_client, item) == ("patient_struck", "patientId")
