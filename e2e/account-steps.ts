@@ -48,7 +48,7 @@ export async function submitUnlockCode(page: Page, code: string): Promise<void> 
 }
 
 export async function chooseRole(page: Page, roleLabel: string): Promise<void> {
-  await getField(page, 'Role').click();
+  await page.getByLabel(/^Role: /).click();
   await page.getByRole('menuitem', { name: roleLabel }).click();
 }
 

@@ -48,9 +48,10 @@ async function createPhone(user: Partial<User> = {}) {
 
 const getSignedInState = (store: SessionStore) => store.getState() as SignedInState;
 
+const waitForStateChange = (store: SessionStore) => new Promise<void>((resolve) => store.subscribe(resolve));
+
 async function refreshUntilStateChange(store: SessionStore) {
-  const stateChange = new Promise<void>((resolve) => store.subscribe(resolve));
-  await Promise.allSettled([getSignedInState(store).api.refreshSession(), stateChange]);
+  await Promise.allSettled([waitForStateChange(store), getSignedInState(store).api.refreshSession()]);
 }
 
 describe('launch', () => {
@@ -163,6 +164,28 @@ test('becoming a monitor removes the site key', async () => {
 
   expect(getSignedInState(store).cipher).toBeNull();
   expect(await readSiteKey(phone.secureStorage, KEY_OWNER)).toBeNull();
+});
+
+test('becoming a monitor locks identifiers even if storage fails', async () => {
+  const phone = await createPhone();
+  phone.api.handlers['POST /auth/refresh'] = () => Response.json(buildSession('new', { role: 'monitor' }));
+  phone.secureStorage.setItem.mockRejectedValue(new Error('keystore failure'));
+  const store = await phone.launchApp();
+
+  await refreshUntilStateChange(store);
+
+  expect(getSignedInState(store).cipher).toBeNull();
+});
+
+test('joining again after a lost reply opens the site', async () => {
+  const phone = await createPhone({ siteId: null, role: null });
+  phone.api.handlers['POST /team/join'] = () => buildErrorResponse(409, 'already_member');
+  phone.api.handlers['POST /auth/refresh'] = () => Response.json(buildSession('new'));
+  const store = await phone.launchApp();
+
+  await Promise.all([waitForStateChange(store), store.joinSite('7K2M9QX04HT1')]);
+
+  expect(getSignedInState(store).session.user.siteId).toBe('site-1');
 });
 
 describe('creating a site', () => {

@@ -151,9 +151,13 @@ export class SessionStore {
 
   private async saveSession(session: Session): Promise<void> {
     const { secureStorage } = this.dependencies;
-    if (session.user.role === 'monitor') await removeSiteSecrets(secureStorage, session.user);
-    await storeSession(secureStorage, session);
-    await this.activateSession(session);
+    try {
+      if (session.user.role === 'monitor') await removeSiteSecrets(secureStorage, session.user);
+      await storeSession(secureStorage, session);
+    } finally {
+      // The server has already changed the account, so a storage failure must not leave the old role in use.
+      await this.activateSession(session);
+    }
   }
 
   private async activateSession(session: Session): Promise<void> {

@@ -5,10 +5,12 @@ import { describeSyncStatus } from '@/features/sync/describe-sync-status';
 import { ROLE_LABELS } from '@/features/team/roles';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import { useIdentifierCipher } from '@/session/useIdentifierCipher';
+import type { SyncStatus } from '@/sync/sync-status';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { useSyncStatus } from '@/sync/useSyncStatus';
 import { Avatar } from '@/ui/Avatar';
 import { HeroCard } from '@/ui/HeroCard';
+import type { IconName } from '@/ui/icons';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { ScreenScroll } from '@/ui/ScreenScroll';
@@ -16,6 +18,11 @@ import { SectionHeader } from '@/ui/SectionHeader';
 import { TabScreen } from '@/ui/TabScreen';
 
 import { SignOutRow } from './SignOutRow';
+
+function getSyncIcon({ isOffline, waitingCount, rejectedCount }: SyncStatus): IconName {
+  if (isOffline) return 'offline';
+  return waitingCount + rejectedCount > 0 ? 'pending' : 'synced';
+}
 
 export function SettingsScreen(): ReactNode {
   const { displayName, role, isAdmin, canWrite } = useCurrentMember();
@@ -61,7 +68,7 @@ export function SettingsScreen(): ReactNode {
         <SectionHeader title="This phone" />
         <ListGroup>
           <ListRow
-            icon="synced"
+            icon={getSyncIcon(syncStatus)}
             title="Sync"
             value={describeSyncStatus(syncStatus)}
             onPress={() => router.navigate('/settings/sync')}
