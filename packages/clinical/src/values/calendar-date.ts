@@ -1,6 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A day as `YYYY-MM-DD`, with no time zone. Two of them compare correctly as strings. */
 export type CalendarDate = string;
@@ -24,11 +23,6 @@ const MONTH_ABBREVIATIONS = MONTH_NAMES.map((name) => name.slice(0, 3));
 /** Returns the day on which `instant` falls in the phone's time zone. */
 export function toCalendarDate(instant: Date): CalendarDate {
   return lightFormat(instant, 'yyyy-MM-dd');
-}
-
-/** Returns the start of `date` in the phone's time zone. */
-export function toLocalDate(date: CalendarDate): Date {
-  return parseISO(date);
 }
 
 export function isFutureDate(date: CalendarDate, now: Date): boolean {
