@@ -37,6 +37,15 @@ describe('grouping', () => {
     expect(buildCourse(buildDoseEntry(2, '2027-01-01', { status: 'struck' })).state).toBe('struck');
   });
 
+  test('a struck course shows the entry that was struck last', () => {
+    const course = buildCourse(
+      buildDoseEntry(2, '2027-01-01', { status: 'struck', sequence: 9 }),
+      buildDoseEntry(15, '2027-01-03', { status: 'struck' }),
+    );
+
+    expect(course.displayEntry.dose).toBe(2);
+  });
+
   test('a course that starts tomorrow is planned, and shows its first dose', () => {
     const course = buildCourse(buildDoseEntry(2, '2027-01-10'), buildDoseEntry(1, '2027-01-20'));
 

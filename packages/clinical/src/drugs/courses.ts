@@ -43,7 +43,7 @@ export interface Course<Entry extends DoseEntry = DoseEntry> {
   periods: DosePeriod<Entry>[];
   /** Oldest first, planned and cancelled ones included. */
   activeEntries: Entry[];
-  /** The current dose, the first dose of a planned course, or the last dose of any other. */
+  /** By `state`: the current dose, the first planned one, the last one given, or the last one struck. */
   displayEntry: Entry;
 }
 
@@ -85,17 +85,20 @@ function buildCourse<Entry extends DoseEntry>(
   if (currentEntry) return { ...course, state: 'current', displayEntry: currentEntry };
   const [plannedEntry] = listEntries('planned');
   if (plannedEntry) return { ...course, state: 'planned', displayEntry: plannedEntry };
-  const state = activeEntries.length > 0 ? 'past' : 'struck';
-  return { ...course, state, displayEntry: listEntries(state).at(-1) ?? firstEntry };
+  if (activeEntries.length > 0) {
+    return { ...course, state: 'past', displayEntry: listEntries('past').at(-1) ?? firstEntry };
+  }
+  return { ...course, state: 'struck', displayEntry: findLastWrittenEntry(entries) ?? firstEntry };
 }
 
 /** Each entry holds a copy of the stop date. The copies differ if it was corrected after a strike. */
 function findStopDate(entries: readonly DoseEntry[]): CalendarDate | null {
-  const getSequence = ({ sequence }: DoseEntry): number => sequence ?? Number.MAX_SAFE_INTEGER;
-  const [lastWrittenEntry] = entries
-    .filter(({ stopDate }) => stopDate !== null)
-    .sort((left, right) => getSequence(right) - getSequence(left));
-  return lastWrittenEntry?.stopDate ?? null;
+  return findLastWrittenEntry(entries.filter(({ stopDate }) => stopDate !== null))?.stopDate ?? null;
+}
+
+function findLastWrittenEntry<Entry extends DoseEntry>(entries: readonly Entry[]): Entry | undefined {
+  const getSequence = ({ sequence }: Entry): number => sequence ?? Number.MAX_SAFE_INTEGER;
+  return [...entries].sort((left, right) => getSequence(left) - getSequence(right)).at(-1);
 }
 
 function buildPeriod<Entry extends DoseEntry>(

@@ -60,6 +60,8 @@ export interface Series {
 const ACUTE_RESULT_DAY_COUNT = 14;
 const CHRONIC_RESULT_DAY_COUNT = 90;
 
+const CHRONIC_BAR_LABELS = { ...CHRONIC_SEVERITY_LABELS, moderate: 'Mod', severe: 'Sev' };
+
 export function listGvhdSeries(chart: TimelineChart, followUpEndDate: CalendarDate): Series[] {
   function getResultDates(date: CalendarDate, dayCount: number): DatedPeriod {
     const endDate = addCalendarDays(date, dayCount - 1);
@@ -79,7 +81,7 @@ export function listGvhdSeries(chart: TimelineChart, followUpEndDate: CalendarDa
     (assessment): TimelinePeriod => ({
       table: 'chronicAssessments',
       recordId: assessment.id,
-      label: CHRONIC_SEVERITY_LABELS[assessment.severity],
+      label: CHRONIC_BAR_LABELS[assessment.severity],
       title: CHRONIC_SEVERITY_LABELS[assessment.severity],
       severity: CHRONIC_SEVERITIES.indexOf(assessment.severity),
       isPartial: isPartialChronicAssessment(assessment),

@@ -1,4 +1,4 @@
-import { describeDosePeriod, formatCount, formatDose } from '@graftline/clinical';
+import { formatCount } from '@graftline/clinical';
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
@@ -6,12 +6,12 @@ import { getRecordHref } from '@/features/records/record-routes';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
 import { Pressable } from '@/ui/Pressable';
-import { describeSyncState, SyncMark } from '@/ui/SyncMark';
+import { SyncMark } from '@/ui/SyncMark';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
 import { getCourseSyncState, getLatestEntry, listCardPeriods } from './course-entries';
-import { describeStop, formatAdministration } from './course-text';
+import { describeStop } from './course-text';
 import { CourseActions } from './CourseActions';
 import { CourseHeading } from './CourseHeading';
 import { DoseLines } from './DoseLines';
@@ -35,26 +35,14 @@ export function CourseCard({ course, canEdit, onStop }: CourseCardProps): ReactN
     recordId: displayEntry.id,
     parentId: courseId,
   });
-  const accessibleName = [
-    `${course.drug}, ${state}, ${formatDose(displayEntry)}, ${formatAdministration(displayEntry)}`,
-    ...periods.map((period) => `${formatDose(period.entry)}, ${describeDosePeriod(period)}`),
-    footnote,
-    describeSyncState(syncState),
-  ]
-    .filter(Boolean)
-    .join('. ');
 
   return (
     <Card style={{ gap: spacing.md }}>
-      <Pressable
-        aria-label={accessibleName}
-        onPress={() => router.navigate(href)}
-        style={{ gap: spacing.md }}
-      >
+      <Pressable onPress={() => router.navigate(href)} style={{ gap: spacing.md }}>
         <CourseHeading course={course} />
         <StepChart course={course} height={48} />
         <Column gap={6}>
-          <DoseLines periods={periods} />
+          <DoseLines periods={periods} displayEntry={displayEntry} />
           {footnote !== '' && <Text variant="meta">{footnote}</Text>}
           <SyncMark state={syncState} />
         </Column>

@@ -1,15 +1,19 @@
-import { describeDosePeriod, formatDose } from '@graftline/clinical';
+import { formatDose } from '@graftline/clinical';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
+import { describeDoseLine } from './course-text';
 import { type LocalCourse } from './useCourses';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-export function DoseLines({ periods }: Pick<LocalCourse, 'periods'>): ReactNode {
+export function DoseLines({
+  periods,
+  displayEntry,
+}: Pick<LocalCourse, 'periods' | 'displayEntry'>): ReactNode {
   // The font is monospaced, so doses of one length align the dates at any text size.
   const doseLength = Math.max(...periods.map(({ entry }) => formatDose(entry).length));
 
@@ -19,7 +23,7 @@ export function DoseLines({ periods }: Pick<LocalCourse, 'periods'>): ReactNode 
         {formatDose(period.entry).padEnd(doseLength, NO_BREAK_SPACE)}
       </Text>
       <View style={styles.details}>
-        <Text variant="meta">{describeDosePeriod(period)}</Text>
+        <Text variant="meta">{describeDoseLine(period, displayEntry)}</Text>
         {period.entry.changeReason !== null && (
           <Text variant="meta" numberOfLines={1}>
             {period.entry.changeReason}

@@ -52,7 +52,7 @@ export function DrugSegment({ chart }: { chart: PatientChart }): ReactNode {
         <EmptyState
           icon="drug"
           title="No drugs"
-          message="Each immunosuppressant recorded for this patient appears here with its dose history."
+          message="Each immunosuppressant appears here with its dose history."
           action={canEdit ? addAction : undefined}
         />
       </ScreenScroll>

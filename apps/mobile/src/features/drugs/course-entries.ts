@@ -14,7 +14,7 @@ export function listCardPeriods({ periods, displayEntry }: LocalCourse): LocalCo
     .reverse();
 }
 
-/** The latest active entry, planned ones included, or the latest entry of a struck course. */
+/** The latest active entry, planned ones included, or the last entry struck if none is active. */
 export function getLatestEntry({ activeEntries, displayEntry }: LocalCourse): DrugCourse {
   return activeEntries.at(-1) ?? displayEntry;
 }

@@ -1,4 +1,4 @@
-import { formatDate } from '@graftline/clinical';
+import { describeDosePeriod, type DosePeriod, formatDate, type Regimen } from '@graftline/clinical';
 
 import { type DrugCourse } from '@/sync/local-records';
 
@@ -8,6 +8,18 @@ import { type LocalCourse } from './useCourses';
 export function formatAdministration({ route, frequency, targetTrough }: DrugCourse): string {
   const administration = `${route} · ${frequency}`;
   return targetTrough === null ? administration : `${administration} · Trough ${targetTrough}`;
+}
+
+/** The dates of a dose, with its route and frequency where they differ from the card's heading. */
+export function describeDoseLine(period: DosePeriod, headingRegimen: Regimen): string {
+  const { route, frequency } = period.entry;
+  return [
+    describeDosePeriod(period),
+    route !== headingRegimen.route && route,
+    frequency !== headingRegimen.frequency && frequency,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** `Stopped 04 Jan 2027`, `Stops 20 Jan 2027`, or null for a course with no stop date. */

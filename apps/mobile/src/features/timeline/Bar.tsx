@@ -10,17 +10,23 @@ import { useTheme } from '@/ui/useTheme';
 import { MAXIMUM_LABEL_SCALE, TRACK_HEIGHT } from './track-metrics';
 
 const BAR_GAP = 1;
+/** A narrower bar would be all outline, so it is drawn solid. */
+const MINIMUM_OUTLINED_WIDTH = 8;
 
 export function Bar({ bar: { period }, left, right, isLabelVisible }: BarLayout): ReactNode {
   const { stripe, fill, text } = getBarColors(useTheme(), period);
-  const width = right - left - BAR_GAP;
+  const width = right - left;
+  const zIndex = period.severity ?? 0;
 
+  if (width < MINIMUM_OUTLINED_WIDTH) {
+    return <View style={[styles.solidBar, { left, width, zIndex, backgroundColor: stripe }]} />;
+  }
   return (
     <View
       style={[
         styles.bar,
         period.isPartial && styles.partial,
-        { left, width, zIndex: period.severity ?? 0, backgroundColor: fill, borderColor: stripe },
+        { left, width: width - BAR_GAP, zIndex, backgroundColor: fill, borderColor: stripe },
       ]}
     >
       {isLabelVisible && (
@@ -51,5 +57,6 @@ const styles = StyleSheet.create({
     borderRadius: 6,
     borderWidth: 1,
   },
+  solidBar: { position: 'absolute', height: TRACK_HEIGHT, borderRadius: 1 },
   partial: { borderStyle: 'dashed' },
 });

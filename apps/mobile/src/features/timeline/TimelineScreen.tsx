@@ -70,7 +70,7 @@ function PatientTimeline({ chart }: { chart: PatientChart }): ReactNode {
         </ScreenSection>
       )}
       {hasBars ? (
-        <TimelineList patientId={patient.id} timeline={timeline} />
+        <TimelineList key={range} patientId={patient.id} timeline={timeline} />
       ) : (
         <ScreenScroll onRefresh={() => engine.syncNow()}>
           <EmptyState icon="timeline" {...(hasPages ? EMPTY_PAGE_TEXT : EMPTY_CHART_TEXT)} />

@@ -1,4 +1,3 @@
-import { formatCount } from '@graftline/clinical';
 import { type ReactNode } from 'react';
 
 import { ChartLoader } from '@/features/records/ChartLoader';
@@ -58,7 +57,7 @@ function buildStrikeTarget(course: LocalCourse): StrikeTarget {
     table: 'drugCourses',
     record: getLatestEntry(course),
     additionalRecords: activeEntries.slice(0, -1),
-    title: `${drug}, ${formatCount(course.periods.length, 'dose entry', 'dose entries')}`,
+    title: `${drug}, all doses`,
     date: startDate,
     wording: {
       label: 'Strike course',

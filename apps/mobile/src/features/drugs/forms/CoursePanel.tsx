@@ -1,4 +1,4 @@
-import { type Course, formatDateRange, formatRegimen } from '@graftline/clinical';
+import { type Course, formatDate, formatRegimen } from '@graftline/clinical';
 import { type ReactNode } from 'react';
 
 import { Column } from '@/ui/Column';
@@ -14,7 +14,7 @@ export function CoursePanel({ course }: { course: Course }): ReactNode {
       <Column isFlexible>
         <Text variant="row">{course.drug}</Text>
         <Text variant="meta">{formatRegimen(course.displayEntry)}</Text>
-        <Text variant="meta">Course: {formatDateRange(course.startDate, course.stopDate)}</Text>
+        <Text variant="meta">First dose {formatDate(course.startDate)}</Text>
       </Column>
     </InsetPanel>
   );

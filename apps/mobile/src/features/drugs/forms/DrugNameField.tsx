@@ -31,7 +31,7 @@ export function DrugNameField(): ReactNode {
       {suggestions.length > 0 && (
         <Row gap={6} isWrapping>
           {suggestions.map((drug) => (
-            <Chip key={drug} label={drug} onPress={() => acceptSuggestion(drug)} />
+            <Chip key={drug} label={drug} isFlexible onPress={() => acceptSuggestion(drug)} />
           ))}
         </Row>
       )}
