@@ -34,6 +34,8 @@ export async function createPhoneContext(
     permissions: ['local-network-access'],
     storageState: { cookies: [], origins: [{ origin: PREVIEW_ORIGIN, localStorage }] },
   });
+  // NetInfo prefers navigator.connection, whose change event setOffline does not fire.
+  await context.addInitScript(() => Reflect.deleteProperty(Navigator.prototype, 'connection'));
   await servePreview(context);
   return context;
 }
