@@ -1,0 +1,1 @@
+export { AuditTrailScreen as default } from '@/features/audit/AuditTrailScreen';

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+
+import { FieldChangeLines } from '@/features/sync/FieldChangeLines';
+import type { PatientChart } from '@/sync/local-records';
+import { useSiteDirectory } from '@/sync/useSiteDirectory';
+import { IconCircle } from '@/ui/IconCircle';
+import type { IconName } from '@/ui/icons';
+import { ListRow } from '@/ui/ListRow';
+import { describeSyncState, SyncMark } from '@/ui/SyncMark';
+import { Text } from '@/ui/Text';
+
+import type { AuditEntry } from './audit-entry';
+import { describeAuditEntry, getAuthorName } from './describe/describe-audit-entry';
+import { formatEntryTimes } from './entry-times';
+
+const ACTION_ICONS: Record<AuditEntry['action'], IconName> = {
+  create: 'add',
+  update: 'edit',
+  strike: 'strike',
+  confirm: 'check',
+};
+
+interface AuditEntryRowProps {
+  entry: AuditEntry;
+  chart: PatientChart;
+  /** False in the trail of one record, whose header names it. */
+  showsSubject: boolean;
+}
+
+export function AuditEntryRow({ entry, chart, showsSubject }: AuditEntryRowProps): ReactNode {
+  const directory = useSiteDirectory();
+  const description = describeAuditEntry(entry, { directory, chart, omitsStruckText: false });
+  const { title, struckText, changes, details, conflictText } = description;
+  const subject = showsSubject ? description.subject : null;
+  const lines = entry.reason === null ? details : [...details, `Reason: ${entry.reason}`];
+  const byline = `${getAuthorName(entry, directory)} · ${formatEntryTimes(entry)}`;
+  const spokenParts = [
+    title,
+    subject,
+    struckText,
+    ...changes.map(({ label, oldText, newText }) => `${label} from ${oldText} to ${newText}`),
+    ...lines,
+    conflictText,
+    describeSyncState(entry.syncState),
+    byline,
+  ];
+
+  return (
+    <ListRow
+      leading={<IconCircle icon={getEntryIcon(entry)} />}
+      title={title}
+      subtitle={byline}
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+    >
+      {subject !== null && <Text variant="control">{subject}</Text>}
+      {struckText !== null && (
+        <Text variant="detail" isStruck>
+          {struckText}
+        </Text>
+      )}
+      <FieldChangeLines changes={changes} />
+      {lines.map((line) => (
+        <Text key={line} variant="detail">
+          {line}
+        </Text>
+      ))}
+      {conflictText !== null && (
+        <Text variant="detail" color="info">
+          {conflictText}
+        </Text>
+      )}
+      <SyncMark state={entry.syncState} />
+    </ListRow>
+  );
+}
+
+function getEntryIcon({ action, entityType, oldValues, otherUserId }: AuditEntry): IconName {
+  if (otherUserId !== null) return 'conflict';
+  if (entityType === 'signatures') return 'signature';
+  return oldValues.dose === undefined ? ACTION_ICONS[action] : 'drug';
+}
