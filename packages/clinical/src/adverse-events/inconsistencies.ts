@@ -33,7 +33,7 @@ export function findInconsistencies(
     inconsistencies.push('scoreAfterResolution');
   }
   if (isFatal && !serious) inconsistencies.push('fatalGradeNotSerious');
-  if (isFatal && outcome !== 'fatal') inconsistencies.push('fatalGradeWithoutFatalOutcome');
+  else if (isFatal && outcome !== 'fatal') inconsistencies.push('fatalGradeWithoutFatalOutcome');
   if (!isFatal && outcome === 'fatal') inconsistencies.push('fatalOutcomeWithoutFatalGrade');
   return inconsistencies;
 }

@@ -17,7 +17,7 @@ import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
 import { Row } from '@/ui/Row';
 import { SeverityBadge } from '@/ui/SeverityBadge';
-import { describeSyncState, SyncMark } from '@/ui/SyncMark';
+import { SyncMark } from '@/ui/SyncMark';
 import { Text } from '@/ui/Text';
 
 import { type AdverseEvent } from './adverse-event';
@@ -28,25 +28,15 @@ interface Flag {
 }
 
 export function AdverseEventRow({ event, now }: { event: AdverseEvent; now: Date }): ReactNode {
-  const { toxicity, displayTerm, latestGrade } = event;
+  const { toxicity, displayTerm, latestGrade, displayGrade } = event;
   const { id: recordId, patientId } = toxicity;
   const syncState = getWorstSyncState(event);
   const isStruck = !isActive(toxicity);
-  const gradeLabel = formatGrade(event.displayGrade);
-  const subtitle = describeToxicity(toxicity);
   const flags = isStruck ? [] : listFlags(event, now);
-  const spokenParts = [
-    displayTerm,
-    gradeLabel,
-    ...flags.map((flag) => flag.label),
-    subtitle,
-    describeSyncState(syncState),
-  ];
 
   return (
     <Card
       severity={latestGrade}
-      aria-label={spokenParts.filter(Boolean).join(', ')}
       onPress={() =>
         router.navigate(getRecordHref({ table: 'toxicities', patientId, recordId, parentId: null }))
       }
@@ -62,11 +52,11 @@ export function AdverseEventRow({ event, now }: { event: AdverseEvent; now: Date
             ))}
           </Row>
           <Text variant="meta" numberOfLines={2}>
-            {subtitle}
+            {describeToxicity(toxicity)}
           </Text>
           <SyncMark state={syncState} />
         </Column>
-        <SeverityBadge label={gradeLabel} severity={latestGrade} isStruck={isStruck} />
+        <SeverityBadge label={formatGrade(displayGrade)} severity={latestGrade} isStruck={isStruck} />
       </Row>
     </Card>
   );

@@ -7,7 +7,6 @@ import { useSyncEngine } from '@/sync/useSyncEngine';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ScreenList } from '@/ui/ScreenList';
-import { ScreenScroll } from '@/ui/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { useNow } from '@/ui/useNow';
@@ -18,6 +17,14 @@ import { UnsentSaeNotice } from './UnsentSaeNotice';
 import { useAdverseEvents } from './useAdverseEvents';
 import { useHasUnsentSae } from './useHasUnsentSae';
 
+const NO_EVENTS_STATE = (
+  <EmptyState
+    icon="adverseEvent"
+    title="No adverse events"
+    message="Each event recorded for this patient appears here with its latest CTCAE grade."
+  />
+);
+
 export function AdverseEventSegment({ chart }: { chart: PatientChart }): ReactNode {
   const engine = useSyncEngine();
   const events = useAdverseEvents(chart);
@@ -26,13 +33,9 @@ export function AdverseEventSegment({ chart }: { chart: PatientChart }): ReactNo
   const now = useNow();
   const [showsStruck, setShowsStruck] = useState(false);
 
-  const addAction = {
-    label: 'Add AE',
-    icon: 'add',
-    onPress: () => router.navigate(`/forms/adverse-event?patientId=${chart.patient.id}`),
-  } as const;
+  const openForm = (): void => router.navigate(`/forms/adverse-event?patientId=${chart.patient.id}`);
   const sectionActions: Record<EventSection, ReactNode> = {
-    Open: canEdit && <Button {...addAction} variant="tonal" isCompact />,
+    Open: canEdit && <Button label="Add AE" icon="add" variant="tonal" isCompact onPress={openForm} />,
     Resolved: null,
     Struck: <SwitchRow label="Show struck" isOn={showsStruck} onChange={setShowsStruck} isCompact />,
   };
@@ -42,18 +45,6 @@ export function AdverseEventSegment({ chart }: { chart: PatientChart }): ReactNo
     return <SectionHeader title={item.key} count={item.eventCount} action={sectionActions[item.key]} />;
   }
 
-  if (events.length === 0) {
-    return (
-      <ScreenScroll onRefresh={() => engine.syncNow()}>
-        <EmptyState
-          icon="adverseEvent"
-          title="No adverse events"
-          message="Each event recorded for this patient appears here with its latest CTCAE grade."
-          action={canEdit ? addAction : undefined}
-        />
-      </ScreenScroll>
-    );
-  }
   return (
     <ScreenList
       data={buildEventListItems(events, showsStruck)}
@@ -61,6 +52,7 @@ export function AdverseEventSegment({ chart }: { chart: PatientChart }): ReactNo
       getItemType={(item) => item.type}
       renderItem={renderItem}
       ListHeaderComponent={hasUnsentSae ? <UnsentSaeNotice /> : null}
+      ListFooterComponent={events.length === 0 ? NO_EVENTS_STATE : null}
       onRefresh={() => engine.syncNow()}
     />
   );

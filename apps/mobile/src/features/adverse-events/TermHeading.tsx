@@ -1,8 +1,13 @@
 import { type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Column } from '@/ui/Column';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
+// In the heading size, a longer title takes three or more lines on a small phone.
+const LARGE_TITLE_MAX_LENGTH = 24;
 
 interface TermHeadingProps {
   title: string;
@@ -12,15 +17,17 @@ interface TermHeadingProps {
 }
 
 export function TermHeading({ title, subtitle, trailing, isStruck }: TermHeadingProps): ReactNode {
+  const titleVariant = title.length <= LARGE_TITLE_MAX_LENGTH ? 'heading' : 'header';
   return (
-    <Row>
-      <Column isFlexible>
-        <Text role="heading" variant="heading" isStruck={isStruck}>
+    <Column gap={2}>
+      <Row isSpread>
+        <Text role="heading" variant={titleVariant} isStruck={isStruck}>
           {title}
         </Text>
-        <Text variant="meta">{subtitle}</Text>
-      </Column>
-      {trailing}
-    </Row>
+        {/* The negative margin keeps a button's touch target from making the row taller. */}
+        <View style={{ marginVertical: -spacing.sm }}>{trailing}</View>
+      </Row>
+      <Text variant="meta">{subtitle}</Text>
+    </Column>
   );
 }

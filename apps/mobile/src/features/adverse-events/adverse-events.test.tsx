@@ -64,11 +64,11 @@ describe('a new adverse event', () => {
     expect(screen.getByRole('radio', { name: /^Grade 2/ })).toBeChecked();
   });
 
-  test('replacing a confirmed grade 5 switches Serious off again', async () => {
+  test('replacing a confirmed grade 5 leaves the event not serious', async () => {
     await enterEvent('Diarrhea');
     await pressControl('radio', /^Grade 5/);
     await pressControl('button', 'Confirm grade 5');
-    await screen.findByRole('switch', { name: 'Serious', checked: true });
+    await screen.findByRole('radio', { name: /^Grade 5/, checked: true });
 
     await pressControl('radio', /^Grade 3/);
 

@@ -9,7 +9,7 @@ const MESSAGES: Record<Inconsistency, string> = {
   scoreAfterResolution:
     'A score is dated after this event resolved. Reopen the event, correct the resolved date or strike the score.',
   fatalGradeNotSerious:
-    'This event has grade 5 but is not marked serious. Edit and save it to mark it serious, or strike the score.',
+    'This event has grade 5 but is not marked serious. Edit and save it to mark it serious and fatal, or strike the score.',
   fatalGradeWithoutFatalOutcome:
     'This event has grade 5 but its outcome is not fatal. Edit and save it to set the outcome, or strike the score.',
   fatalOutcomeWithoutFatalGrade:

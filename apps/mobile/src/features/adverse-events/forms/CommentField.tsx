@@ -13,7 +13,7 @@ export function CommentField(): ReactNode {
       control={control}
       name="comment"
       label="Comment"
-      placeholder="Findings or treatment. No names or MRNs."
+      placeholder="No names or MRNs"
       maxLength={COMMENT_MAX_LENGTH}
     />
   );

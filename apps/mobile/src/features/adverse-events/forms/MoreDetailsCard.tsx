@@ -27,14 +27,10 @@ export function MoreDetailsCard({ isFatal }: { isFatal: boolean }): ReactNode {
   );
 
   const header = (
-    <Pressable
-      aria-label="More details"
-      aria-expanded={isExpanded}
-      onPress={() => setIsExpanded(!isExpanded)}
-    >
+    <Pressable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
       <ListRow
         title="More details"
-        subtitle="Outcome, action taken, expectedness, baseline"
+        subtitle="Outcome, action, expected, baseline"
         icon="list"
         trailing={<Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={18} color="textSecondary" />}
       />

@@ -1,10 +1,11 @@
 import { SERIOUS_CRITERIA, SERIOUS_CRITERION_LABELS } from '@graftline/clinical';
 import { type ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 
 import { CheckboxGroupField } from '@/ui/form/CheckboxGroupField';
 import { DateTimeField } from '@/ui/form/DateTimeField';
-import { SwitchRow } from '@/ui/SwitchRow';
+import { SwitchField } from '@/ui/form/SwitchField';
+import { ListRow } from '@/ui/ListRow';
 
 import { ExpandableCard } from './ExpandableCard';
 import { buildOptions } from './options';
@@ -12,19 +13,13 @@ import { type ToxicityInput } from './toxicity-fields';
 
 export function SeriousnessCard({ isFatal }: { isFatal: boolean }): ReactNode {
   const { control } = useFormContext<ToxicityInput>();
-  const { field } = useController({ control, name: 'serious' });
-  const isSerious = isFatal || field.value;
+  const isSerious = useWatch({ control, name: 'serious' }) || isFatal;
   const criteria = SERIOUS_CRITERIA.filter((criterion) => !(isFatal && criterion === 'death'));
 
-  const header = (
-    <SwitchRow
-      label="Serious"
-      description={isFatal ? 'Grade 5 is always serious, with death as a criterion.' : undefined}
-      icon="warning"
-      isOn={isSerious}
-      isDisabled={isFatal}
-      onChange={field.onChange}
-    />
+  const header = isFatal ? (
+    <ListRow title="Serious" subtitle="Grade 5 meets the criterion of death" icon="warning" value="Yes" />
+  ) : (
+    <SwitchField control={control} name="serious" label="Serious" icon="warning" />
   );
 
   return (

@@ -1,7 +1,7 @@
 import { CTCAE_VERSION, type CtcaeTerm, getCtcaeDefinitionSource } from '@graftline/clinical';
 
 const NOTATION_NOTES = [
-  { notation: ';', note: 'A semicolon means “or”.' },
+  { notation: ';', note: '“;” means “or”.' },
   {
     notation: 'ADL',
     note: 'ADL: activities of daily living, either instrumental (such as cooking or shopping) or self-care (such as washing, dressing or eating).',

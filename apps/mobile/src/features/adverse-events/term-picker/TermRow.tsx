@@ -11,6 +11,7 @@ import { spacing } from '@/ui/tokens';
 
 import { formatDefinedGrades } from './term-list-items';
 
+const NO_BREAK_SPACE = '\u00a0';
 const SYNONYM_PREFIXES = { equivalent: 'Also called', related: 'Suggested for' };
 
 export function TermRow({ match, onPress }: { match: CtcaeMatch; onPress: () => void }): ReactNode {
@@ -27,7 +28,7 @@ export function TermRow({ match, onPress }: { match: CtcaeMatch; onPress: () => 
                 {' · '}
               </>
             )}
-            {formatDefinedGrades(term)}
+            {formatDefinedGrades(term).replaceAll(' ', NO_BREAK_SPACE)}
           </Text>
         </Column>
         <Icon name="chevronRight" size={18} />
