@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
+import { InputScrollView } from './InputScrollView';
 import { KeyboardSafeArea } from './KeyboardSafeArea';
 import { Screen } from './Screen';
 import { screenStyles } from './screen-styles';
@@ -12,16 +12,15 @@ export function CenteredScreen({ children }: PropsWithChildren): ReactNode {
   return (
     <KeyboardSafeArea>
       <Screen>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
+        <InputScrollView
+          contentStyle={[
             screenStyles.scrollContent,
             screenStyles.stack,
             { justifyContent: 'center', paddingTop: spacing.lg, paddingBottom },
           ]}
         >
           {children}
-        </ScrollView>
+        </InputScrollView>
       </Screen>
     </KeyboardSafeArea>
   );

@@ -6,6 +6,7 @@ import { IconCircle } from './IconCircle';
 import type { IconName } from './icons';
 import { Text } from './Text';
 import { spacing } from './tokens';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -16,8 +17,9 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactNode {
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isKeyboardVisible && styles.aboveKeyboard]}>
       <IconCircle icon={icon} size={96} />
       <View style={styles.texts}>
         <Text role="heading" variant="heading" isCentered>
@@ -43,5 +45,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xl,
   },
+  aboveKeyboard: { justifyContent: 'flex-start' },
   texts: { gap: spacing.sm, maxWidth: 290 },
 });

@@ -2,10 +2,11 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, type ButtonAction } from '../Button';
 import { DetailScreen } from '../DetailScreen';
+import { InputScrollView } from '../InputScrollView';
 import { KeyboardSafeArea } from '../KeyboardSafeArea';
 import { navigateBack } from '../navigate-back';
 import { Notice } from '../Notice';
@@ -45,7 +46,7 @@ export function FormScreen<Values extends FieldValues, Output>(
   const paddingBottom = useBottomPadding();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { status, errorMessage, scope, scrollViewRef, contentRef } = useFormSubmission(props);
+  const { status, errorMessage, scope, scrollRefs } = useFormSubmission(props);
 
   usePreventRemove(hasUnsavedInput && status !== 'saved', async ({ data }) => {
     // A save in progress cannot be discarded: it either closes the form or reports its error there.
@@ -63,15 +64,12 @@ export function FormScreen<Values extends FieldValues, Output>(
           actions={headerAction && <View style={styles.headerAction}>{headerAction}</View>}
         >
           {banner && <ScreenSection>{banner}</ScreenSection>}
-          <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
-            <View
-              ref={contentRef}
-              collapsable={false}
-              style={[screenStyles.scrollContent, screenStyles.stack]}
-            >
-              {children}
-            </View>
-          </ScrollView>
+          <InputScrollView
+            scrollRefs={scrollRefs}
+            contentStyle={[screenStyles.scrollContent, screenStyles.stack]}
+          >
+            {children}
+          </InputScrollView>
           <View style={[styles.footer, { paddingBottom }]}>
             {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
             <Row gap={10}>

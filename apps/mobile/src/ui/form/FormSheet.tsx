@@ -32,7 +32,7 @@ export function FormSheet<Values extends FieldValues, Output>(
   const presentation = useSheetPresentation();
   const isKeyboardVisible = useIsKeyboardVisible();
   const confirm = useConfirm();
-  const { status, errorMessage, scope, scrollViewRef, contentRef } = useFormSubmission(props);
+  const { status, errorMessage, scope, scrollRefs } = useFormSubmission(props);
 
   useSavedEffect(status, () =>
     presentation.dismiss(() => {
@@ -65,7 +65,7 @@ export function FormSheet<Values extends FieldValues, Output>(
         </>
       }
     >
-      <SheetBody title={title} message={message} scrollViewRef={scrollViewRef} contentRef={contentRef}>
+      <SheetBody title={title} message={message} scrollRefs={scrollRefs}>
         <FormScopeContext value={scope}>{children}</FormScopeContext>
       </SheetBody>
       {presentation.isVisible && <ConfirmationHost />}

@@ -1,16 +1,11 @@
-import { useCallback, useRef, type RefObject } from 'react';
-import type { ScrollView, View } from 'react-native';
+import { useCallback, useRef } from 'react';
+import type { View } from 'react-native';
 
+import type { ScrollRefs } from '../InputScrollView';
 import { useIsReduceMotionEnabled } from '../useIsReduceMotionEnabled';
 import type { FormScope } from './FormScope';
 
-export interface ScrollRefs {
-  scrollViewRef: RefObject<ScrollView | null>;
-  /** The scroll view's only child, against which fields are measured. */
-  contentRef: RefObject<View | null>;
-}
-
-interface FieldRegistry extends ScrollRefs {
+interface FieldRegistry {
   registerField: FormScope['registerField'];
   getFieldNames: () => string[];
   scrollToTopmostField: (names: string[]) => Promise<void>;
@@ -24,10 +19,8 @@ function measureTop(view: View, ancestor: View): Promise<number> {
 }
 
 /** Tracks the fields that are on screen, so that the form can scroll to one. */
-export function useFieldRegistry(): FieldRegistry {
+export function useFieldRegistry({ scrollViewRef, contentRef }: ScrollRefs): FieldRegistry {
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
   const fieldViewsRef = useRef(new Map<string, View>());
 
   const registerField = useCallback((name: string, view: View) => {
@@ -45,8 +38,6 @@ export function useFieldRegistry(): FieldRegistry {
   }
 
   return {
-    scrollViewRef,
-    contentRef,
     registerField,
     getFieldNames: () => [...fieldViewsRef.current.keys()],
     scrollToTopmostField,

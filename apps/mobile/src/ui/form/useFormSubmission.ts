@@ -4,17 +4,19 @@ import { Keyboard } from 'react-native';
 
 import { useDeviceServices } from '@/device/DeviceServicesContext';
 
+import { useScrollRefs, type ScrollRefs } from '../InputScrollView';
 import { useAnnouncement } from '../useAnnouncement';
 import { useToast } from '../useToast';
 import { findErrorMessage } from './find-error-message';
 import { FormError } from './form-error';
 import type { FormProps } from './form-props';
 import type { FormScope } from './FormScope';
-import { useFieldRegistry, type ScrollRefs } from './useFieldRegistry';
+import { useFieldRegistry } from './useFieldRegistry';
 
 export type SubmissionStatus = 'editing' | 'saving' | 'saved';
 
-interface FormSubmission extends ScrollRefs {
+interface FormSubmission {
+  scrollRefs: ScrollRefs;
   status: SubmissionStatus;
   /** An error that no field on screen shows. */
   errorMessage: string | null;
@@ -36,7 +38,8 @@ export function useFormSubmission<Values extends FieldValues, Output>({
 }: FormProps<Values, Output> & { isDestructive?: boolean }): FormSubmission {
   const { haptics } = useDeviceServices();
   const showToast = useToast();
-  const { registerField, getFieldNames, scrollToTopmostField, ...scrollRefs } = useFieldRegistry();
+  const scrollRefs = useScrollRefs();
+  const { registerField, getFieldNames, scrollToTopmostField } = useFieldRegistry(scrollRefs);
   const [status, setStatus] = useState<SubmissionStatus>('editing');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // A second tap can arrive before the render that disables the button.
@@ -93,7 +96,7 @@ export function useFormSubmission<Values extends FieldValues, Output>({
   }
 
   return {
-    ...scrollRefs,
+    scrollRefs,
     status,
     errorMessage,
     resumeEditing,

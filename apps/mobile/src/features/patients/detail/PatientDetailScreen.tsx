@@ -10,6 +10,7 @@ import { DetailScreen } from '@/ui/DetailScreen';
 import { IconButton } from '@/ui/IconButton';
 import { ScreenSection } from '@/ui/ScreenSection';
 import { SegmentTabs } from '@/ui/SegmentTabs';
+import { SyncMark } from '@/ui/SyncMark';
 
 import { PatientHero } from './PatientHero';
 import { PatientMenuButton } from './PatientMenuButton';
@@ -33,6 +34,7 @@ function PatientDetail({ chart }: { chart: PatientChart }): ReactNode {
 
   const actions = (
     <>
+      <SyncMark state={patient.syncState} isIconOnly />
       <IconButton
         icon="timeline"
         label="Timeline"

@@ -14,6 +14,8 @@ import { formatStudyLabel } from '../study-label';
 // A longer label would wrap in the large type, and the card does not scroll away.
 const LARGE_LABEL_MAX_LENGTH = 14;
 
+const preventWrapping = (text: string): string => text.replaceAll(' ', '\u00A0');
+
 export function PatientHero({ patient }: { patient: Patient }): ReactNode {
   const study = useStudy(patient);
   const today = toCalendarDate(useNow());
@@ -25,7 +27,7 @@ export function PatientHero({ patient }: { patient: Patient }): ReactNode {
   return (
     <HeroCard
       title={label}
-      subtitle={study ? `${formatStudyLabel(study)} · ${transplant}` : transplant}
+      subtitle={study ? `${formatStudyLabel(study)} · ${preventWrapping(transplant)}` : transplant}
       isCompact={label.length > LARGE_LABEL_MAX_LENGTH}
       isStruck={!isActive(patient)}
       trailing={

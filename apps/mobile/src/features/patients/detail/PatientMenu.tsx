@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 
 import { formatPatientLabel } from '@/features/records/patient-label';
 import { getAuditHref } from '@/features/records/record-routes';
@@ -35,6 +36,12 @@ export function PatientMenu({ patient, onOpenSheet, onClose }: PatientMenuProps)
   const canEdit = useCanEdit(patient);
   const canUnlock = useCurrentMember().canWrite && cipher === null && hasIdentifiers(patient);
   const [identifiers, setIdentifiers] = useState<Identifiers | null>(null);
+
+  // A sheet is above the app switcher's cover, so leaving the app masks the identifiers again.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => setIdentifiers(null));
+    return () => subscription.remove();
+  }, []);
 
   const auditItem: MenuItem = {
     label: 'Audit trail',
