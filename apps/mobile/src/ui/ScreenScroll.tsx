@@ -13,6 +13,8 @@ export function ScreenScroll({ onRefresh, children }: ScreenScrollProps): ReactN
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
+      // Lets a hardware keyboard scroll content that has no control of its own.
+      tabIndex={0}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

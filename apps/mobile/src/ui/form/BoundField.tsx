@@ -6,6 +6,7 @@ import { findErrorMessage } from './find-error-message';
 import type { FieldProps } from './form-props';
 
 interface BoundFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  isListRow?: boolean;
   children: (field: ControllerRenderProps<Values>, isInvalid: boolean) => ReactNode;
 }
 

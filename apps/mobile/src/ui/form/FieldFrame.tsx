@@ -11,6 +11,8 @@ interface FieldFrameProps {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string;
+  /** For a row of a `ListGroup`, which has no gap between its rows. */
+  isListRow?: boolean;
   children: ReactNode;
 }
 
@@ -21,10 +23,12 @@ export function FieldFrame({
   isLabelHidden,
   hint,
   error,
+  isListRow,
   children,
 }: FieldFrameProps): ReactNode {
   const registerField = useContext(FormScopeContext)?.registerField;
   const viewRef = useRef<View>(null);
+  const messageStyle = isListRow && { marginTop: -10, marginBottom: 12 };
   useAnnouncement(error ?? null);
 
   useEffect(() => {
@@ -36,11 +40,15 @@ export function FieldFrame({
       {label !== undefined && !isLabelHidden && <Text variant="label">{label}</Text>}
       {children}
       {error !== undefined && (
-        <Text role="alert" variant="meta" color="error">
+        <Text role="alert" variant="meta" color="error" style={messageStyle}>
           {error}
         </Text>
       )}
-      {error === undefined && hint !== undefined && <Text variant="caption">{hint}</Text>}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" style={messageStyle}>
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }

@@ -39,7 +39,11 @@ export function SheetPickerField<Values extends FieldValues, Output>({
   }
 
   return (
-    <BoundField {...fieldProps} isLabelHidden={isLabelHidden || variant !== 'field'}>
+    <BoundField
+      {...fieldProps}
+      isListRow={variant === 'row'}
+      isLabelHidden={isLabelHidden || variant !== 'field'}
+    >
       {({ value = null, onChange }, isInvalid) => (
         <>
           <PickerButton

@@ -19,7 +19,7 @@ export function SwitchField<Values extends FieldValues, Output>({
   ...fieldProps
 }: SwitchFieldProps<Values, Output>): ReactNode {
   return (
-    <BoundField {...fieldProps} isLabelHidden>
+    <BoundField {...fieldProps} isLabelHidden isListRow>
       {({ value, onChange }) => (
         <SwitchRow
           label={fieldProps.label}
