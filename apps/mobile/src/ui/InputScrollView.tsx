@@ -23,6 +23,8 @@ export function useScrollRefs(): ScrollRefs {
 interface InputScrollViewProps {
   /** For a parent that also scrolls this view. */
   scrollRefs?: ScrollRefs;
+  /** Takes only the height of the content, instead of all that the parent offers. */
+  fitsContent?: boolean;
   contentStyle: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -34,11 +36,17 @@ const BOTTOM_MARGIN = 32;
  * Keeps the focused input in view when the keyboard shrinks it. The platform scrolls only when the input
  * gains focus, which is before the keyboard has opened.
  */
-export function InputScrollView({ scrollRefs, contentStyle, children }: InputScrollViewProps): ReactNode {
+export function InputScrollView({
+  scrollRefs,
+  fitsContent,
+  contentStyle,
+  children,
+}: InputScrollViewProps): ReactNode {
   const ownRefs = useScrollRefs();
   const { scrollViewRef, contentRef } = scrollRefs ?? ownRefs;
   const isKeyboardVisible = useIsKeyboardVisible();
   const scrollOffsetRef = useRef(0);
+  const growthStyle = { flexGrow: fitsContent ? 0 : 1 };
 
   function revealFocusedInput({ nativeEvent: { layout: viewport } }: LayoutChangeEvent): void {
     if (!isKeyboardVisible || contentRef.current === null) return;
@@ -57,7 +65,8 @@ export function InputScrollView({ scrollRefs, contentStyle, children }: InputScr
       ref={scrollViewRef}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: 1 }}
+      style={growthStyle}
+      contentContainerStyle={growthStyle}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {
         scrollOffsetRef.current = nativeEvent.contentOffset.y;

@@ -16,7 +16,7 @@ interface SheetBodyProps {
 /** The scrolling part of a sheet. */
 export function SheetBody({ title, message, scrollRefs, children }: SheetBodyProps): ReactNode {
   return (
-    <InputScrollView scrollRefs={scrollRefs} contentStyle={styles.content}>
+    <InputScrollView fitsContent scrollRefs={scrollRefs} contentStyle={styles.content}>
       <Column gap={spacing.xs}>
         <Text role="heading" variant="heading">
           {title}

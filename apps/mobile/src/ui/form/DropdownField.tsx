@@ -66,7 +66,12 @@ export function DropdownField<Values extends FieldValues, Output>({
             renderItem={renderOption}
             renderRightIcon={() => null}
             selectedTextProps={{ style: styles.hiddenLabel }}
-            flatListProps={{ role: 'menu', 'aria-label': fieldProps.label, ListHeaderComponent: listTitle }}
+            flatListProps={{
+              role: 'menu',
+              'aria-label': fieldProps.label,
+              ListHeaderComponent: listTitle,
+              style: { flexGrow: 0 },
+            }}
             activeColor={colors.primarySubtle}
             backgroundColor={colors.scrim}
             containerStyle={styles.list}
