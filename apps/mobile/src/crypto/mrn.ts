@@ -2,8 +2,10 @@ export const MRN_MAX_LENGTH = 32;
 
 // A shorter MRN would match ordinary doses and laboratory values.
 const MINIMUM_DETECTED_LENGTH = 5;
-// Whitespace, zero-width characters, and the hyphens and dashes that pasted text carries.
-const SEPARATOR = '[\\s\\u200B-\\u200D\\u00AD\\u2010-\\u2015\\u2212-]';
+// Pasted text carries soft hyphens, zero-width characters and text direction marks.
+const INVISIBLE_CHARACTERS = '\\u00AD\\u200B-\\u200F\\u202A-\\u202E\\u2060-\\u2069';
+const DASHES = '\\u2010-\\u2015\\u2212\\-';
+const SEPARATOR = `[\\s${INVISIBLE_CHARACTERS}${DASHES}]`;
 
 function foldCase(text: string): string {
   return text.normalize('NFKC').toUpperCase();
@@ -13,16 +15,27 @@ function escapeRegExp(text: string): string {
   return text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 }
 
+function buildSeparatedPattern(text: string): string {
+  return [...text].map(escapeRegExp).join(`${SEPARATOR}*`);
+}
+
 /** Upper-cases `mrn` and removes its spaces and hyphens. Leading zeros are significant. */
 export function normalizeMrn(mrn: string): string {
   return foldCase(mrn).replace(new RegExp(SEPARATOR, 'g'), '');
 }
 
-/** Whether `text` has `mrn` as a whole token, in any case and with any spaces or hyphens inside it. */
+/**
+ * Whether `text` has `mrn` as a whole token, in any case and with any spaces or hyphens inside it. People omit
+ * leading zeros, so any number of them matches if the rest of `mrn` is long enough to detect.
+ */
 export function containsMrn(text: string, mrn: string): boolean {
-  const characters = [...normalizeMrn(mrn)];
-  if (characters.length < MINIMUM_DETECTED_LENGTH) return false;
+  const normalizedMrn = normalizeMrn(mrn);
+  if (normalizedMrn.length < MINIMUM_DETECTED_LENGTH) return false;
 
-  const mrnPattern = characters.map(escapeRegExp).join(`${SEPARATOR}*`);
+  const unpaddedMrn = normalizedMrn.replace(/^0+/, '');
+  const mrnPattern =
+    unpaddedMrn.length < MINIMUM_DETECTED_LENGTH
+      ? buildSeparatedPattern(normalizedMrn)
+      : `0*${buildSeparatedPattern(unpaddedMrn)}`;
   return new RegExp(`(^|[^A-Z0-9])(MRN)?${mrnPattern}($|[^A-Z0-9])`).test(foldCase(text));
 }
