@@ -34,7 +34,7 @@ export interface SignedInState extends SiteSecrets {
 export interface SignedOutState {
   status: 'signedOut';
   /** The session that ended since launch, if any. */
-  endedSession: { reason: SessionEndReason; userId: string; email: string } | null;
+  endedSession: { reason: SessionEndReason; email: string } | null;
 }
 
 export type SessionState = { status: 'loading' } | SignedOutState | SignedInState;

@@ -177,6 +177,44 @@ test('becoming a monitor locks identifiers even if storage fails', async () => {
   expect(getSignedInState(store).cipher).toBeNull();
 });
 
+test('a refresh keeps identifiers unlocked while secure storage cannot be read', async () => {
+  const phone = await createPhone();
+  phone.api.handlers['POST /auth/refresh'] = () => Response.json(buildSession('new'));
+  const store = await phone.launchApp();
+  phone.secureStorage.getItem.mockRejectedValue(new Error('the device is locked'));
+
+  await refreshUntilStateChange(store);
+
+  expect(getSignedInState(store).siteKey).toEqual(SITE_KEY);
+});
+
+test('a site key that arrives after the user became a monitor is not stored', async () => {
+  const phone = await createPhone();
+  const store = await phone.launchApp();
+  phone.api.handlers['POST /auth/refresh'] = () => Response.json(buildSession('new', { role: 'monitor' }));
+  phone.api.handlers['POST /unlock-codes/redeem'] = async () => {
+    await refreshUntilStateChange(store);
+    return Response.json(await wrapSiteKey(expoCryptoPrimitives, UNLOCK_CODE, SITE_KEY));
+  };
+
+  await expect(store.unlockIdentifiers(UNLOCK_CODE)).rejects.toThrow('the session changed');
+
+  expect(await readSiteKey(phone.secureStorage, KEY_OWNER)).toBeNull();
+});
+
+test('of two users whose sign-ins finish together, only the first is signed in', async () => {
+  const store = await (await createPhone()).launchApp();
+  await store.signOut();
+
+  await Promise.allSettled([
+    store.acceptSession(buildSession('first')),
+    store.acceptSession(buildSession('second', { id: 'user-2' })),
+  ]);
+
+  const { session, api } = getSignedInState(store);
+  expect([session.user.id, api.getAccessToken()]).toEqual(['user-1', 'first']);
+});
+
 test('joining again after a lost reply opens the site', async () => {
   const phone = await createPhone({ siteId: null, role: null });
   phone.api.handlers['POST /team/join'] = () => buildErrorResponse(409, 'already_member');

@@ -1,10 +1,9 @@
 import { type ApiClient, createApiClient } from '@/api/api-client';
 import { hasErrorCode } from '@/api/api-errors';
-import type { Session } from '@/api/api-types';
+import type { Schemas, Session } from '@/api/api-types';
 import { type AuthorizedClient, createAuthorizedClient } from '@/api/authorized-client';
 import { parseSessionReply } from '@/api/session-schema';
 import { storeSiteKey } from '@/crypto/site-key';
-import { computeLookupId, unwrapSiteKey, wrapSiteKey } from '@/crypto/unlock-code';
 
 import type { SessionDependencies, SessionEndReason, SessionState, SignedInState } from './session-state';
 import {
@@ -15,6 +14,7 @@ import {
   type UserReference,
 } from './session-storage';
 import { prepareSiteRequest, removeSiteDraft } from './site-draft';
+import { downloadSiteKey, uploadSiteKey } from './site-key-transfer';
 import { readSiteSecrets, removeSiteSecrets } from './site-secrets';
 
 type EndListener = (reason: SessionEndReason) => Promise<void>;
@@ -72,8 +72,7 @@ export class SessionStore {
   /** Starts the session that a route returned, or continues the signed-in user's with its new tokens. */
   async acceptSession(reply: Session): Promise<void> {
     const session = parseSessionReply(reply);
-    if (this.state.status === 'signedIn') {
-      if (this.state.session.user.id !== session.user.id) throw new Error('another user is signed in');
+    if (this.state.status === 'signedIn' && this.state.session.user.id === session.user.id) {
       this.state.api.replaceSession(session);
     }
     await this.enqueueTransition(() => this.saveSession(session));
@@ -102,34 +101,36 @@ export class SessionStore {
     await this.acceptSession(await api.post('/team/join', { body: { code } }));
   }
 
-  async confirmRecoveryCode(): Promise<void> {
-    await removeSiteDraft(this.dependencies.secureStorage, this.requireSignedInState().session.user.id);
-    await this.reloadSiteSecrets();
+  confirmRecoveryCode(): Promise<void> {
+    return this.enqueueTransition(async () => {
+      const state = this.requireSignedInState();
+      await removeSiteDraft(this.dependencies.secureStorage, state.session.user.id);
+      this.setState({ ...state, unconfirmedRecoveryCode: null });
+    });
   }
 
   async unlockIdentifiers(code: string): Promise<void> {
     const { secureStorage, cryptoPrimitives } = this.dependencies;
-    const { api, session } = this.requireSignedInState();
-    const { id: userId, siteId } = session.user;
-    if (siteId === null) throw new Error('the signed-in user has no site');
+    const { api } = this.requireSignedInState();
+    const siteKey = await downloadSiteKey(api, cryptoPrimitives, code);
 
-    const body = { lookupId: await computeLookupId(cryptoPrimitives, code) };
-    const { wrappedKey } = await api.post('/unlock-codes/redeem', { body });
-    await storeSiteKey(
-      secureStorage,
-      { userId, siteId },
-      await unwrapSiteKey(cryptoPrimitives, code, wrappedKey),
-    );
-    await this.reloadSiteSecrets();
+    await this.enqueueTransition(async () => {
+      // A deactivation or a new role during the download has already removed the key, and must not be undone.
+      const state = this.requireSignedInState();
+      const { id: userId, siteId, role } = state.session.user;
+      if (state.api !== api || siteId === null || role === 'monitor') {
+        throw new Error('the session changed while the site key was downloaded');
+      }
+      await storeSiteKey(secureStorage, { userId, siteId }, siteKey);
+      await this.activateSession(state.session);
+    });
   }
 
   /** Makes `code` unlock other phones. A recovery code replaces the site's previous one. */
-  async registerUnlockCode(kind: 'pairing' | 'recovery', code: string): Promise<void> {
+  async registerUnlockCode(kind: Schemas['UnlockCodeKind'], code: string): Promise<void> {
     const { api, siteKey } = this.requireSignedInState();
     if (siteKey === null) throw new Error('identifiers are locked on this phone');
-
-    const wrappedSiteKey = await wrapSiteKey(this.dependencies.cryptoPrimitives, code, siteKey);
-    await api.post('/unlock-codes', { body: { kind, ...wrappedSiteKey } });
+    await uploadSiteKey(api, this.dependencies.cryptoPrimitives, { kind, code, siteKey });
   }
 
   private async enterSite(reply: Promise<Session>): Promise<void> {
@@ -150,6 +151,9 @@ export class SessionStore {
   }
 
   private async saveSession(session: Session): Promise<void> {
+    if (this.state.status === 'signedIn' && this.state.session.user.id !== session.user.id) {
+      throw new Error('another user is signed in');
+    }
     const { secureStorage } = this.dependencies;
     try {
       if (session.user.role === 'monitor') await removeSiteSecrets(secureStorage, session.user);
@@ -161,13 +165,14 @@ export class SessionStore {
   }
 
   private async activateSession(session: Session): Promise<void> {
+    if (this.state.status === 'signedIn' && this.state.siteKey !== null && session.user.role !== 'monitor') {
+      // The secrets are not read again: a refresh can finish after the screen locks, when every read fails.
+      this.setState({ ...this.state, session });
+      return;
+    }
     const api = this.state.status === 'signedIn' ? this.state.api : this.createClient(session);
     const secrets = await readSiteSecrets(this.dependencies, session.user);
     this.setState({ status: 'signedIn', session, api, ...secrets });
-  }
-
-  private reloadSiteSecrets(): Promise<void> {
-    return this.enqueueTransition(() => this.activateSession(this.requireSignedInState().session));
   }
 
   private createClient(session: Session): AuthorizedClient {
@@ -184,10 +189,10 @@ export class SessionStore {
     return this.enqueueTransition(async () => {
       try {
         await Promise.all([...this.endListeners].map((listener) => listener(reason)));
-        // The session goes last: if the app is killed first, the next launch is refused and removes the rest.
+        // The session goes last: if the app is killed first, the next launch learns of a deactivation again.
         await this.removeUserData(user, reason);
       } finally {
-        this.setState({ status: 'signedOut', endedSession: { reason, userId: user.id, email: user.email } });
+        this.setState({ status: 'signedOut', endedSession: { reason, email: user.email } });
         await removeSession(this.dependencies.secureStorage);
       }
     });
