@@ -1,7 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { ConnectionError } from '@/api/api-errors';
-import { describeError } from '@/api/error-messages';
 import { expoCryptoPrimitives } from '@/crypto/expo-crypto-primitives';
 import { generateUnlockCode } from '@/crypto/unlock-code';
 import { NoPermissionScreen } from '@/features/settings/NoPermissionScreen';
@@ -12,15 +10,11 @@ import { FieldGroup } from '@/ui/form/FieldGroup';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { Notice } from '@/ui/Notice';
 
+import { describeReplacementError } from './describe-replacement-error';
 import { RecoveryCodeFields } from './RecoveryCodeFields';
 import { useRecoveryCodeForm } from './useRecoveryCodeForm';
 
 const TITLE = 'Replace recovery code';
-
-function describeReplacementError(error: unknown): string {
-  const message = describeError(error);
-  return error instanceof ConnectionError ? `${message} Keep both codes until this succeeds.` : message;
-}
 
 /** Shows the new code before sending it, so that a lost reply cannot leave the site with a code nobody has. */
 export function ReplaceRecoveryCodeScreen(): ReactNode {
