@@ -3,6 +3,7 @@
 import unicodedata
 from typing import Annotated
 
+from email_validator import validate_email
 from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, EmailStr, StringConstraints
 from pydantic.alias_generators import to_camel
 
@@ -13,7 +14,11 @@ def normalize_email_address(address: str) -> str:
     # A mail header would decode "=?...?=" (RFC 2047) into arbitrary text, line breaks included.
     if "=?" in address:
         raise ValueError('the address must not contain "=?"')
-    return address.lower()
+    # Many SMTP servers refuse any other form, and by then the user has been told that the mail is sent.
+    ascii_address = validate_email(address, check_deliverability=False).ascii_email
+    if ascii_address is None:
+        raise ValueError("the address must have only ASCII characters before the @")
+    return ascii_address.lower()
 
 
 def normalize_single_line(value: object) -> object:

@@ -1,3 +1,5 @@
+from graftline.auth.passwords import hash_password
+from graftline.auth.service import replace_password
 from tests.support.accounts import get_error, list_entity_events, pull_changes, refresh_session, sign_in
 from tests.support.clients import PASSWORD, SignedInClient
 from tests.support.sync import pull_page
@@ -27,6 +29,19 @@ def test_changing_the_password_replaces_every_session(app, admin_client):
 def test_wrong_current_password_does_not_end_the_session(admin_client):
     assert get_error(change_password(admin_client, "wrong")) == (403, "wrong_password")
     assert refresh_session(admin_client).status_code == 200
+
+
+def test_password_change_in_flight_does_not_undo_a_reset(database, admin_client, monkeypatch):
+    def reset_while_hashing(password):
+        with database.begin() as session:
+            replace_password(session, admin_client.user_id, hash_password("the reset password"))
+        return hash_password(password)
+
+    monkeypatch.setattr("graftline.auth.router.hash_password", reset_while_hashing)
+
+    change_password(admin_client)
+
+    assert sign_in(admin_client, admin_client.email, "the reset password").status_code == 200
 
 
 def test_name_is_stored_on_one_line(new_user_client):

@@ -38,6 +38,19 @@ def test_address_ignores_case_and_surrounding_spaces(anonymous_client):
     assert sign_in(anonymous_client, "NURSE@example.org\n").json()["user"] == user
 
 
+def test_password_matches_in_either_encoding_of_its_accents(anonymous_client):
+    sign_up(anonymous_client, password="contrase\u00f1a")
+
+    assert sign_in(anonymous_client, "nurse@example.org", "contrasen\u0303a").status_code == 200
+
+
+@pytest.mark.parametrize("domain", ["hôpital.example.org", "xn--hpital-ixa.example.org"])
+def test_international_domain_is_stored_in_ascii(anonymous_client, domain):
+    user = sign_up(anonymous_client, email=f"nurse@{domain}").json()["user"]
+
+    assert user["email"] == "nurse@xn--hpital-ixa.example.org"
+
+
 def test_address_can_have_one_account(anonymous_client):
     sign_up(anonymous_client)
 
@@ -48,6 +61,7 @@ def test_address_can_have_one_account(anonymous_client):
     ("field", "value"),
     [
         ("email", "nurse"),
+        ("email", "infirmière@example.org"),
         ("email", "n" * 250 + "@example.org"),
         ("email", "nurse@example.org\r\nBcc: other@example.org"),
         ("email", "=?utf-8?q?a=0D=0ABcc=3A_other?=@example.org"),

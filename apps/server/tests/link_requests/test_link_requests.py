@@ -16,6 +16,12 @@ def test_request_is_listed_afterwards(coordinator_client):
     assert link_request.items() >= (LINK_REQUEST_FORM | {"attachmentName": "interface.pdf"}).items()
 
 
+def test_line_break_counts_as_one_character_of_the_message(coordinator_client):
+    response = send_link_request(coordinator_client, message="x" * 3998 + "\r\nx")
+
+    assert response.status_code == 200
+
+
 def test_request_is_not_listed_for_another_user(coordinator_client, other_site_client):
     send_link_request(coordinator_client).raise_for_status()
 

@@ -1,5 +1,6 @@
 """Hashes and checks passwords. Hashing is slow, so callers do it outside their transaction."""
 
+import unicodedata
 from datetime import datetime
 
 from passlib.context import CryptContext
@@ -21,8 +22,17 @@ class InvalidCredentialsError(ApiError):
         super().__init__(401, ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect.")
 
 
+def normalize_password(password: str) -> str:
+    """Keyboards and password managers encode an accented letter as either one code point or two."""
+    return unicodedata.normalize("NFC", password)
+
+
 def hash_password(password: str) -> str:
-    return PASSWORD_CONTEXT.hash(password)
+    return PASSWORD_CONTEXT.hash(normalize_password(password))
+
+
+def is_correct_password(user: User, password: str) -> bool:
+    return PASSWORD_CONTEXT.verify(normalize_password(password), user.password_hash)
 
 
 def verify_credentials(database: sessionmaker[Session], email: str, password: str) -> User:
@@ -32,19 +42,20 @@ def verify_credentials(database: sessionmaker[Session], email: str, password: st
         # An unknown address must take as long as a wrong password.
         PASSWORD_CONTEXT.dummy_verify()
         raise InvalidCredentialsError
-    if not PASSWORD_CONTEXT.verify(password, user.password_hash):
+    if not is_correct_password(user, password):
         raise InvalidCredentialsError
     return user
 
 
 def confirm_password(
     database: sessionmaker[Session], user_id: str, password: str, now: datetime, field: str = "password"
-) -> None:
+) -> User:
     """Check, under a rate limit, the password that a signed-in user entered again in `field`."""
     count_attempt(database, PASSWORD_CONFIRMATION_LIMIT, user_id, now)
     with database() as session:
         user = session.get_one(User, user_id)
-    if not PASSWORD_CONTEXT.verify(password, user.password_hash):
+    if not is_correct_password(user, password):
         raise ApiError(403, ErrorCode.WRONG_PASSWORD, f"{field} is incorrect.", field)
     with database.begin() as session:
         clear_attempts(session, PASSWORD_CONFIRMATION_LIMIT, user_id)
+    return user

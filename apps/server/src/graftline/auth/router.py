@@ -88,10 +88,11 @@ def confirm_password_reset(
 def change_password(
     body: PasswordChange, caller: CurrentUser, database: Database, settings: AppSettings, now: CurrentTime
 ) -> Session:
-    confirm_password(database, caller.id, body.current_password, now, field="currentPassword")
+    verified_user = confirm_password(database, caller.id, body.current_password, now, field="currentPassword")
     password_hash = hash_password(body.new_password)
     with database.begin() as session:
-        user = service.replace_password(session, caller.id, password_hash)
+        user = service.lock_verified_user(session, verified_user)
+        service.replace_password(session, user.id, password_hash)
         return start_session(session, user, settings.secret_key, now)
 
 

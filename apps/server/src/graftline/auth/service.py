@@ -41,13 +41,12 @@ def lock_verified_user(session: Session, verified_user: User) -> User:
     return user
 
 
-def replace_password(session: Session, user_id: str, password_hash: str) -> User:
+def replace_password(session: Session, user_id: str, password_hash: str) -> None:
     """Store `password_hash`, and revoke the user's sessions and reset codes."""
     user = lock_user(session, user_id)
     user.password_hash = password_hash
     end_all_sessions(session, user_id)
     session.execute(delete(ResetCode).filter_by(user_id=user_id))
-    return user
 
 
 def rename_user(session: Session, user_id: str, display_name: str, now: datetime) -> User:
