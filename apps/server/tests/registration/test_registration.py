@@ -6,7 +6,7 @@ import pytest
 
 from graftline import cli
 from graftline.dependencies import get_npi_registry
-from tests.support.accounts import get_error
+from tests.support.accounts import get_error, update_member
 from tests.support.apps import create_npi_registry
 
 NPI = "1234567893"
@@ -120,6 +120,13 @@ def test_export_lists_each_opt_in_with_its_time(admin_client, clock, capsys):
 def test_export_omits_a_user_who_opted_out(admin_client, capsys):
     save_registration(admin_client, newsletterOptIn=True)
     save_registration(admin_client, newsletterOptIn=False)
+
+    assert export_subscribers(capsys) == []
+
+
+def test_export_omits_a_deactivated_user(admin_client, coordinator_client, capsys):
+    save_registration(coordinator_client, newsletterOptIn=True).raise_for_status()
+    update_member(admin_client, coordinator_client, isActive=False)
 
     assert export_subscribers(capsys) == []
 

@@ -21,7 +21,7 @@ def format_cell(value: str | datetime | None) -> str:
 
 
 def write_subscribers(session: Session, output: TextIO) -> None:
-    """Write a CSV row for each user who has at least one opt-in."""
+    """Write a CSV row for each active user with an opt-in. A deactivated user cannot sign in to opt out."""
     subscribers = session.execute(
         select(
             User.email,
@@ -34,7 +34,8 @@ def write_subscribers(session: Session, output: TextIO) -> None:
         )
         .join_from(User, Registration)
         .where(
-            or_(Registration.newsletter_opt_in_at.is_not(None), Registration.updates_opt_in_at.is_not(None))
+            User.is_active,
+            or_(Registration.newsletter_opt_in_at.is_not(None), Registration.updates_opt_in_at.is_not(None)),
         )
         .order_by(User.email)
     )
