@@ -15,7 +15,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   forbidden: 'Your role does not allow this.',
   not_found: 'This could not be found on the server.',
   request_too_large: 'This is too large to send.',
-  rate_limited: 'Too many attempts. Wait a while and try again.',
+  rate_limited: 'Too many attempts. Try again in 15 minutes.',
   internal_error: 'The server ran into a problem. Try again in a moment.',
   database_unavailable: 'The server is not available right now. Try again in a moment.',
   mail_unavailable: 'The server cannot send e-mail right now. Try again in a few minutes.',
@@ -29,6 +29,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   site_required: 'Create or join a site first.',
   already_member: 'This account already belongs to a site.',
   last_admin: 'A site needs at least one active admin. Make someone else an admin first.',
+  duplicate_study_name: 'Your site already has a study with this name.',
   registry_unavailable: 'The NPI registry did not answer.',
 
   history_changed: 'The server was restored from a backup. Let this phone sync, then try again.',

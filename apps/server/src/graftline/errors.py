@@ -26,6 +26,7 @@ class ErrorCode(StrEnum):
     SITE_REQUIRED = auto()
     ALREADY_MEMBER = auto()
     LAST_ADMIN = auto()
+    DUPLICATE_STUDY_NAME = auto()
     REGISTRY_UNAVAILABLE = auto()
 
     # Sync and signatures

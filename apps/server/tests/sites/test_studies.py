@@ -15,6 +15,24 @@ def test_new_study_has_the_given_fields(admin_client):
     assert {field: study[field] for field in STUDY_FIELDS} == STUDY_FIELDS
 
 
+def test_retry_returns_the_study_that_the_first_request_added(admin_client):
+    first_study = add_study(admin_client)
+
+    assert add_study(admin_client) == first_study
+
+
+def test_new_study_cannot_take_the_name_of_another(admin_client):
+    response = admin_client.post("/studies", json=STUDY_FIELDS | {"name": "first  STUDY"})
+
+    assert get_error(response) == (409, "duplicate_study_name")
+
+
+def test_study_cannot_be_renamed_to_the_name_of_another(admin_client, study_id):
+    response = update_study(admin_client, study_id, name=add_study(admin_client)["name"])
+
+    assert get_error(response) == (409, "duplicate_study_name")
+
+
 def test_phones_pull_a_new_study(admin_client, coordinator_client):
     previous_page = pull_page(coordinator_client)
 

@@ -1,13 +1,12 @@
 import { ACUTE_CRITERIA_LABELS } from '@graftline/clinical';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { describeError } from '@/api/error-messages';
 import { throwAtField } from '@/features/auth/throw-at-field';
 import { useApiClient } from '@/session/useApiClient';
 import type { Study } from '@/sync/local-records';
-import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { useSyncEngine } from '@/sync/useSyncEngine';
 import { ChoiceField } from '@/ui/form/ChoiceField';
 import { FieldGroup } from '@/ui/form/FieldGroup';
@@ -16,7 +15,7 @@ import { TextField } from '@/ui/form/TextField';
 import { Notice } from '@/ui/Notice';
 
 import { ACUTE_CRITERIA_DESCRIPTIONS } from './acute-criteria';
-import { acuteCriteriaSchema, createStudySchema, type StudyValues } from './study-schema';
+import { acuteCriteriaSchema, buildStudyUpdate, studySchema, type StudyValues } from './study-schema';
 
 const CRITERIA_OPTIONS = acuteCriteriaSchema.options.map((value) => ({
   value,
@@ -27,21 +26,21 @@ const CRITERIA_OPTIONS = acuteCriteriaSchema.options.map((value) => ({
 export function StudyForm({ study }: { study?: Study }): ReactNode {
   const api = useApiClient();
   const engine = useSyncEngine();
-  const otherStudies = useSiteDirectory().studies.filter(({ id }) => id !== study?.id);
-  const form = useForm({
-    resolver: zodResolver(createStudySchema(otherStudies.map(({ name }) => name))),
-    defaultValues: {
-      name: study?.name ?? '',
-      protocolNo: study?.protocolNo ?? '',
-      acuteCriteria: study?.acuteCriteria ?? 'seattle',
-    },
+  const [shownValues] = useState<StudyValues>({
+    name: study?.name ?? '',
+    protocolNo: study?.protocolNo ?? '',
+    acuteCriteria: study?.acuteCriteria ?? 'seattle',
   });
+  const form = useForm({ resolver: zodResolver(studySchema), defaultValues: shownValues });
   const acuteCriteria = useWatch({ control: form.control, name: 'acuteCriteria' });
 
-  async function saveStudy(body: StudyValues): Promise<void> {
+  async function saveStudy(values: StudyValues): Promise<void> {
     const request = study
-      ? api.patch('/studies/{studyId}', { path: { studyId: study.id }, body })
-      : api.post('/studies', { body });
+      ? api.patch('/studies/{studyId}', {
+          path: { studyId: study.id },
+          body: buildStudyUpdate(shownValues, values),
+        })
+      : api.post('/studies', { body: values });
     await request.catch(throwAtField);
     await engine.syncNow();
   }

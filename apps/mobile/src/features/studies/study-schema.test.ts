@@ -1,11 +1,13 @@
-import { createStudySchema } from './study-schema';
+import { buildStudyUpdate, type StudyValues } from './study-schema';
 
-test('another study’s name is refused in any case', () => {
-  const result = createStudySchema(['BMT-2701']).safeParse({
-    name: ' bmt-2701 ',
-    protocolNo: '',
-    acuteCriteria: 'seattle',
-  });
+const SHOWN_VALUES: StudyValues = { name: 'Prophylaxis', protocolNo: 'BMT-01', acuteCriteria: 'seattle' };
 
-  expect(result.error?.issues).toMatchObject([{ message: 'Your site already has a study with this name.' }]);
+test('renaming a study sends neither its criteria nor its protocol number', () => {
+  expect(buildStudyUpdate(SHOWN_VALUES, { ...SHOWN_VALUES, name: 'Renamed' })).toEqual({ name: 'Renamed' });
+});
+
+test('changed fields are sent', () => {
+  const values: StudyValues = { name: 'Prophylaxis', protocolNo: '', acuteCriteria: 'magic' };
+
+  expect(buildStudyUpdate(SHOWN_VALUES, values)).toEqual(values);
 });

@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from graftline.audit.restore import check_history
 from graftline.auth.dependencies import CurrentInvestigator
+from graftline.auth.membership import require_unchanged_membership
 from graftline.auth.passwords import confirm_password
 from graftline.dependencies import CurrentTime, Database
 from graftline.signatures.schemas import SignReply, SignRequest
@@ -19,5 +20,6 @@ def create_signatures(
     confirm_password(database, investigator.id, body.password, now)
     with database.begin() as session:
         site = lock_site(session, investigator.site_id)
+        require_unchanged_membership(session, investigator)
         check_history(site, body.history_id)
         return SignReply(signatures=sign_toxicities(session, site, investigator, body.toxicities, now))

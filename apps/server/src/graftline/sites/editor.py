@@ -7,6 +7,8 @@ from sqlalchemy.orm import Session
 
 from graftline.audit.chain import AuditChange, append_audit_events
 from graftline.audit.schemas import EntityType
+from graftline.auth.dependencies import SiteMember
+from graftline.auth.membership import require_unchanged_membership
 from graftline.auth.models import Role, User
 from graftline.sites.models import Study
 from graftline.sites.tenancy import lock_site
@@ -69,3 +71,10 @@ class SiteEditor:
     def _append_event(self, change: AuditChange) -> int:
         append_audit_events(self.session, self.site, [change], self.now)
         return self.site.sequence
+
+
+def open_member_editor(session: Session, member: SiteMember, now: datetime) -> SiteEditor:
+    """Lock the site of `member`, and refuse unless they still have the role that authorized the request."""
+    editor = SiteEditor(session, member.site_id, member.id, now)
+    require_unchanged_membership(session, member)
+    return editor

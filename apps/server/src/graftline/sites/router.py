@@ -7,8 +7,8 @@ from graftline.auth.schemas import Session
 from graftline.auth.sessions import start_session
 from graftline.dependencies import AppSettings, CurrentTime, Database
 from graftline.schemas import UuidString
-from graftline.sites import service
-from graftline.sites.editor import SiteEditor
+from graftline.sites import service, studies
+from graftline.sites.editor import open_member_editor
 from graftline.sites.schemas import SiteRequest, Study, StudyRequest
 
 router = APIRouter(tags=["sites"])
@@ -29,8 +29,8 @@ def create_site(
 @router.post("/studies")
 def create_study(body: StudyRequest, admin: CurrentAdmin, database: Database, now: CurrentTime) -> Study:
     with database.begin() as session:
-        editor = SiteEditor(session, admin.site_id, admin.id, now)
-        return Study.model_validate(service.create_study(editor, body))
+        editor = open_member_editor(session, admin, now)
+        return Study.model_validate(studies.create_study(editor, body))
 
 
 @router.patch("/studies/{studyId}")
@@ -38,5 +38,5 @@ def update_study(
     study_id: StudyId, body: StudyRequest, admin: CurrentAdmin, database: Database, now: CurrentTime
 ) -> Study:
     with database.begin() as session:
-        editor = SiteEditor(session, admin.site_id, admin.id, now)
-        return Study.model_validate(service.update_study(editor, study_id, body))
+        editor = open_member_editor(session, admin, now)
+        return Study.model_validate(studies.update_study(editor, study_id, body))

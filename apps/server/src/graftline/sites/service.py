@@ -5,12 +5,11 @@ from sqlalchemy.orm import Session
 
 from graftline.auth.models import Role, User
 from graftline.auth.service import lock_user, require_no_site
-from graftline.database.columns import generate_id
 from graftline.errors import ApiError, ErrorCode
 from graftline.sites.editor import SiteEditor
-from graftline.sites.models import CTCAE_VERSION, Site, Study
+from graftline.sites.models import Site
 from graftline.sites.schemas import SiteRequest, StudyRequest
-from graftline.sites.tenancy import get_in_site
+from graftline.sites.studies import create_study
 from graftline.unlock_codes.models import UnlockCodeKind
 from graftline.unlock_codes.service import find_unlock_code, store_unlock_code
 
@@ -35,23 +34,3 @@ def create_site(session: Session, user_id: str, request: SiteRequest, now: datet
     create_study(editor, StudyRequest(name=request.study_name))
     store_unlock_code(editor, UnlockCodeKind.RECOVERY, request.recovery_code)
     return user
-
-
-def create_study(editor: SiteEditor, request: StudyRequest) -> Study:
-    study = Study(
-        id=generate_id(),
-        site_id=editor.site.id,
-        ctcae_version=CTCAE_VERSION,
-        **request.model_dump(by_alias=False),
-    )
-    study.sequence = editor.audit_create(
-        "studies", study.id, {**request.model_dump(), "ctcaeVersion": CTCAE_VERSION}
-    )
-    editor.session.add(study)
-    return study
-
-
-def update_study(editor: SiteEditor, study_id: str, request: StudyRequest) -> Study:
-    study = get_in_site(editor.session, Study, editor.site.id, study_id)
-    editor.update_row("studies", study, request.model_dump(by_alias=False, exclude_unset=True))
-    return study

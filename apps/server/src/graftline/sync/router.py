@@ -5,6 +5,7 @@ from fastapi import APIRouter, BackgroundTasks, Query, Response
 from graftline.alerts.service import store_serious_alerts
 from graftline.audit.restore import check_history
 from graftline.auth.dependencies import CurrentMember
+from graftline.auth.membership import require_unchanged_membership
 from graftline.dependencies import AppMailQueue, CurrentTime, Database
 from graftline.errors import ApiError, ErrorCode
 from graftline.records.batch import Batch
@@ -34,6 +35,7 @@ def push_changes(
     items = [parse_item(item) for item in body.items]
     with database.begin() as session:
         site = lock_site(session, member.site_id)
+        require_unchanged_membership(session, member)
         check_history(site, body.history_id)
         batch = Batch(session, site, member, now)
         results = push_items(batch, items)

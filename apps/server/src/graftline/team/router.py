@@ -10,7 +10,7 @@ from graftline.auth.sessions import start_session
 from graftline.dependencies import AppMailQueue, AppSettings, CurrentTime, Database
 from graftline.rate_limits.service import INVITATION_CODE_LIMIT, INVITATION_MAIL_LIMIT, count_attempt
 from graftline.schemas import UuidString
-from graftline.sites.editor import SiteEditor
+from graftline.sites.editor import open_member_editor
 from graftline.team import invitations, members
 from graftline.team.schemas import Invitation, InvitationRequest, JoinRequest, MemberUpdate, Team, TeamMember
 
@@ -32,7 +32,7 @@ def update_member(
     user_id: UserId, body: MemberUpdate, admin: CurrentAdmin, database: Database, now: CurrentTime
 ) -> TeamMember:
     with database.begin() as session:
-        editor = SiteEditor(session, admin.site_id, admin.id, now)
+        editor = open_member_editor(session, admin, now)
         return TeamMember.model_validate(members.update_member(editor, user_id, body))
 
 
@@ -47,7 +47,7 @@ def invite_member(
 ) -> Invitation:
     count_attempt(database, INVITATION_MAIL_LIMIT, admin.id, now)
     with database.begin() as session:
-        editor = SiteEditor(session, admin.site_id, admin.id, now)
+        editor = open_member_editor(session, admin, now)
         invitation = invitations.invite_member(editor, body, mail_queue, settings.secret_key)
         return Invitation.model_validate(invitation)
 
@@ -64,7 +64,7 @@ def resend_invitation(
     """Mail a new code. The earlier code stops working."""
     count_attempt(database, INVITATION_MAIL_LIMIT, admin.id, now)
     with database.begin() as session:
-        editor = SiteEditor(session, admin.site_id, admin.id, now)
+        editor = open_member_editor(session, admin, now)
         invitation = invitations.resend_invitation(editor, invitation_id, mail_queue, settings.secret_key)
         return Invitation.model_validate(invitation)
 
@@ -74,7 +74,7 @@ def revoke_invitation(
     invitation_id: InvitationId, admin: CurrentAdmin, database: Database, now: CurrentTime
 ) -> None:
     with database.begin() as session:
-        invitations.revoke_invitation(SiteEditor(session, admin.site_id, admin.id, now), invitation_id)
+        invitations.revoke_invitation(open_member_editor(session, admin, now), invitation_id)
 
 
 @router.post("/team/join")

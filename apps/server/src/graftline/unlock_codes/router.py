@@ -5,7 +5,7 @@ from graftline.auth.models import Role
 from graftline.dependencies import CurrentTime, Database
 from graftline.errors import ApiError, ErrorCode
 from graftline.rate_limits.service import UNLOCK_CODE_LIMIT, count_attempt, refund_attempt
-from graftline.sites.editor import SiteEditor
+from graftline.sites.editor import open_member_editor
 from graftline.unlock_codes import service
 from graftline.unlock_codes.models import UnlockCodeKind
 from graftline.unlock_codes.schemas import (
@@ -25,7 +25,7 @@ def create_unlock_code(
     if body.kind == UnlockCodeKind.RECOVERY and member.role != Role.ADMIN:
         raise ApiError(403, ErrorCode.FORBIDDEN, "The role must be admin when kind is recovery.", "kind")
     with database.begin() as session:
-        editor = SiteEditor(session, member.site_id, member.id, now)
+        editor = open_member_editor(session, member, now)
         return UnlockCodeReply.model_validate(service.store_unlock_code(editor, body.kind, body))
 
 
@@ -35,6 +35,6 @@ def redeem_unlock_code(
 ) -> RedemptionReply:
     count_attempt(database, UNLOCK_CODE_LIMIT, member.id, now)
     with database.begin() as session:
-        code = service.redeem_unlock_code(SiteEditor(session, member.site_id, member.id, now), body.lookup_id)
+        code = service.redeem_unlock_code(open_member_editor(session, member, now), body.lookup_id)
         refund_attempt(session, UNLOCK_CODE_LIMIT, member.id)
         return RedemptionReply.model_validate(code)
