@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useDocumentCleanup } from '@/features/documents/useDocumentCleanup';
 import type { SignedInState, SignedOutState } from '@/session/session-state';
 import { useSessionState } from '@/session/SessionContext';
 
@@ -18,6 +19,7 @@ function getAccountStage(state: SignedInState | SignedOutState): AccountStage {
 export function RootStack(): ReactNode {
   const state = useSessionState();
   const screenOptions = useStackOptions('default');
+  useDocumentCleanup();
   if (state.status === 'loading') return null;
 
   const stage = getAccountStage(state);

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useSyncStatus } from '@/sync/useSyncStatus';
+import { Card } from '@/ui/Card';
+import { CardHeader } from '@/ui/CardHeader';
+import { CheckboxGroupField } from '@/ui/form/CheckboxGroupField';
+import { IconCircle } from '@/ui/IconCircle';
+import { Notice } from '@/ui/Notice';
+
+import type { SummaryFormControl } from './summary-form';
+import { SECTION_TITLES, SUMMARY_SECTIONS } from './summary-sections';
+
+export function SectionFields({ control }: { control: SummaryFormControl }): ReactNode {
+  const { isOffline } = useSyncStatus();
+  const isAuditChosen = useWatch({ control, name: 'sections' }).includes('audit');
+  const options = SUMMARY_SECTIONS.map((section) => ({
+    value: section,
+    label: SECTION_TITLES[section],
+    // Once chosen it stays enabled, so that it can be cleared after the connection is lost.
+    isDisabled: section === 'audit' && isOffline && !isAuditChosen,
+  }));
+
+  return (
+    <Card>
+      <CardHeader
+        title="In the PDF"
+        subtitle="Subject ID and initials only, never the MRN or date of birth."
+        trailing={<IconCircle icon="document" />}
+      />
+      <CheckboxGroupField
+        control={control}
+        name="sections"
+        label="Sections"
+        isLabelHidden
+        options={options}
+      />
+      {isOffline && (
+        <Notice
+          icon="offline"
+          message="The audit trail needs a connection. The other sections work offline."
+        />
+      )}
+    </Card>
+  );
+}
