@@ -1,8 +1,8 @@
+import { isEnrolled } from '@/features/reports/study-patients';
 import { usePatientList } from '@/sync/usePatientList';
 
 /** Returns undefined until the patient list has been read. */
 export function useEnrolledCount(studyId: string | undefined): number | undefined {
-  return usePatientList().data?.filter(
-    ({ patient }) => patient.studyId === studyId && patient.status === 'active',
-  ).length;
+  return usePatientList().data?.filter(({ patient }) => patient.studyId === studyId && isEnrolled(patient))
+    .length;
 }

@@ -1,0 +1,1 @@
+export { StudyReportScreen as default } from '@/features/reports/screen/StudyReportScreen';
