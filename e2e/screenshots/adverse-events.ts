@@ -45,6 +45,7 @@ test('term picker and editor', async ({ openPhone, sampleSite }) => {
   await tapButton(phone, 'Confirm grade 5');
   await tapButton(phone, /^Onset/);
   await tapButton(phone, 'Yesterday');
+  await phone.getByRole('radio', { name: 'Today' }).click();
   await captureScene(phone, 'ae-editor-serious');
   await tapButton(phone, /^More details/);
   await phone.getByRole('checkbox', { name: 'Present at baseline' }).click();

@@ -21,6 +21,12 @@ export function hasFatalGrade(scores: readonly GradedScore[]): boolean {
   return getWorstGrade(scores) === FATAL_GRADE;
 }
 
+/** Returns the date of the active grade 5 score, or null when `scores` has none. */
+export function findDeathDate(scores: readonly GradedScore[]): CalendarDate | null {
+  const fatalScores = scores.filter((score) => score.grade === FATAL_GRADE);
+  return findLatestActive(fatalScores, (score) => score.assessedOn)?.assessedOn ?? null;
+}
+
 /** Ignores null grades, and returns null when `grades` has no other. */
 export function getHighestGrade(grades: readonly (number | null)[]): number | null {
   const knownGrades = grades.filter((grade) => grade !== null);

@@ -39,3 +39,9 @@ test('a fatal outcome is reported once its grade 5 score is struck', () => {
     'fatalOutcomeWithoutFatalGrade',
   ]);
 });
+
+test('a lower score that follows grade 5 is reported', () => {
+  const scores = [buildScore(5, '2027-01-06'), buildScore(3, '2027-01-06')];
+
+  expect(findInconsistencies(FATAL_TOXICITY, scores)).toEqual(['scoreAfterFatalGrade']);
+});

@@ -1,11 +1,12 @@
 import { isActive } from '../values';
 import { type ToxicityDates } from './grade-periods';
-import { type GradedScore, hasFatalGrade } from './grades';
+import { FATAL_GRADE, getLatestGrade, type GradedScore, hasFatalGrade } from './grades';
 import { type Outcome } from './vocabulary';
 
 export type Inconsistency =
   | 'scoreBeforeOnset'
   | 'scoreAfterResolution'
+  | 'scoreAfterFatalGrade'
   | 'fatalGradeNotSerious'
   | 'fatalGradeWithoutFatalOutcome'
   | 'fatalOutcomeWithoutFatalGrade';
@@ -32,6 +33,7 @@ export function findInconsistencies(
   if (resolvedDate !== null && scoreDates.some((date) => date > resolvedDate)) {
     inconsistencies.push('scoreAfterResolution');
   }
+  if (isFatal && getLatestGrade(scores) !== FATAL_GRADE) inconsistencies.push('scoreAfterFatalGrade');
   if (isFatal && !serious) inconsistencies.push('fatalGradeNotSerious');
   else if (isFatal && outcome !== 'fatal') inconsistencies.push('fatalGradeWithoutFatalOutcome');
   if (!isFatal && outcome === 'fatal') inconsistencies.push('fatalOutcomeWithoutFatalGrade');

@@ -11,7 +11,8 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
 import { getRecordHref } from '@/features/records/record-routes';
-import { type SyncState, type Toxicity } from '@/sync/local-records';
+import { getWorstSyncState } from '@/features/records/worst-sync-state';
+import { type Toxicity } from '@/sync/local-records';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
@@ -20,7 +21,7 @@ import { SeverityBadge } from '@/ui/SeverityBadge';
 import { SyncMark } from '@/ui/SyncMark';
 import { Text } from '@/ui/Text';
 
-import { type AdverseEvent } from './adverse-event';
+import { type AdverseEvent, describeEarlierWorstGrade } from './adverse-event';
 
 interface Flag {
   label: string;
@@ -30,7 +31,7 @@ interface Flag {
 export function AdverseEventRow({ event, now }: { event: AdverseEvent; now: Date }): ReactNode {
   const { toxicity, displayTerm, latestGrade, displayGrade } = event;
   const { id: recordId, patientId } = toxicity;
-  const syncState = getWorstSyncState(event);
+  const syncState = getWorstSyncState([toxicity, ...event.scores, ...event.comments]);
   const isStruck = !isActive(toxicity);
   const flags = isStruck ? [] : listFlags(event, now);
 
@@ -62,12 +63,6 @@ export function AdverseEventRow({ event, now }: { event: AdverseEvent; now: Date
   );
 }
 
-function getWorstSyncState({ toxicity, scores, comments }: AdverseEvent): SyncState {
-  const states = [toxicity, ...scores, ...comments].map((record) => record.syncState);
-  if (states.includes('rejected')) return 'rejected';
-  return states.includes('pending') ? 'pending' : 'synced';
-}
-
 function describeToxicity(toxicity: Toxicity): string {
   if (!isActive(toxicity)) return `Struck: ${toxicity.struckReason}`;
   const onset = formatDate(toxicity.onsetDate);
@@ -78,9 +73,11 @@ function describeToxicity(toxicity: Toxicity): string {
 
 function listFlags({ toxicity, scores }: AdverseEvent, now: Date): Flag[] {
   const deadline = getSaeDeadline(toxicity);
+  const worstGradeLabel = describeEarlierWorstGrade(scores);
   const flags: Flag[] = [];
   if (deadline !== null) flags.push({ label: `SAE ${formatSaeCountdown(deadline, now)}`, tone: 'error' });
   else if (toxicity.serious) flags.push({ label: 'Serious', tone: 'info' });
+  if (worstGradeLabel !== null) flags.push({ label: worstGradeLabel, tone: 'neutral' });
   if (toxicity.presentAtBaseline) flags.push({ label: 'Baseline', tone: 'neutral' });
   if (findInconsistencies(toxicity, scores).length > 0)
     flags.push({ label: 'Needs correction', tone: 'error' });

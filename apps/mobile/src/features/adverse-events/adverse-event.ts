@@ -5,8 +5,10 @@ import {
   formatGrade,
   getDisplayTerm,
   getLatestGrade,
+  getWorstGrade,
   groupByToxicity,
   isActive,
+  sortLatestFirst,
 } from '@graftline/clinical';
 
 import type { Comment, PatientChart, ScoreEntry, Toxicity } from '@/sync/local-records';
@@ -21,11 +23,14 @@ export interface AdverseEvent {
   term: CtcaeTerm | undefined;
   displayTerm: string;
   latestGrade: number | null;
-  /** The latest grade or, since a strike takes every score with it, a struck toxicity's last score. */
+  /** The latest grade or, for a struck toxicity, the grade that it had when it was struck. */
   displayGrade: number | null;
 }
 
-export function listAdverseEvents(chart: PatientChart, ctcaeVersion: string): AdverseEvent[] {
+export function listAdverseEvents(
+  chart: Pick<PatientChart, 'toxicities' | 'scoreEntries' | 'comments'>,
+  ctcaeVersion: string,
+): AdverseEvent[] {
   const scoresByToxicity = groupByToxicity(chart.scoreEntries);
   const commentsByToxicity = groupByToxicity(chart.comments);
 
@@ -40,9 +45,23 @@ export function listAdverseEvents(chart: PatientChart, ctcaeVersion: string): Ad
       term: findCtcaeTerm(ctcaeVersion, toxicity.termCode),
       displayTerm: getDisplayTerm(toxicity, ctcaeVersion),
       latestGrade,
-      displayGrade: isActive(toxicity) ? latestGrade : (scores.at(-1)?.grade ?? null),
+      displayGrade: isActive(toxicity) ? latestGrade : getGradeAtStrike(toxicity, scores),
     };
   });
+}
+
+/** The scores that were active until the toxicity's strike have that strike's reason and author. */
+function getGradeAtStrike({ struckReason, struckBy }: Toxicity, scores: ScoreEntry[]): number | null {
+  const cascadedScores = scores.filter(
+    (score) => score.struckReason === struckReason && score.struckBy === struckBy,
+  );
+  return sortLatestFirst(cascadedScores, (score) => score.assessedOn)[0]?.grade ?? null;
+}
+
+/** `Worst: grade 4`, or null when the latest grade is also the worst. */
+export function describeEarlierWorstGrade(scores: ScoreEntry[]): string | null {
+  const worstGrade = getWorstGrade(scores);
+  return worstGrade === getLatestGrade(scores) ? null : `Worst: grade ${worstGrade}`;
 }
 
 /** `Grade 2 · Onset 13 Dec 2026` */

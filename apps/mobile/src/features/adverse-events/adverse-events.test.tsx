@@ -4,7 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { type Role } from '@/api/api-types';
 
 import { STUDY } from '../../../../../dev/in-memory-server/fixed-site';
-import { ChartBuilder } from '../../../../../dev/seed/chart-builder';
+import { ChartBuilder, getPastDate } from '../../../../../dev/seed/chart-builder';
 import { renderApp } from '../../../../../dev/testing/render-app';
 
 /** Opens a form for a patient who has one open AE, Fatigue, recorded by the coordinator. */
@@ -73,6 +73,22 @@ describe('a new adverse event', () => {
     await pressControl('radio', /^Grade 3/);
 
     expect(screen.getByRole('switch', { name: 'Serious' })).not.toBeChecked();
+  });
+
+  test('a grade assessed today keeps that date when the onset is earlier', async () => {
+    const { server } = await enterEvent('Nausea');
+    await pressControl('button', /^Onset/);
+    await pressControl('button', 'Yesterday');
+    await pressControl('radio', 'Today');
+
+    await pressControl('button', 'Save adverse event');
+
+    await waitFor(() =>
+      expect([...server.tables.scoreEntries.values()].at(-1)).toMatchObject({
+        grade: 2,
+        assessedOn: getPastDate(0),
+      }),
+    );
   });
 
   test('three taps on Save record one event', async () => {

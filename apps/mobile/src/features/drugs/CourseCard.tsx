@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
 import { getRecordHref } from '@/features/records/record-routes';
+import { getWorstSyncState } from '@/features/records/worst-sync-state';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
 import { Pressable } from '@/ui/Pressable';
@@ -10,7 +11,7 @@ import { SyncMark } from '@/ui/SyncMark';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
-import { getCourseSyncState, getLatestEntry, listCardPeriods } from './course-entries';
+import { getLatestEntry, listCardPeriods } from './course-entries';
 import { describeStop } from './course-text';
 import { CourseActions } from './CourseActions';
 import { CourseHeading } from './CourseHeading';
@@ -27,7 +28,7 @@ interface CourseCardProps {
 export function CourseCard({ course, canEdit, onStop }: CourseCardProps): ReactNode {
   const { courseId, state, displayEntry } = course;
   const periods = listCardPeriods(course);
-  const syncState = getCourseSyncState(course);
+  const syncState = getWorstSyncState(course.periods.map(({ entry }) => entry));
   const footnote = buildFootnote(course, course.periods.length - periods.length);
   const href = getRecordHref({
     table: 'drugCourses',

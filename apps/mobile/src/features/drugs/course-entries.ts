@@ -1,4 +1,4 @@
-import { type DrugCourse, type SyncState } from '@/sync/local-records';
+import { type DrugCourse } from '@/sync/local-records';
 
 import { type LocalCourse } from './useCourses';
 
@@ -17,10 +17,4 @@ export function listCardPeriods({ periods, displayEntry }: LocalCourse): LocalCo
 /** The latest active entry, planned ones included, or the last entry struck if none is active. */
 export function getLatestEntry({ activeEntries, displayEntry }: LocalCourse): DrugCourse {
   return activeEntries.at(-1) ?? displayEntry;
-}
-
-export function getCourseSyncState({ periods }: LocalCourse): SyncState {
-  const states = periods.map(({ entry }) => entry.syncState);
-  if (states.includes('rejected')) return 'rejected';
-  return states.includes('pending') ? 'pending' : 'synced';
 }

@@ -3,7 +3,7 @@ import {
   formatAcuteGrade,
   formatDate,
   formatDateTime,
-  formatNumber,
+  formatDose,
   getDisplayTerm,
 } from '@graftline/clinical';
 
@@ -30,7 +30,7 @@ const DESCRIBERS: {
   chronicAssessments: ({ severity, date }) =>
     `${CHRONIC_SEVERITY_LABELS[severity]}, assessed ${formatDate(date)}`,
   drugCourses: ({ drug, dose, unit, startDate }) =>
-    `${drug} ${formatNumber(dose)} ${unit}, from ${formatDate(startDate)}`,
+    `${drug} ${formatDose({ dose, unit })}, from ${formatDate(startDate)}`,
   signatures: ({ signerName, signedAt }) => `Signed by ${signerName}, ${formatDateTime(signedAt)}`,
 };
 

@@ -8,6 +8,7 @@ const MESSAGES: Record<Inconsistency, string> = {
   scoreBeforeOnset: 'A score is dated before the onset. Correct the onset or strike the score.',
   scoreAfterResolution:
     'A score is dated after this event resolved. Reopen the event, correct the resolved date or strike the score.',
+  scoreAfterFatalGrade: 'A lower score follows grade 5. Strike the score whose grade or date is wrong.',
   fatalGradeNotSerious:
     'This event has grade 5 but is not marked serious. Edit and save it to mark it serious and fatal, or strike the score.',
   fatalGradeWithoutFatalOutcome:

@@ -1,4 +1,4 @@
-import { hasFatalGrade, isOngoingOutcome, OUTCOME_LABELS, toCalendarDate } from '@graftline/clinical';
+import { hasFatalGrade, OUTCOME_LABELS, toCalendarDate } from '@graftline/clinical';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,7 +11,7 @@ import { DateField } from '@/ui/form/DateField';
 
 import { formatEventLabel } from './event-facts';
 import { type EventSheetProps } from './event-props';
-import { createResolveSchema } from './sheet-schemas';
+import { createResolveSchema, getResolveDefaults } from './sheet-schemas';
 
 const OUTCOME_OPTIONS = buildOptions(['recovered', 'recoveredWithSequelae', 'unknown'], OUTCOME_LABELS);
 
@@ -20,10 +20,7 @@ export function ResolveSheet({ patient, event, onClose }: EventSheetProps): Reac
   const isFatal = hasFatalGrade(event.scores);
   const form = useForm({
     resolver: zodResolver(createResolveSchema(event)),
-    defaultValues: {
-      resolvedDate: toCalendarDate(new Date()),
-      outcome: isOngoingOutcome(shownToxicity.outcome) ? null : shownToxicity.outcome,
-    },
+    defaultValues: getResolveDefaults(event, toCalendarDate(new Date())),
   });
 
   return (

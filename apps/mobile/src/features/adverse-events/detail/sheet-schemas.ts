@@ -1,4 +1,10 @@
-import { type Outcome, OUTCOMES } from '@graftline/clinical';
+import {
+  type CalendarDate,
+  findDeathDate,
+  isOngoingOutcome,
+  type Outcome,
+  OUTCOMES,
+} from '@graftline/clinical';
 import { z } from 'zod';
 
 import { type AdverseEvent } from '@/features/adverse-events/adverse-event';
@@ -10,13 +16,26 @@ import {
 import { pastDateSchema, pastTimeSchema } from '@/features/records/date-schema';
 import { type Toxicity } from '@/sync/local-records';
 
+interface ResolveInput {
+  resolvedDate: CalendarDate | null;
+  outcome: Outcome | null;
+}
+
+/** A fatal event ends on the date of death. */
+export function getResolveDefaults(
+  { toxicity, scores }: Pick<AdverseEvent, 'toxicity' | 'scores'>,
+  today: CalendarDate,
+): ResolveInput {
+  return {
+    resolvedDate: findDeathDate(scores) ?? today,
+    outcome: isOngoingOutcome(toxicity.outcome) ? null : toxicity.outcome,
+  };
+}
+
 export function createResolveSchema({
   toxicity,
   scores,
-}: AdverseEvent): z.ZodType<
-  { resolvedDate: string; outcome: Outcome | null },
-  { resolvedDate: string | null; outcome: Outcome | null }
-> {
+}: AdverseEvent): z.ZodType<ResolveInput & { resolvedDate: CalendarDate }, ResolveInput> {
   return z
     .object({ resolvedDate: pastDateSchema, outcome: z.enum(OUTCOMES).nullable() })
     .superRefine((values, context) => {

@@ -6,11 +6,11 @@ import { ListGroup } from '@/ui/ListGroup';
 
 import { type ToxicityInput } from './toxicity-fields';
 
-export function DatesCard({ onsetHint }: { onsetHint?: string }): ReactNode {
+export function DatesCard(): ReactNode {
   const { control } = useFormContext<ToxicityInput>();
   return (
     <ListGroup>
-      <DateField control={control} name="onsetDate" label="Onset" variant="row" hint={onsetHint} />
+      <DateField control={control} name="onsetDate" label="Onset" variant="row" />
       <DateField
         control={control}
         name="resolvedDate"

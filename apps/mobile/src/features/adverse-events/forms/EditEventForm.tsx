@@ -5,10 +5,12 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import { type AdverseEvent, formatGradeAndOnset } from '@/features/adverse-events/adverse-event';
 import { TermHeading } from '@/features/adverse-events/TermHeading';
+import { assertNotStruck } from '@/features/records/assert-not-struck';
 import { ChartFormScreen } from '@/features/records/ChartFormScreen';
 import { useMrnCheck } from '@/features/records/useMrnCheck';
 import { useRecordId } from '@/features/records/useRecordId';
 import { useCurrentMember } from '@/session/useCurrentMember';
+import { type Edit } from '@/sync/edits';
 import { type Patient } from '@/sync/local-records';
 import { useMemberName } from '@/sync/useMemberName';
 import { Card } from '@/ui/Card';
@@ -34,12 +36,12 @@ export function EditEventForm({ patient, event }: { patient: Patient; event: Adv
   const mrnCheck = useMrnCheck(patient);
   const movedScoreId = useRecordId();
   const [shownToxicity] = useState(event.toxicity);
-  const editedEvent = { toxicity: shownToxicity, scores: event.scores };
+  const [isFatal] = useState(hasFatalGrade(event.scores));
+  const editedEvent = { toxicity: shownToxicity, isFatal, scores: event.scores };
   const form = useForm({
     resolver: zodResolver(createEditEventSchema(editedEvent, mrnCheck)),
     defaultValues: getEditEventDefaults(shownToxicity),
   });
-  const isFatal = hasFatalGrade(event.scores);
   const isAttributionLocked = !canChangeAttribution(member, shownToxicity);
 
   async function confirmMovedScore({ onsetDate }: EditEventValues): Promise<boolean> {
@@ -52,13 +54,18 @@ export function EditEventForm({ patient, event }: { patient: Patient; event: Adv
     });
   }
 
+  function buildEdits(values: EditEventValues): Edit[] {
+    assertNotStruck(event.toxicity, 'adverse event');
+    return buildEditEventEdits(editedEvent, movedScoreId, values);
+  }
+
   return (
     <ChartFormScreen
       title="Edit adverse event"
       patient={patient}
       form={form}
       confirmSave={confirmMovedScore}
-      buildEdits={(values) => buildEditEventEdits(editedEvent, movedScoreId, values)}
+      buildEdits={buildEdits}
       submitLabel="Save changes"
       successMessage="Changes saved"
     >

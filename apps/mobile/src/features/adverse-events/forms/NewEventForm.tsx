@@ -1,4 +1,4 @@
-import { type CtcaeTerm, FATAL_GRADE, requiresVerbatimTerm, toCalendarDate } from '@graftline/clinical';
+import { type CalendarDate, type CtcaeTerm, FATAL_GRADE, requiresVerbatimTerm } from '@graftline/clinical';
 import { type ReactNode } from 'react';
 import { FormProvider, type UseFormReturn, useWatch } from 'react-hook-form';
 
@@ -9,35 +9,32 @@ import { type Patient } from '@/sync/local-records';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { TextField } from '@/ui/form/TextField';
-import { useNow } from '@/ui/useNow';
 
 import { AttributionCard } from './AttributionCard';
 import { CommentField } from './CommentField';
 import { DatesCard } from './DatesCard';
+import { GradeDateCard } from './GradeDateCard';
 import { GradeField } from './GradeField';
 import { MoreDetailsCard } from './MoreDetailsCard';
 import { buildNewEventEdits, type NewEventInput, type NewEventValues } from './new-event-form';
 import { SeriousnessCard } from './SeriousnessCard';
 
-const BACKDATED_ONSET_HINT = 'The grade is recorded for this date. Add any later change with New grade.';
-
 interface NewEventFormProps {
   patient: Patient;
   term: CtcaeTerm;
+  openedOn: CalendarDate;
   form: UseFormReturn<NewEventInput, unknown, NewEventValues>;
   onChangeTerm: () => void;
 }
 
-export function NewEventForm({ patient, term, form, onChangeTerm }: NewEventFormProps): ReactNode {
+export function NewEventForm({ patient, term, openedOn, form, onChangeTerm }: NewEventFormProps): ReactNode {
   const ids = {
     patientId: patient.id,
     toxicityId: useRecordId(),
     scoreId: useRecordId(),
     commentId: useRecordId(),
   };
-  const [grade, onsetDate] = useWatch({ control: form.control, name: ['grade', 'onsetDate'] });
-  const isFatal = grade === FATAL_GRADE;
-  const isBackdated = onsetDate !== toCalendarDate(useNow());
+  const isFatal = useWatch({ control: form.control, name: 'grade' }) === FATAL_GRADE;
 
   return (
     <ChartFormScreen
@@ -74,7 +71,8 @@ export function NewEventForm({ patient, term, form, onChangeTerm }: NewEventForm
           <GradeField term={term} />
         </Card>
         <AttributionCard />
-        <DatesCard onsetHint={isBackdated ? BACKDATED_ONSET_HINT : undefined} />
+        <DatesCard />
+        <GradeDateCard openedOn={openedOn} isFatal={isFatal} />
         <SeriousnessCard isFatal={isFatal} />
         <Card>
           <CommentField />

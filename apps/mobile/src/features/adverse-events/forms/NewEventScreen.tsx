@@ -1,4 +1,4 @@
-import { type CtcaeTerm, isOpenToxicity } from '@graftline/clinical';
+import { type CtcaeTerm, isOpenToxicity, toCalendarDate } from '@graftline/clinical';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -30,9 +30,10 @@ function NewEventSteps({ chart }: { chart: PatientChart }): ReactNode {
   const [isChangingTerm, setIsChangingTerm] = useState(false);
   const [duplicateTerm, setDuplicateTerm] = useState<CtcaeTerm | null>(null);
   const [existingToxicityId, setExistingToxicityId] = useState<string | null>(null);
+  const [openedOn] = useState(() => toCalendarDate(new Date()));
   const form = useForm({
-    resolver: zodResolver(createNewEventSchema(term, mrnCheck)),
-    defaultValues: getNewEventDefaults(),
+    resolver: zodResolver(createNewEventSchema(term, openedOn, mrnCheck)),
+    defaultValues: getNewEventDefaults(openedOn),
   });
 
   function listOpenEvents({ code }: CtcaeTerm): AdverseEvent[] {
@@ -61,7 +62,13 @@ function NewEventSteps({ chart }: { chart: PatientChart }): ReactNode {
   }
   if (term !== null && !isChangingTerm) {
     return (
-      <NewEventForm patient={patient} term={term} form={form} onChangeTerm={() => setIsChangingTerm(true)} />
+      <NewEventForm
+        patient={patient}
+        term={term}
+        openedOn={openedOn}
+        form={form}
+        onChangeTerm={() => setIsChangingTerm(true)}
+      />
     );
   }
   return (

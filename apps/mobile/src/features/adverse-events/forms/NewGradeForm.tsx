@@ -29,7 +29,7 @@ export function NewGradeForm({ patient, event, initialComment = '' }: NewGradeFo
   const ids = { scoreId: useRecordId(), commentId: useRecordId() };
   const mrnCheck = useMrnCheck(patient);
   const form = useForm({
-    resolver: zodResolver(createNewGradeSchema(toxicity, mrnCheck)),
+    resolver: zodResolver(createNewGradeSchema(event, mrnCheck)),
     defaultValues: { grade: null, assessedOn: toCalendarDate(new Date()), comment: initialComment },
   });
   const isFatal = useWatch({ control: form.control, name: 'grade' }) === FATAL_GRADE;
@@ -59,7 +59,12 @@ export function NewGradeForm({ patient, event, initialComment = '' }: NewGradeFo
           />
         )}
         <ListGroup>
-          <DateField control={form.control} name="assessedOn" label="Assessed" variant="row" />
+          <DateField
+            control={form.control}
+            name="assessedOn"
+            label={isFatal ? 'Date of death' : 'Assessed'}
+            variant="row"
+          />
         </ListGroup>
         <Card>
           <CommentField />

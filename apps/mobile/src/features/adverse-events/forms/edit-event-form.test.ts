@@ -4,10 +4,14 @@ import { buildEditEventEdits, createEditEventSchema, getEditEventDefaults } from
 
 const SCORES = [buildScoreEntry(1, '2026-12-13'), buildScoreEntry(3, '2026-12-17')];
 
-async function submitForm(input: object, scores = SCORES, toxicity = buildToxicity()) {
-  const schema = createEditEventSchema({ toxicity, scores }, async () => false);
+async function submitForm(
+  input: object,
+  { scores = SCORES, toxicity = buildToxicity(), isFatal = false } = {},
+) {
+  const event = { toxicity, scores, isFatal };
+  const schema = createEditEventSchema(event, async () => false);
   const values = await schema.parseAsync({ ...getEditEventDefaults(toxicity), ...input });
-  return buildEditEventEdits({ toxicity, scores }, 'moved score', values);
+  return buildEditEventEdits(event, 'moved score', values);
 }
 
 test('an unchanged form saves nothing', async () => {
@@ -33,9 +37,23 @@ test('marking an event serious records when the site became aware', async () => 
 });
 
 test('saving repairs a grade 5 event that a merge left not serious', async () => {
-  const [edit] = await submitForm({}, [buildScoreEntry(5, '2026-12-13')]);
+  const [edit] = await submitForm({}, { scores: [buildScoreEntry(5, '2026-12-13')], isFatal: true });
 
   expect(edit?.payload).toMatchObject({ serious: true, outcome: 'fatal' });
+});
+
+test('a grade 5 pulled while the form is open adds nothing to the update', async () => {
+  const scores = [buildScoreEntry(5, '2026-12-13')];
+
+  const [edit] = await submitForm({ attribution: 'probable' }, { scores, isFatal: false });
+
+  expect(edit?.payload).toEqual({ attribution: 'probable' });
+});
+
+test('the criterion Death cannot remain after its grade 5 was struck', async () => {
+  const toxicity = buildToxicity({ serious: true, seriousCriteria: ['death'], outcome: 'fatal' });
+
+  await expect(submitForm({ outcome: 'recovering' }, { toxicity })).rejects.toThrow('uncheck Death');
 });
 
 test('a later onset replaces the score that was dated on the old onset', async () => {
@@ -53,7 +71,7 @@ test('an onset that reaches a second score is refused', async () => {
 test('an onset after a score with a date of its own is refused', async () => {
   const scores = [buildScoreEntry(2, '2026-12-15')];
 
-  await expect(submitForm({ onsetDate: '2026-12-16' }, scores)).rejects.toThrow(
+  await expect(submitForm({ onsetDate: '2026-12-16' }, { scores })).rejects.toThrow(
     'A score is dated 15 Dec 2026',
   );
 });

@@ -1,7 +1,6 @@
-import { hasFatalGrade, isActive } from '@graftline/clinical';
+import { isActive } from '@graftline/clinical';
 import { type z } from 'zod';
 
-import { type AdverseEvent } from '@/features/adverse-events/adverse-event';
 import { createFreeTextSchema, type MrnCheck, REASON_MAX_LENGTH } from '@/features/records/free-text-schema';
 import { buildCreateEdit, buildStrikeEdit, buildUpdateEdits, type Edit } from '@/sync/edits';
 import { type ScoreEntry, type Toxicity } from '@/sync/local-records';
@@ -15,12 +14,23 @@ import {
 } from './toxicity-fields';
 import {
   addFieldErrors,
+  findDeathErrors,
   findOnsetDateError,
   findReportTimeError,
   findResolvedDateError,
 } from './toxicity-rules';
 
-type EditedEvent = Pick<AdverseEvent, 'toxicity' | 'scores'>;
+interface EditedEvent {
+  /** As the form first showed it. */
+  toxicity: Toxicity;
+  /**
+   * Whether the event had grade 5 when the form opened. A grade 5 pulled since then came with its own awareness
+   * time and criteria, which this form's values must not overwrite.
+   */
+  isFatal: boolean;
+  /** The current scores, against which the server checks the dates. */
+  scores: ScoreEntry[];
+}
 
 interface EditEventInput extends ToxicityInput {
   reason: string;
@@ -51,13 +61,14 @@ export function createEditEventSchema(
   return toxicityFieldsSchema
     .extend({ reason: createFreeTextSchema(REASON_MAX_LENGTH, mrnCheck) })
     .superRefine((values, context) => {
-      const fields = normalizeToxicityFields(values, hasFatalGrade(event.scores));
+      const fields = normalizeToxicityFields(values, event.isFatal);
       const movedScore = findMovedScore(event, fields.onsetDate);
       const unmovedScores = event.scores.filter((score) => score !== movedScore);
       addFieldErrors(context, {
         onsetDate: findOnsetDateError(fields.onsetDate, unmovedScores),
         resolvedDate: findResolvedDateError(fields, unmovedScores),
         reportedAt: findReportTimeError(fields),
+        ...findDeathErrors(fields, event.isFatal),
       });
     });
 }
@@ -68,7 +79,7 @@ export function buildEditEventEdits(
   movedScoreId: string,
   { reason, ...enteredFields }: EditEventValues,
 ): Edit[] {
-  const fields = normalizeToxicityFields(enteredFields, hasFatalGrade(event.scores));
+  const fields = normalizeToxicityFields(enteredFields, event.isFatal);
   const updateEdits = buildUpdateEdits('toxicities', event.toxicity, fields, reason);
   const movedScore = findMovedScore(event, fields.onsetDate);
   if (movedScore === undefined) return updateEdits;

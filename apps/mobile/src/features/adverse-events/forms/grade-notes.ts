@@ -8,6 +8,7 @@ const NOTATION_NOTES = [
   },
   { notation: 'ULN', note: 'ULN: upper limit of normal.' },
   { notation: 'LLN', note: 'LLN: lower limit of normal.' },
+  { notation: 'BSA', note: 'BSA: body surface area.' },
 ];
 
 /** Names the source of the grade definitions, and explains the notation that those of `term` use. */

@@ -9,15 +9,15 @@ import {
 
 const DIARRHEA = findCtcaeTerm('5.0', '10012727')!;
 const OTHER_INFECTION = findCtcaeTerm('5.0', '10021881')!;
+const TODAY = '2026-12-13';
 const IDS = { patientId: 'patient', toxicityId: 'toxicity', scoreId: 'score', commentId: 'comment' };
 
 async function submitForm(input: Partial<NewEventInput>, term = DIARRHEA) {
-  const schema = createNewEventSchema(term, async (text) => text.includes('7700014'));
+  const schema = createNewEventSchema(term, TODAY, async (text) => text.includes('7700014'));
   const values = await schema.parseAsync({
-    ...getNewEventDefaults(),
+    ...getNewEventDefaults(TODAY),
     grade: 2,
     attribution: 'possible',
-    onsetDate: '2026-12-13',
     ...input,
   });
   return buildNewEventEdits(IDS, term, values);
@@ -31,6 +31,22 @@ test('a routine event is a toxicity followed by a score on its onset date', asyn
     },
     { table: 'scoreEntries', payload: { toxicityId: 'toxicity', grade: 2, assessedOn: '2026-12-13' } },
   ]);
+});
+
+test('the first score of an event with an earlier onset takes the chosen date', async () => {
+  const [, scoreEdit] = await submitForm({ onsetDate: '2026-12-10', assessedOn: '2026-12-12' });
+
+  expect(scoreEdit?.payload.assessedOn).toBe('2026-12-12');
+});
+
+test('the first score of a one-day event takes that day, whatever the hidden date field holds', async () => {
+  const [, scoreEdit] = await submitForm({
+    onsetDate: '2026-12-10',
+    resolvedDate: '2026-12-10',
+    assessedOn: TODAY,
+  });
+
+  expect(scoreEdit?.payload.assessedOn).toBe('2026-12-10');
 });
 
 test('a comment is saved with the event', async () => {
@@ -69,6 +85,11 @@ test.each<[Partial<NewEventInput>, string]>([
   [{ attribution: null }, 'Choose an attribution'],
   [{ onsetDate: '2099-01-01' }, 'today or an earlier date'],
   [{ resolvedDate: '2026-12-12' }, 'The onset is 13 Dec 2026'],
+  [{ onsetDate: '2026-12-10' }, 'Choose the date of this grade'],
+  [{ onsetDate: '2026-12-10', assessedOn: '2026-12-09' }, 'The onset is 10 Dec 2026'],
+  [{ onsetDate: '2026-12-10', resolvedDate: '2026-12-11', assessedOn: TODAY }, 'resolved on 11 Dec 2026'],
+  [{ outcome: 'fatal' }, 'Record a death as grade 5, or change the outcome'],
+  [{ serious: true, seriousCriteria: ['death'] }, 'Record a death as grade 5, or uncheck Death'],
   [{ outcome: 'recoveredWithSequelae' }, 'needs a resolved date'],
   [{ outcome: 'notRecovered', resolvedDate: '2026-12-14' }, 'this event continues'],
   [{ serious: true, awareAt: '2026-12-13T10:00:00Z', reportedAt: '2026-12-13T09:59:00Z' }, 'became aware on'],

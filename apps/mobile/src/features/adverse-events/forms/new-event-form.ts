@@ -1,6 +1,7 @@
-import { type CtcaeTerm, FATAL_GRADE, requiresVerbatimTerm, toCalendarDate } from '@graftline/clinical';
-import { type z } from 'zod';
+import { type CalendarDate, type CtcaeTerm, FATAL_GRADE, requiresVerbatimTerm } from '@graftline/clinical';
+import { z } from 'zod';
 
+import { optionalPastDateSchema } from '@/features/records/date-schema';
 import {
   createFreeTextSchema,
   createRequiredTextSchema,
@@ -16,19 +17,27 @@ import {
   toxicityFieldsSchema,
   type ToxicityInput,
 } from './toxicity-fields';
-import { addFieldErrors, findReportTimeError, findResolvedDateError } from './toxicity-rules';
+import {
+  addFieldErrors,
+  findDeathErrors,
+  findReportTimeError,
+  findResolvedDateError,
+  findScoreDateError,
+} from './toxicity-rules';
 
 const VERBATIM_TERM_MAX_LENGTH = 200;
 
 export interface NewEventInput extends ToxicityInput {
   verbatimTerm: string;
   grade: number | null;
+  assessedOn: CalendarDate | null;
   comment: string;
 }
 
 export interface NewEventValues extends ToxicityFields {
   verbatimTerm: string | null;
   grade: number;
+  assessedOn: CalendarDate;
   comment: string | null;
 }
 
@@ -37,12 +46,13 @@ interface NewEventIds extends ChildEntryIds {
   toxicityId: string;
 }
 
-export function getNewEventDefaults(): NewEventInput {
+export function getNewEventDefaults(today: CalendarDate): NewEventInput {
   return {
     verbatimTerm: '',
     grade: null,
+    assessedOn: null,
     attribution: null,
-    onsetDate: toCalendarDate(new Date()),
+    onsetDate: today,
     resolvedDate: null,
     serious: false,
     seriousCriteria: [],
@@ -56,9 +66,18 @@ export function getNewEventDefaults(): NewEventInput {
   };
 }
 
-/** `term` is null until the user has chosen one. */
+/** An event of one day can only have been graded on that day. For a longer one, the user must give the date. */
+export function spansSeveralDays(
+  { onsetDate, resolvedDate }: Pick<ToxicityFields, 'onsetDate' | 'resolvedDate'>,
+  today: CalendarDate,
+): boolean {
+  return onsetDate < (resolvedDate ?? today);
+}
+
+/** `term` is null until the user has chosen one. `openedOn` is the day on which the form was opened. */
 export function createNewEventSchema(
   term: CtcaeTerm | null,
+  openedOn: CalendarDate,
   mrnCheck: MrnCheck,
 ): z.ZodType<NewEventValues, NewEventInput> {
   const verbatimTermSchema =
@@ -70,28 +89,35 @@ export function createNewEventSchema(
     .extend({
       verbatimTerm: verbatimTermSchema,
       grade: gradeSchema,
+      assessedOn: optionalPastDateSchema,
       comment: createFreeTextSchema(COMMENT_MAX_LENGTH, mrnCheck),
     })
     .superRefine((values, context) => {
-      const fields = normalizeToxicityFields(values, values.grade === FATAL_GRADE);
+      const isFatal = values.grade === FATAL_GRADE;
+      const fields = normalizeToxicityFields(values, isFatal);
       addFieldErrors(context, {
         resolvedDate: findResolvedDateError(fields, []),
         reportedAt: findReportTimeError(fields),
+        ...findDeathErrors(fields, isFatal),
       });
+    })
+    .transform((values, context) => {
+      const assessedOn = spansSeveralDays(values, openedOn) ? values.assessedOn : values.onsetDate;
+      if (assessedOn === null) {
+        addFieldErrors(context, { assessedOn: 'Choose the date of this grade.' });
+        return z.NEVER;
+      }
+      addFieldErrors(context, { assessedOn: findScoreDateError(assessedOn, values) });
+      return { ...values, assessedOn };
     });
 }
 
-/** The first score is the grade at onset, so it takes the onset date. */
 export function buildNewEventEdits(ids: NewEventIds, term: CtcaeTerm, values: NewEventValues): Edit[] {
   const { patientId, toxicityId } = ids;
-  const { verbatimTerm, grade, comment, ...enteredFields } = values;
+  const { verbatimTerm, grade, assessedOn, comment, ...enteredFields } = values;
   const fields = normalizeToxicityFields(enteredFields, grade === FATAL_GRADE);
   return [
     buildCreateEdit('toxicities', toxicityId, { ...fields, patientId, termCode: term.code, verbatimTerm }),
-    ...buildChildEntryEdits({ id: toxicityId, patientId }, ids, {
-      grade,
-      assessedOn: fields.onsetDate,
-      comment,
-    }),
+    ...buildChildEntryEdits({ id: toxicityId, patientId }, ids, { grade, assessedOn, comment }),
   ];
 }

@@ -1,9 +1,15 @@
-import { buildToxicity } from '@/features/adverse-events/adverse-event.fixtures';
+import { buildScoreEntry, buildToxicity } from '@/features/adverse-events/adverse-event.fixtures';
+import { type ScoreEntry } from '@/sync/local-records';
 
 import { buildNewGradeEdits, createNewGradeSchema } from './new-grade-form';
 
-async function submitForm(grade: number, assessedOn: string, toxicity = buildToxicity()) {
-  const values = await createNewGradeSchema(toxicity, async () => false).parseAsync({
+async function submitForm(
+  grade: number,
+  assessedOn: string,
+  toxicity = buildToxicity(),
+  scores: ScoreEntry[] = [],
+) {
+  const values = await createNewGradeSchema({ toxicity, scores }, async () => false).parseAsync({
     grade,
     assessedOn,
     comment: '',
@@ -45,4 +51,32 @@ test('a score after the resolved date is refused', async () => {
   const toxicity = buildToxicity({ resolvedDate: '2026-12-20' });
 
   await expect(submitForm(2, '2026-12-21', toxicity)).rejects.toThrow('resolved on 20 Dec 2026');
+});
+
+test('a score for a toxicity that was struck meanwhile is refused', async () => {
+  const toxicity = buildToxicity({ status: 'struck', struckReason: 'Duplicate' });
+
+  await expect(submitForm(2, '2026-12-14', toxicity)).rejects.toThrow('has been struck (Duplicate)');
+});
+
+test('grade 5 before another score is refused', async () => {
+  const scores = [buildScoreEntry(3, '2026-12-15')];
+
+  await expect(submitForm(5, '2026-12-14', buildToxicity(), scores)).rejects.toThrow(
+    'A score is dated 15 Dec 2026',
+  );
+});
+
+describe('after grade 5', () => {
+  const scores = [buildScoreEntry(5, '2026-12-15')];
+
+  test('a lower score on the date of death is refused', async () => {
+    await expect(submitForm(4, '2026-12-15', buildToxicity(), scores)).rejects.toThrow(
+      'Grade 5 is dated 15 Dec 2026',
+    );
+  });
+
+  test('a lower score for an earlier date is accepted', async () => {
+    expect(await submitForm(4, '2026-12-14', buildToxicity(), scores)).toHaveLength(1);
+  });
 });

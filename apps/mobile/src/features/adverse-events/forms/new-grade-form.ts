@@ -1,6 +1,8 @@
 import { FATAL_GRADE } from '@graftline/clinical';
 import { z } from 'zod';
 
+import { type AdverseEvent } from '@/features/adverse-events/adverse-event';
+import { assertNotStruck } from '@/features/records/assert-not-struck';
 import { pastDateSchema } from '@/features/records/date-schema';
 import { createFreeTextSchema, type MrnCheck } from '@/features/records/free-text-schema';
 import { buildUpdateEdits, type Edit } from '@/sync/edits';
@@ -14,7 +16,7 @@ import {
   gradeSchema,
 } from './child-entries';
 import { getFatalFields } from './toxicity-fields';
-import { addFieldErrors, findScoreDateError } from './toxicity-rules';
+import { addFieldErrors, findFatalOrderError, findScoreDateError } from './toxicity-rules';
 
 interface NewGradeInput {
   grade: number | null;
@@ -23,7 +25,7 @@ interface NewGradeInput {
 }
 
 export function createNewGradeSchema(
-  toxicity: Toxicity,
+  { toxicity, scores }: Pick<AdverseEvent, 'toxicity' | 'scores'>,
   mrnCheck: MrnCheck,
 ): z.ZodType<ChildEntryValues, NewGradeInput> {
   return z
@@ -32,12 +34,15 @@ export function createNewGradeSchema(
       assessedOn: pastDateSchema,
       comment: createFreeTextSchema(COMMENT_MAX_LENGTH, mrnCheck),
     })
-    .superRefine(({ assessedOn }, context) => {
-      addFieldErrors(context, { assessedOn: findScoreDateError(assessedOn, toxicity) });
+    .superRefine((values, context) => {
+      addFieldErrors(context, {
+        assessedOn: findScoreDateError(values.assessedOn, toxicity) ?? findFatalOrderError(values, scores),
+      });
     });
 }
 
 export function buildNewGradeEdits(toxicity: Toxicity, ids: ChildEntryIds, values: ChildEntryValues): Edit[] {
+  assertNotStruck(toxicity, 'adverse event');
   const impliedFields = values.grade === FATAL_GRADE ? getFatalFields(toxicity) : {};
   return [
     ...buildUpdateEdits('toxicities', toxicity, impliedFields, 'Grade 5 recorded'),

@@ -1,4 +1,6 @@
 import {
+  FATAL_GRADE,
+  findDeathDate,
   formatDate,
   formatDateTime,
   type GradedScore,
@@ -11,7 +13,7 @@ import { type z } from 'zod';
 
 import { type ToxicityFields } from './toxicity-fields';
 
-// Each function returns the message for one field, or null when the field agrees with the others.
+// An error is the message for one field, or null when the field agrees with the others.
 
 export function findOnsetDateError(onsetDate: string, scores: GradedScore[]): string | null {
   const firstScoreDate = listScoreDates(scores).at(0);
@@ -27,13 +29,9 @@ export function findResolvedDateError(
     return isRecoveredOutcome(outcome) ? 'A recovered event needs a resolved date.' : null;
   }
   if (resolvedDate < onsetDate) return describeOnsetLimit(onsetDate);
-  const lastScoreDate = listScoreDates(scores).at(-1);
-  if (lastScoreDate !== undefined && resolvedDate < lastScoreDate) {
-    return `A score is dated ${formatDate(lastScoreDate)}. Choose that date or a later one, or strike the score first.`;
-  }
   return isOngoingOutcome(outcome)
     ? 'The outcome says that this event continues. Clear this date or change the outcome.'
-    : null;
+    : findLaterScoreError(resolvedDate, scores);
 }
 
 export function findScoreDateError(
@@ -43,6 +41,29 @@ export function findScoreDateError(
   if (assessedOn < onsetDate) return describeOnsetLimit(onsetDate);
   if (resolvedDate === null || assessedOn <= resolvedDate) return null;
   return `This event resolved on ${formatDate(resolvedDate)}. Choose that date or an earlier one, or reopen the event first.`;
+}
+
+/** Grade 5 must stay the latest score, or lists would show a lower grade for a patient who has died. */
+export function findFatalOrderError(
+  { grade, assessedOn }: Pick<GradedScore, 'grade' | 'assessedOn'>,
+  scores: GradedScore[],
+): string | null {
+  if (grade === FATAL_GRADE) return findLaterScoreError(assessedOn, scores);
+  const deathDate = findDeathDate(scores);
+  if (deathDate === null || assessedOn < deathDate) return null;
+  return `Grade 5 is dated ${formatDate(deathDate)}. Choose an earlier date, or strike that score first.`;
+}
+
+/** Returns the errors of the two fields that can state a death, which only grade 5 may do. */
+export function findDeathErrors(
+  { outcome, seriousCriteria }: Pick<ToxicityFields, 'outcome' | 'seriousCriteria'>,
+  isFatal: boolean,
+): { outcome: string | null; seriousCriteria: string | null } {
+  return {
+    outcome: !isFatal && outcome === 'fatal' ? 'Record a death as grade 5, or change the outcome.' : null,
+    seriousCriteria:
+      !isFatal && seriousCriteria.includes('death') ? 'Record a death as grade 5, or uncheck Death.' : null,
+  };
 }
 
 export function findReportTimeError({
@@ -58,6 +79,12 @@ export function addFieldErrors(context: z.RefinementCtx, errors: Record<string, 
   for (const [fieldName, message] of Object.entries(errors)) {
     if (message !== null) context.addIssue({ code: 'custom', path: [fieldName], message });
   }
+}
+
+function findLaterScoreError(endDate: string, scores: GradedScore[]): string | null {
+  const lastScoreDate = listScoreDates(scores).at(-1);
+  if (lastScoreDate === undefined || endDate >= lastScoreDate) return null;
+  return `A score is dated ${formatDate(lastScoreDate)}. Choose that date or a later one, or strike the score first.`;
 }
 
 function listScoreDates(scores: GradedScore[]): string[] {

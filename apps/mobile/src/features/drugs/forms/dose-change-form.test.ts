@@ -42,10 +42,22 @@ test('a dose change appends an entry to the course and edits no other', async ()
   ]);
 });
 
-test('the trough carries over to the new entry, and the notes do not', async () => {
+test('the trough carries over to the new entry', async () => {
   const [edit] = await buildEdits(COURSE, { dose: '1' });
 
-  expect(edit?.payload).toMatchObject({ targetTrough: '5–10 ng/mL', notes: null });
+  expect(edit?.payload.targetTrough).toBe('5–10 ng/mL');
+});
+
+test('the notes do not carry over to the new entry', async () => {
+  const [edit] = await buildEdits(COURSE, { dose: '1' });
+
+  expect(edit?.payload.notes).toBeNull();
+});
+
+test('a dose for a course that was struck meanwhile is refused', async () => {
+  const course = buildCourse(buildEntry(2, '2027-01-01', { status: 'struck' }));
+
+  expect((await getErrors(course, { dose: '1', startDate: TODAY })).dose).toMatch('has been struck');
 });
 
 test('a typed frequency carries over to the new entry', async () => {

@@ -38,7 +38,11 @@ export function createDoseChangeSchema(
   return z
     .object({ ...createDoseShape(mrnCheck), reason: createFreeTextSchema(REASON_MAX_LENGTH, mrnCheck) })
     .superRefine((values, context) => {
-      if (course.stopDate !== null && values.startDate > course.stopDate) {
+      if (course.state === 'struck') {
+        // The server accepts an entry for a struck course, which would then be active again.
+        const message = 'This course has been struck. If the patient takes this drug, add it again.';
+        context.addIssue({ code: 'custom', path: ['dose'], message });
+      } else if (course.stopDate !== null && values.startDate > course.stopDate) {
         const message = `Choose a date up to the stop date, ${formatDate(course.stopDate)}. To restart the drug, add it again.`;
         context.addIssue({ code: 'custom', path: ['startDate'], message });
       } else if (repeatsDoseInEffect(course, values)) {
