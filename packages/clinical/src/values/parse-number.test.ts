@@ -44,7 +44,7 @@ describe('in a decimal field', () => {
     ['1,6', 1.6],
     [',5', 0.5],
     ['2.', 2],
-    ['1.200', 1.2],
+    ['1.20', 1.2],
     ['0,250', 0.25],
     ['1 200', 1200],
     ['1,200.5', 1200.5],
@@ -53,8 +53,13 @@ describe('in a decimal field', () => {
     expect(parseNumber(text, DECIMAL_LIMITS)).toEqual({ isValid: true, value: expected });
   });
 
+  test('a point is a decimal mark when the thousands reading is out of range', () => {
+    expect(parseNumber('6.500', DECIMAL_LIMITS)).toEqual({ isValid: true, value: 6.5 });
+  });
+
   test.each([
     ['1,200', '1,200 can be read two ways. Enter 1.2 or 1200.'],
+    ['1.000', '1.000 can be read two ways. Enter 1 or 1000.'],
     ['3.005', 'Use at most 2 decimal places.'],
     ['3.00000000000000000001', 'Use at most 2 decimal places.'],
     ['0', 'Enter a number from 0.01 to 5,000.'],

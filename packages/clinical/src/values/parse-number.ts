@@ -19,6 +19,8 @@ const UNGROUPED_PATTERN = /^(?=.?\d)(\d*)(?:[.,](\d*))?$/;
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 /** `1,200`, which is 1200 to some readers and 1.2 to others. */
 const AMBIGUOUS_COMMA_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
+/** `1.500`. Its trailing zero suggests a thousands separator, which `1.125` does not. */
+const AMBIGUOUS_POINT_PATTERN = /^[1-9]\d{0,2}\.\d\d0$/;
 
 /** Reads a typed number, with a point or a comma as the decimal mark. Blank text is null, never zero. */
 export function parseNumber(text: string, limits: NumberLimits): ParseResult<number | null> {
@@ -28,13 +30,13 @@ export function parseNumber(text: string, limits: NumberLimits): ParseResult<num
   if (/[^\d., ]/.test(trimmedText)) return rejectValue('Enter only the number, with no letters or symbols.');
 
   const isWholeNumberField = limits.decimalPlaces === 0;
-  if (!isWholeNumberField && AMBIGUOUS_COMMA_PATTERN.test(trimmedText)) {
+  if (!isWholeNumberField && isAmbiguousDecimal(trimmedText, limits)) {
     const decimalReading = Number(trimmedText.replace(',', '.'));
-    const wholeReading = trimmedText.replace(',', '');
+    const wholeReading = trimmedText.replace(/[.,]/, '');
     return rejectValue(`${trimmedText} can be read two ways. Enter ${decimalReading} or ${wholeReading}.`);
   }
 
-  // `1.200` matches both patterns: it is 1200 where only whole numbers are valid, and 1.2 elsewhere.
+  // `1.125` matches both patterns: it is 1125 where only whole numbers are valid, and a decimal elsewhere.
   const digits = isWholeNumberField
     ? (splitGroupedDigits(trimmedText) ?? splitUngroupedDigits(trimmedText))
     : (splitUngroupedDigits(trimmedText) ?? splitGroupedDigits(trimmedText));
@@ -55,6 +57,11 @@ export function parseNumber(text: string, limits: NumberLimits): ParseResult<num
 /** False for NaN. */
 export function isWithinBounds(value: number, { minimum, maximum }: NumberLimits): boolean {
   return value >= minimum && value <= maximum;
+}
+
+function isAmbiguousDecimal(text: string, limits: NumberLimits): boolean {
+  if (AMBIGUOUS_COMMA_PATTERN.test(text)) return true;
+  return AMBIGUOUS_POINT_PATTERN.test(text) && isWithinBounds(Number(text.replace('.', '')), limits);
 }
 
 function splitUngroupedDigits(text: string): Digits | null {
