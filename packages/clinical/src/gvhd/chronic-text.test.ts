@@ -15,6 +15,10 @@ test.each<[Partial<ChronicInputs>, string]>([
     { scores: { skin: 1, liver: 3 }, nonGvhdOrgans: ['liver'] },
     'Set by skin, score 1. Not counted (another cause): liver. 2 of 8 organs scored.',
   ],
+  [
+    { scores: { skin: 1, mouth: 0, eyes: 0, giTract: 0, liver: 0, jointsFascia: 0 } },
+    'Set by skin, score 1. Lungs and genital tract not assessed.',
+  ],
 ])('%j is explained as: %s', (inputs, expected) => {
   expect(explainChronicSeverity({ ...BLANK_INPUTS, ...inputs })).toBe(expected);
 });

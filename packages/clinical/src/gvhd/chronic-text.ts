@@ -6,7 +6,6 @@ import {
   type ChronicScores,
   type ChronicSeverity,
   getFev1Score,
-  isPartialChronicAssessment,
   listOrganScores,
   listUnassessedChronicOrgans,
   scoreChronicGvhd,
@@ -19,6 +18,13 @@ export const CHRONIC_SEVERITY_LABELS: Record<ChronicSeverity, string> = {
   severe: 'Severe',
 };
 
+/** For a grid cell or a timeline bar. */
+export const CHRONIC_SEVERITY_SHORT_LABELS: Record<ChronicSeverity, string> = {
+  ...CHRONIC_SEVERITY_LABELS,
+  moderate: 'Mod',
+  severe: 'Sev',
+};
+
 export const CHRONIC_ORGAN_LABELS: Record<ChronicOrgan, string> = {
   skin: 'Skin',
   mouth: 'Mouth',
@@ -29,6 +35,9 @@ export const CHRONIC_ORGAN_LABELS: Record<ChronicOrgan, string> = {
   jointsFascia: 'Joints/fascia',
   genitalTract: 'Genital tract',
 };
+
+// A longer list would not fit the banner, which then gives a count.
+const MAXIMUM_NAMED_UNASSESSED_COUNT = 2;
 
 /** `Skin 1 · Eyes 2 (another cause) · FEV1 85%`: the organs that score above 0. */
 export function describeChronicScores({ scores, fev1Pct, nonGvhdOrgans }: ChronicInputs): string {
@@ -58,8 +67,9 @@ export function explainChronicSeverity(assessment: ChronicInputs): string {
   return [
     describeCause(assessment),
     excludedOrgans.length > 0 && `Not counted (another cause): ${formatOrgans(excludedOrgans)}.`,
-    isPartialChronicAssessment(assessment) &&
-      `${scoredOrgans.length} of ${CHRONIC_ORGANS.length} organs scored.`,
+    CHRONIC_ORGANS.length - scoredOrgans.length > MAXIMUM_NAMED_UNASSESSED_COUNT
+      ? `${scoredOrgans.length} of ${CHRONIC_ORGANS.length} organs scored.`
+      : describeUnassessedChronicOrgans(assessment.scores),
   ]
     .filter(Boolean)
     .join(' ');

@@ -6,7 +6,12 @@ import {
   isOpenToxicity,
   type ToxicityState,
 } from '../adverse-events';
-import { type ChronicSeverity, isPartialAcuteAssessment } from '../gvhd';
+import {
+  type AcuteStages,
+  type ChronicSeverity,
+  type DatedAssessment,
+  isPartialAcuteAssessment,
+} from '../gvhd';
 import {
   getSaeDeadline,
   getSignatureState,
@@ -14,7 +19,7 @@ import {
   type SignableRecord,
   type SignedSequence,
 } from '../review';
-import { type CalendarDate, findLatestActive, isActive, type OrderedEntry } from '../values';
+import { type CalendarDate, findLatestActive, isActive } from '../values';
 
 /** Phones store each summary. Increment this when its shape or one of its rules changes. */
 export const PATIENT_SUMMARY_VERSION = 1;
@@ -22,14 +27,7 @@ export const PATIENT_SUMMARY_VERSION = 1;
 // Every summary is parsed at launch, so its size must not grow with the chart.
 const RECENT_TERM_LIMIT = 12;
 
-interface DatedAssessment extends OrderedEntry {
-  date: CalendarDate;
-}
-
-interface SummarizedAcuteAssessment extends DatedAssessment {
-  skinStage: number | null;
-  liverStage: number | null;
-  giStage: number | null;
+interface SummarizedAcuteAssessment extends DatedAssessment, AcuteStages {
   overallGrade: number;
 }
 

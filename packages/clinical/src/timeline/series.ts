@@ -13,6 +13,7 @@ import {
   type AcuteStages,
   CHRONIC_SEVERITIES,
   CHRONIC_SEVERITY_LABELS,
+  CHRONIC_SEVERITY_SHORT_LABELS,
   type ChronicScores,
   type ChronicSeverity,
   type DatedAssessment,
@@ -60,8 +61,6 @@ export interface Series {
 const ACUTE_RESULT_DAY_COUNT = 14;
 const CHRONIC_RESULT_DAY_COUNT = 90;
 
-const CHRONIC_BAR_LABELS = { ...CHRONIC_SEVERITY_LABELS, moderate: 'Mod', severe: 'Sev' };
-
 export function listGvhdSeries(chart: TimelineChart, followUpEndDate: CalendarDate): Series[] {
   function getResultDates(date: CalendarDate, dayCount: number): DatedPeriod {
     const endDate = addCalendarDays(date, dayCount - 1);
@@ -81,7 +80,7 @@ export function listGvhdSeries(chart: TimelineChart, followUpEndDate: CalendarDa
     (assessment): TimelinePeriod => ({
       table: 'chronicAssessments',
       recordId: assessment.id,
-      label: CHRONIC_BAR_LABELS[assessment.severity],
+      label: CHRONIC_SEVERITY_SHORT_LABELS[assessment.severity],
       title: CHRONIC_SEVERITY_LABELS[assessment.severity],
       severity: CHRONIC_SEVERITIES.indexOf(assessment.severity),
       isPartial: isPartialChronicAssessment(assessment),

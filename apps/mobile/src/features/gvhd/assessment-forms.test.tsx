@@ -129,12 +129,19 @@ describe('the chronic form', () => {
     );
   });
 
-  test('FEV1 selects its band and disables the lower scores', async () => {
+  test('FEV1 selects its band', async () => {
     await openForm('chronic');
 
     await typeText('FEV1', '50');
 
     expect(screen.getByLabelText(/^Lungs score 2/)).toBeChecked();
+  });
+
+  test('FEV1 disables the scores below its band', async () => {
+    await openForm('chronic');
+
+    await typeText('FEV1', '50');
+
     expect(screen.getByLabelText(/^Lungs score 1/)).toBeDisabled();
   });
 

@@ -136,14 +136,17 @@ describe('searchCtcaeMatches', () => {
     });
   });
 
-  test('a match in the name highlights the word and carries no synonym', () => {
+  test('a match in the name highlights the word', () => {
     expect(searchCtcaeMatches('neutropenia')[1]).toMatchObject({
       termSegments: [
         { text: 'Febrile ', isMatch: false },
         { text: 'neutropenia', isMatch: true },
       ],
-      synonym: null,
     });
+  });
+
+  test('a match in the name has no synonym', () => {
+    expect(searchCtcaeMatches('neutropenia')[1]?.synonym).toBeNull();
   });
 
   test('a narrower condition is marked as related', () => {

@@ -1,9 +1,9 @@
 import {
   CHRONIC_ORGAN_LABELS,
   CHRONIC_ORGANS,
+  CHRONIC_SEVERITY_SHORT_LABELS,
   type ChronicInputs,
   type ChronicOrgan,
-  type ChronicSeverity,
   describeChronicScores,
   explainLungScore,
   getChronicCriteria,
@@ -18,19 +18,12 @@ import { buildChronicBanner } from './chronic-banner';
 export const CHRONIC_TITLE = 'Chronic GVHD';
 export const NON_GVHD_LABEL = 'Entirely from another cause';
 
-const SHORT_SEVERITY_LABELS: Record<ChronicSeverity, string> = {
-  none: 'None',
-  mild: 'Mild',
-  moderate: 'Mod',
-  severe: 'Sev',
-};
-
 export function buildChronicView(record: ChronicAssessment): AssessmentView {
   return {
     table: 'chronicAssessments',
     record,
     banner: buildChronicBanner(record),
-    shortResult: SHORT_SEVERITY_LABELS[record.severity],
+    shortResult: CHRONIC_SEVERITY_SHORT_LABELS[record.severity],
     description: describeChronicScores(record),
     isPartial: isPartialChronicAssessment(record),
     organs: CHRONIC_ORGANS.map((organ) => buildChronicOrganView(record, organ)),
