@@ -72,6 +72,10 @@ export class SyncEngine {
     return this.database.copy.missingRecords.value;
   }
 
+  getHistoryId(): string | null {
+    return this.database.historyId.value;
+  }
+
   getStatus(): SyncStatus {
     return this.status;
   }

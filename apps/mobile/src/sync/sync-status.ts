@@ -8,7 +8,7 @@ export interface ConnectionStatus {
   isConnected: boolean;
   /** Why the last sync failed; null if it succeeded. */
   syncError: unknown;
-  /** From 0 to 1 during a pull of the whole site or of several pages. */
+  /** From 0 to 1 during a pull of the whole site. */
   firstSyncProgress: number | null;
   /** How far the phone's clock is ahead of the server's; null unless it is wrong. */
   clockOffsetMs: number | null;

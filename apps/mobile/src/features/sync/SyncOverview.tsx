@@ -33,7 +33,7 @@ export function SyncOverview(): ReactNode {
         title={describeSyncStatus(status)}
         subtitle={lastSyncedAt === null ? 'Not synced yet' : `Last sync ${formatDateTime(lastSyncedAt)}`}
       />
-      {firstSyncProgress !== null && (
+      {firstSyncProgress !== null && firstSyncProgress > 0 && (
         <Card>
           <CardHeader
             title="Downloading records"

@@ -153,12 +153,13 @@ test('a mistake that was corrected before the push needs no review', async () =>
     ({ onsetDate }) => onsetDate === FUTURE_DATE,
   );
   const toxicity = buildToxicityEdit(patient, { onsetDate: FUTURE_DATE });
-  await phone.engine.saveEdits([toxicity]);
+  await phone.engine.saveEdits([toxicity, buildScoreEdit(toxicity)]);
   await phone.updateToxicity(toxicity, { onsetDate: '2026-12-02' });
 
   await phone.engine.syncNow();
 
   expect(server.tables.toxicities.get(toxicity.recordId)).toMatchObject({ onsetDate: '2026-12-02' });
+  expect(phone.engine.getOutboxItems()).toEqual([]);
 });
 
 test('a rejected score syncs after its date is corrected', async () => {

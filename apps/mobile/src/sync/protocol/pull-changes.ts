@@ -25,16 +25,14 @@ export async function pullChanges(
   onProgress: (fraction: number) => void,
 ): Promise<string> {
   let state = database.copy.state;
-  let { directory } = state;
+  let directory = state.cursor === 0 ? EMPTY_DIRECTORY : state.directory;
+  const isFullPull = state.cursor === 0 || state.lastSyncedAt === null;
   // A stale patient is replaced, which needs all of its records at once.
   const canCheckpoint = state.stalePatientIds.length === 0;
   let buffer = new PageBuffer(state.stalePatientIds);
   let storedRecordCount = 0;
 
-  if (state.cursor === 0) {
-    onProgress(0);
-    directory = EMPTY_DIRECTORY;
-  }
+  if (isFullPull) onProgress(0);
   let page = await api.pullPage(state.cursor, database.historyId.value);
   await database.runExclusive(() => adoptHistory(database, page.historyId));
 
@@ -42,7 +40,7 @@ export async function pullChanges(
     const nextPage = prefetchPage(api, page);
     buffer.addPage(page);
     directory = mergeDirectory(directory, page);
-    onProgress(page.cursor / page.siteSequence);
+    if (isFullPull) onProgress(page.cursor / page.siteSequence);
     if (canCheckpoint && buffer.recordCount >= Math.max(MIN_CHECKPOINT_RECORD_COUNT, storedRecordCount)) {
       const checkpoint = { ...state, cursor: page.cursor, directory };
       await storeBuffer(database, buffer, state, checkpoint);

@@ -10,15 +10,19 @@ import { selectBatch, toPushItem } from './select-batch';
 /** Pushes in batches until every item is acknowledged, rejected, blocked or waiting for one that is. */
 export async function pushOutbox(database: LocalDatabase, environment: SyncEnvironment): Promise<void> {
   const blockedItemIds = new Set<string>();
+  let hasAppliedItem = false;
   let batch = selectBatch(database.outbox.items, blockedItemIds);
   while (batch.length > 0) {
     const reply = await sendBatch(database, environment, batch);
     await database.runExclusive(() => storeResults(database, environment, reply));
     for (const result of reply.results) {
       if (result.outcome === 'blocked') blockedItemIds.add(result.id);
+      if (result.outcome === 'applied') hasAppliedItem = true;
     }
     batch = selectBatch(database.outbox.items, blockedItemIds);
   }
+  // A corrected create can be applied after the batch in which its dependents were blocked.
+  if (hasAppliedItem && blockedItemIds.size > 0) await pushOutbox(database, environment);
 }
 
 async function sendBatch(
