@@ -1,0 +1,91 @@
+import { getPastDate } from '../dev/seed/chart-builder';
+import type { TestMember } from '../dev/seed/test-site';
+import { expect } from './support/fixtures';
+import { getPatientRow, submitPatientForm } from './support/patient-actions';
+import { expectSyncStatus, pressButton, test } from './support/sync-fixtures';
+
+async function pullRecords(member: TestMember) {
+  return (await member.api.get('/sync', { query: { since: 0 } })).records;
+}
+
+test.describe('a subject ID that two offline phones enrolled', () => {
+  test('ends as one patient after the entries are moved', async ({
+    duplicatePhone: phone,
+    colleaguePhone,
+  }) => {
+    await pressButton(phone, 'Move entries to another patient');
+    await pressButton(phone, 'Move 2 entries');
+
+    await expectSyncStatus(phone, 'Up to date');
+    for (const page of [phone, colleaguePhone]) {
+      await page.getByRole('tab', { name: 'Patients' }).click();
+      await expect(getPatientRow(page, 'S-002')).toHaveText([/1 open AE/]);
+    }
+  });
+
+  test('ends as two patients after the ID is corrected', async ({
+    duplicatePhone: phone,
+    colleaguePhone,
+  }) => {
+    await pressButton(phone, 'Correct');
+    await submitPatientForm(phone, { 'Subject ID': 'S-003' });
+
+    await expectSyncStatus(phone, 'Up to date');
+    await colleaguePhone.goto('/');
+    await expect(getPatientRow(colleaguePhone, 'S-003')).toContainText('1 open AE');
+  });
+
+  test('is discarded after a confirmation that lists its entries', async ({ duplicatePhone: phone }) => {
+    await pressButton(phone, 'Discard');
+    await expect(phone.getByRole('dialog')).toContainText(
+      /Patient enrolled.*Adverse event added.*Score added/,
+    );
+
+    await pressButton(phone, 'Discard 3 changes');
+
+    await expectSyncStatus(phone, 'Up to date');
+  });
+});
+
+test('a conflict stays listed until it is dismissed', async ({ conflictPhone: phone }) => {
+  await phone.reload();
+  await expect(phone.getByRole('button', { name: /Attribution changed/ })).toContainText(
+    'Possible → Definite',
+  );
+
+  await pressButton(phone, 'Dismiss');
+
+  await expectSyncStatus(phone, 'Up to date');
+});
+
+test('a grade that a wrong clock dated in the future syncs once corrected', async ({
+  futureDatePhone: phone,
+  coordinator,
+}) => {
+  await expect(phone.getByRole('alert').filter({ hasText: 'clock is 3 days ahead' })).toBeVisible();
+  await phone.clock.setSystemTime(Date.now());
+
+  await pressButton(phone, 'Correct');
+  await pressButton(phone, /^Date:/);
+  await pressButton(phone, 'Today');
+  await pressButton(phone, 'Save and resend');
+
+  await expectSyncStatus(phone, 'Up to date');
+  expect((await pullRecords(coordinator)).scoreEntries.at(-1)).toMatchObject({
+    grade: 3,
+    assessedOn: getPastDate(0),
+  });
+});
+
+test('records that a restore lost are listed until their author’s phone sends them again', async ({
+  restoredPhone: phone,
+  colleaguePhone,
+  coordinator,
+}) => {
+  await expect(phone.getByText(/^Fatigue, onset/)).toBeVisible();
+
+  await colleaguePhone.context().setOffline(false);
+
+  await expectSyncStatus(phone, 'Up to date');
+  expect((await pullRecords(coordinator)).toxicities).toHaveLength(2);
+});
