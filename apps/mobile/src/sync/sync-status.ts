@@ -20,6 +20,8 @@ export interface SyncStatus extends ConnectionStatus {
   lastSyncedAt: string | null;
   /** The unsent items that are not rejected. */
   waitingCount: number;
+  /** The items that the server has and that no pull has confirmed yet. */
+  acknowledgedCount: number;
   rejectedCount: number;
   conflictCount: number;
   missingRecordCount: number;
@@ -36,13 +38,15 @@ export function buildSyncStatus(
   { outbox, conflicts, copy }: LocalDatabase,
   connection: ConnectionStatus,
 ): SyncStatus {
+  const unsentCount = outbox.items.filter(isUnsent).length;
   const rejectedCount = outbox.items.filter(isRejected).length;
   return {
     ...connection,
     isOffline: !connection.isConnected || connection.syncError !== null,
     hasCompletedFirstSync: copy.state.lastSyncedAt !== null,
     lastSyncedAt: copy.state.lastSyncedAt,
-    waitingCount: outbox.items.filter(isUnsent).length - rejectedCount,
+    waitingCount: unsentCount - rejectedCount,
+    acknowledgedCount: outbox.items.length - unsentCount,
     rejectedCount,
     conflictCount: conflicts.value.length,
     missingRecordCount: copy.missingRecords.value.length,

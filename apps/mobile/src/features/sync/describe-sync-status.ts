@@ -10,6 +10,7 @@ export function describeSyncStatus(status: SyncStatus): string {
   if (status.waitingCount > 0) return `${status.waitingCount} waiting`;
   if (status.isOffline) return 'Offline';
   if (!status.hasCompletedFirstSync || status.firstSyncProgress !== null) return 'Downloading';
+  if (status.acknowledgedCount > 0) return 'Syncing';
   if (status.conflictCount > 0) return `${status.conflictCount} to review`;
   return 'Up to date';
 }
