@@ -2,7 +2,7 @@ import { getPastDate } from '../dev/seed/chart-builder';
 import type { TestMember } from '../dev/seed/test-site';
 import { expect } from './support/fixtures';
 import { getPatientRow, submitPatientForm } from './support/patient-actions';
-import { expectSyncStatus, pressButton, test } from './support/sync-fixtures';
+import { expectSyncStatus, openTab, pressButton, test } from './support/sync-fixtures';
 
 async function pullRecords(member: TestMember) {
   return (await member.api.get('/sync', { query: { since: 0 } })).records;
@@ -18,7 +18,7 @@ test.describe('a subject ID that two offline phones enrolled', () => {
 
     await expectSyncStatus(phone, 'Up to date');
     for (const page of [phone, colleaguePhone]) {
-      await page.getByRole('tab', { name: 'Patients' }).click();
+      await openTab(page, 'Patients');
       await expect(getPatientRow(page, 'S-002')).toHaveText([/1 open AE/]);
     }
   });
@@ -31,7 +31,7 @@ test.describe('a subject ID that two offline phones enrolled', () => {
     await submitPatientForm(phone, { 'Subject ID': 'S-003' });
 
     await expectSyncStatus(phone, 'Up to date');
-    await colleaguePhone.goto('/');
+    await openTab(colleaguePhone, 'Patients');
     await expect(getPatientRow(colleaguePhone, 'S-003')).toContainText('1 open AE');
   });
 

@@ -2,19 +2,19 @@ import { captureScene } from '../support/capture-scene';
 import { expect } from '../support/fixtures';
 import {
   expectSyncStatus,
-  getPatientPath,
+  openPatient,
+  openTab,
   pressButton,
   recordFatigue,
-  SYNC_PATH,
   test,
 } from '../support/sync-fixtures';
 
-test('up to date, then offline', async ({ syncedPhone: phone, eventPath }) => {
+test('up to date, then offline', async ({ syncedPhone: phone }) => {
   await captureScene(phone, 'sync-up-to-date');
   await phone.context().setOffline(true);
-  await phone.goto(getPatientPath(eventPath));
+  await openPatient(phone);
   await recordFatigue(phone);
-  await phone.goto(SYNC_PATH);
+  await openTab(phone, 'Settings');
   await expectSyncStatus(phone, '2 waiting');
   await captureScene(phone, 'sync-offline');
 });
@@ -26,7 +26,8 @@ test('a subject ID enrolled twice', async ({ duplicatePhone: phone }) => {
   await pressButton(phone, 'Cancel');
   await pressButton(phone, 'Discard');
   await captureScene(phone, 'sync-discard');
-  await phone.goto('/');
+  await pressButton(phone, 'Cancel');
+  await openTab(phone, 'Patients');
   await expect(phone.getByText('1 change was not accepted')).toBeVisible();
   await captureScene(phone, 'sync-rejected-notice');
 });
@@ -50,7 +51,8 @@ test('a first sync', async ({ syncedPhone: phone }) => {
   await phone.evaluate(() => {
     for (const key of Object.keys(localStorage)) if (key.includes(':copy:')) localStorage.removeItem(key);
   });
-  await phone.goto('/');
+  await phone.reload();
+  await openTab(phone, 'Patients');
   await expect(phone.getByText('Records not downloaded yet')).toBeVisible();
   await captureScene(phone, 'sync-first-offline');
 
@@ -62,13 +64,12 @@ test('a first sync', async ({ syncedPhone: phone }) => {
     await route.fulfill({ response, json: { ...page, hasMore: true, siteSequence: page.cursor / 0.4 } });
   });
   await phone.context().setOffline(false);
-  await phone.reload();
   await expect(phone.getByRole('progressbar', { name: 'Downloading records' })).toHaveAttribute(
     'aria-valuenow',
     '40',
   );
   await captureScene(phone, 'sync-first');
-  await phone.goto(SYNC_PATH);
+  await openTab(phone, 'Settings');
   await expect(phone.getByText('40%')).toBeVisible();
   await captureScene(phone, 'sync-progress');
 });

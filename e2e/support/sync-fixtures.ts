@@ -1,17 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { ChartBuilder, getPastDate } from '../../dev/seed/chart-builder';
+import type { TestMember } from '../../dev/seed/test-site';
 import { createDatabaseBackup } from './database-backup';
 import { test as baseTest, expect } from './fixtures';
-import { submitPatientForm } from './patient-actions';
+import { getPatientRow, submitPatientForm } from './patient-actions';
 
-export const SYNC_PATH = '/settings/sync';
+const SYNC_PATH = '/settings/sync';
 const THREE_DAYS_MS = 3 * 24 * 60 * 60 * 1000;
 
 /** Each `…Phone` fixture is an investigator's phone in that situation, on Settings › Sync. */
 interface SyncFixtures {
-  /** The screen of S-001's Nausea, which began five days ago. */
-  eventPath: string;
+  /** The site has patient S-001, whose Nausea began five days ago. */
+  openSyncedPhone(member: TestMember): Promise<Page>;
   syncedPhone: Page;
   /** The exception: the coordinator's phone, synced. */
   colleaguePhone: Page;
@@ -33,6 +34,15 @@ export async function expectSyncStatus(phone: Page, status: string): Promise<voi
   await expect(phone.getByText(status, { exact: true }).filter({ visible: true })).toBeVisible();
 }
 
+export function openTab(phone: Page, name: string): Promise<void> {
+  return phone.getByRole('tab', { name }).click();
+}
+
+export async function openPatient(phone: Page): Promise<void> {
+  await openTab(phone, 'Patients');
+  await getPatientRow(phone, 'S-001').click();
+}
+
 /** Starts on Patient Detail. */
 export async function recordFatigue(phone: Page): Promise<void> {
   await pressButton(phone, 'Add AE');
@@ -43,53 +53,49 @@ export async function recordFatigue(phone: Page): Promise<void> {
   await expect(phone.getByRole('button', { name: /^Fatigue, Grade 2/ })).toBeVisible();
 }
 
-async function goOffline(phone: Page, path: string): Promise<void> {
-  await phone.context().setOffline(true);
-  await phone.goto(path);
-}
-
 async function reconnectPhone(phone: Page, expectedStatus: string): Promise<void> {
-  await phone.goto(SYNC_PATH);
+  await openTab(phone, 'Settings');
   await phone.context().setOffline(false);
   await expectSyncStatus(phone, expectedStatus);
 }
 
 async function enrollOffline(phone: Page): Promise<void> {
-  await goOffline(phone, '/forms/patient');
+  await phone.context().setOffline(true);
+  await openTab(phone, 'Patients');
+  await pressButton(phone, /^Add/);
   await submitPatientForm(phone, { 'Subject ID': 'S-002', Initials: 'MK' });
   await expect(phone.getByText('No adverse events')).toBeVisible();
 }
 
-async function changeAttributionOffline(phone: Page, eventPath: string, attribution: string): Promise<void> {
-  await goOffline(phone, eventPath);
+async function changeAttributionOffline(phone: Page, attribution: string): Promise<void> {
+  await phone.context().setOffline(true);
+  await openPatient(phone);
+  await pressButton(phone, /^Nausea,/);
   await pressButton(phone, 'Edit');
   await phone.getByRole('radio', { name: attribution }).click();
   await pressButton(phone, 'Save changes');
-  await expect(phone).toHaveURL(eventPath);
 }
 
 export const test = baseTest.extend<SyncFixtures, { hasOwnServer: boolean }>({
   // A worker fixture of their own keeps these tests off the other tests' server, which a restore would change.
   hasOwnServer: [true, { scope: 'worker' }],
 
-  eventPath: async ({ site, coordinator }, provide) => {
+  openSyncedPhone: async ({ openPhone, site, coordinator }, provide) => {
     const chart = new ChartBuilder(site.study.id);
-    const toxicityId = chart.addAdverseEvent('Nausea', 2, { onsetDate: getPastDate(5) });
+    chart.addAdverseEvent('Nausea', 2, { onsetDate: getPastDate(5) });
     await coordinator.pushItems(chart.takeItems());
-    await provide(`/patients/${chart.patientId}/adverse-events/${toxicityId}`);
+    await provide(async (member) => {
+      const phone = await openPhone(member, { path: SYNC_PATH });
+      await expectSyncStatus(phone, 'Up to date');
+      return phone;
+    });
   },
 
-  colleaguePhone: async ({ openPhone, coordinator, eventPath: _ }, provide) => {
-    const phone = await openPhone(coordinator, { path: SYNC_PATH });
-    await expectSyncStatus(phone, 'Up to date');
-    await provide(phone);
-  },
+  syncedPhone: async ({ openSyncedPhone, site }, provide) =>
+    provide(await openSyncedPhone(await site.addMember('investigator'))),
 
-  syncedPhone: async ({ openPhone, site, eventPath: _ }, provide) => {
-    const phone = await openPhone(await site.addMember('investigator'), { path: SYNC_PATH });
-    await expectSyncStatus(phone, 'Up to date');
-    await provide(phone);
-  },
+  colleaguePhone: async ({ openSyncedPhone, coordinator }, provide) =>
+    provide(await openSyncedPhone(coordinator)),
 
   duplicatePhone: async ({ syncedPhone: phone, colleaguePhone }, provide) => {
     await enrollOffline(colleaguePhone);
@@ -100,17 +106,18 @@ export const test = baseTest.extend<SyncFixtures, { hasOwnServer: boolean }>({
     await provide(phone);
   },
 
-  conflictPhone: async ({ syncedPhone: phone, colleaguePhone, eventPath }, provide) => {
-    await changeAttributionOffline(colleaguePhone, eventPath, 'Probable');
-    await changeAttributionOffline(phone, eventPath, 'Definite');
+  conflictPhone: async ({ syncedPhone: phone, colleaguePhone }, provide) => {
+    await changeAttributionOffline(colleaguePhone, 'Probable');
+    await changeAttributionOffline(phone, 'Definite');
     await reconnectPhone(colleaguePhone, 'Up to date');
     await reconnectPhone(phone, '1 to review');
     await provide(phone);
   },
 
-  futureDatePhone: async ({ syncedPhone: phone, eventPath }, provide) => {
+  futureDatePhone: async ({ syncedPhone: phone }, provide) => {
     await phone.clock.setSystemTime(Date.now() + THREE_DAYS_MS);
-    await phone.goto(eventPath);
+    await openPatient(phone);
+    await pressButton(phone, /^Nausea,/);
     await pressButton(phone, 'New grade');
     await phone.getByRole('radio', { name: /^Grade 3/ }).click();
     await pressButton(phone, 'Save grade');
@@ -119,18 +126,14 @@ export const test = baseTest.extend<SyncFixtures, { hasOwnServer: boolean }>({
     await provide(phone);
   },
 
-  restoredPhone: async ({ stack, syncedPhone: phone, colleaguePhone, eventPath }, provide) => {
+  restoredPhone: async ({ stack, syncedPhone: phone, colleaguePhone }, provide) => {
     const restoreBackup = await createDatabaseBackup(stack);
-    for (const page of [phone, colleaguePhone]) await page.goto(getPatientPath(eventPath));
+    for (const page of [phone, colleaguePhone]) await openPatient(page);
     await recordFatigue(colleaguePhone);
     await expect(phone.getByRole('button', { name: /^Fatigue, Grade 2/ })).toBeVisible();
-    for (const page of [phone, colleaguePhone]) await goOffline(page, SYNC_PATH);
+    for (const page of [phone, colleaguePhone]) await page.context().setOffline(true);
     await restoreBackup();
     await reconnectPhone(phone, '2 missing');
     await provide(phone);
   },
 });
-
-export function getPatientPath(eventPath: string): string {
-  return eventPath.replace(/\/adverse-events\/.*/, '');
-}
