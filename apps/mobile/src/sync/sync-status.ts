@@ -38,11 +38,12 @@ export function buildSyncStatus(
   { outbox, conflicts, copy }: LocalDatabase,
   connection: ConnectionStatus,
 ): SyncStatus {
+  const isReceivingPages = (connection.firstSyncProgress ?? 0) > 0;
   const unsentCount = outbox.items.filter(isUnsent).length;
   const rejectedCount = outbox.items.filter(isRejected).length;
   return {
     ...connection,
-    isOffline: !connection.isConnected || connection.syncError !== null,
+    isOffline: !isReceivingPages && (!connection.isConnected || connection.syncError !== null),
     hasCompletedFirstSync: copy.state.lastSyncedAt !== null,
     lastSyncedAt: copy.state.lastSyncedAt,
     waitingCount: unsentCount - rejectedCount,

@@ -14,9 +14,9 @@ export function FirstSyncProgress(): ReactNode {
   const { isRefreshing, refresh } = useSyncRefresh();
 
   if (status.hasCompletedFirstSync) return null;
-  if (status.isOffline && !status.firstSyncProgress) {
+  if (status.isOffline) {
     return (
-      <EmptyState icon="offline" title="Records not downloaded yet" message={describeSyncFailure(status)}>
+      <EmptyState icon="offline" title="Not downloaded yet" message={describeSyncFailure(status)}>
         <Button label="Try again" isLoading={isRefreshing} onPress={refresh} />
       </EmptyState>
     );

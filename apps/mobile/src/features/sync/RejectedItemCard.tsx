@@ -46,7 +46,7 @@ export function RejectedItemCard({ item, onOpenSheet }: ItemCardProps): ReactNod
           isCompact
           variant="tonal"
           icon="move"
-          label="Move entries to another patient"
+          label="Move to another patient"
           onPress={() => onOpenSheet('moveEntries', item)}
         />
       )}

@@ -52,6 +52,6 @@ export function SyncOverview(): ReactNode {
 function getStatusIcon(status: SyncStatus): IconName {
   if (status.rejectedCount > 0 || status.missingRecordCount > 0) return 'error';
   if (status.isOffline) return 'offline';
-  if (status.waitingCount > 0 || status.firstSyncProgress !== null) return 'sync';
+  if (status.waitingCount + status.acknowledgedCount > 0 || status.firstSyncProgress !== null) return 'sync';
   return status.conflictCount > 0 ? 'conflict' : 'synced';
 }

@@ -21,7 +21,7 @@ export function WaitingItemCard({
     return (
       <ItemCard item={item}>
         <Row>
-          <Badge icon="pending" label="Waits for a change that was not accepted" />
+          <Badge icon="pending" label="Waits for a change above" />
         </Row>
       </ItemCard>
     );

@@ -1,3 +1,4 @@
+import { isSameJson } from '../collections';
 import type { Patient, Toxicity } from '../local-records';
 import { PULLED_TABLES, type PatientRecords, type PulledRecord, type PulledTable } from './patient-records';
 
@@ -14,14 +15,14 @@ export interface MissingRecord {
 
 export function findMissingRecords(oldRecords: PatientRecords, newRecords: PatientRecords): MissingRecord[] {
   return PULLED_TABLES.flatMap((table) => {
-    const newVersionsById = new Map(newRecords[table].map((record) => [record.id, getVersion(record)]));
+    const newRecordsById = new Map(newRecords[table].map((record) => [record.id, record]));
     const records: PulledRecord[] = oldRecords[table];
     return records
-      .filter((record) => (newVersionsById.get(record.id) ?? 0) < getVersion(record))
+      .filter((record) => !hasAllChanges(newRecordsById.get(record.id), record))
       .map((record) => ({
         table,
         record,
-        hasOlderVersion: newVersionsById.has(record.id),
+        hasOlderVersion: newRecordsById.has(record.id),
         ...findAncestors(record, oldRecords),
       }));
   });
@@ -29,7 +30,7 @@ export function findMissingRecords(oldRecords: PatientRecords, newRecords: Patie
 
 /** Whether `records` holds the record again, which happens when its author's phone syncs after the restore. */
 export function isRecovered({ table, record }: MissingRecord, records: PatientRecords): boolean {
-  return records[table].some((other) => other.id === record.id && getVersion(other) >= getVersion(record));
+  return records[table].some((other) => other.id === record.id && hasAllChanges(other, record));
 }
 
 function findAncestors(
@@ -47,6 +48,15 @@ function findAncestors(
   };
 }
 
-function getVersion(record: PulledRecord): number {
-  return 'version' in record ? record.version : 1;
+/** Phones replay in any order, so a record can reach the same content or strike in fewer versions. */
+function hasAllChanges(newRecord: PulledRecord | undefined, oldRecord: PulledRecord): boolean {
+  if (newRecord === undefined) return false;
+  // A signature has no version, and never changes.
+  if (!('version' in newRecord && 'version' in oldRecord)) return true;
+  if (oldRecord.status === 'struck') return newRecord.status === 'struck';
+  const { version, sequence, createdSequence, createdAt } = oldRecord;
+  return (
+    newRecord.version >= version ||
+    isSameJson({ ...newRecord, version, sequence, createdSequence, createdAt }, oldRecord)
+  );
 }

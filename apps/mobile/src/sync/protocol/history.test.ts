@@ -87,6 +87,20 @@ test('a record whose last update did not come back is reported', async () => {
   ]);
 });
 
+test('a record that has the same content at a lower version is not reported', async () => {
+  const { server, phone, toxicity } = await createSyncedSite();
+  const restoreBackup = server.createBackup();
+  for (const serious of [true, false]) await phone.updateToxicity(toxicity, { serious });
+  await phone.engine.syncNow();
+  const secondPhone = await openSecondPhone(server);
+  restoreBackup();
+
+  await secondPhone.engine.syncNow();
+
+  expect(await secondPhone.readToxicity(toxicity)).toMatchObject({ version: 1 });
+  expect(secondPhone.engine.getMissingRecords()).toEqual([]);
+});
+
 test('a record leaves the report when it comes back', async () => {
   const { phone, secondPhone, restoreBackup } = await createSiteAheadOfBackup();
   restoreBackup();
