@@ -2,7 +2,7 @@ import { getPastDate } from '../dev/seed/chart-builder';
 import type { TestMember } from '../dev/seed/test-site';
 import { expect } from './support/fixtures';
 import { getPatientRow, submitPatientForm } from './support/patient-actions';
-import { expectSyncStatus, openTab, pressButton, test } from './support/sync-fixtures';
+import { expectSyncStatus, openTab, pressButton, reconnectPhone, test } from './support/sync-fixtures';
 
 async function pullRecords(member: TestMember) {
   return (await member.api.get('/sync', { query: { since: 0 } })).records;
@@ -13,12 +13,13 @@ test.describe('a subject ID that two offline phones enrolled', () => {
     duplicatePhone: phone,
     colleaguePhone,
   }) => {
-    await pressButton(phone, 'Move entries to another patient');
+    await pressButton(phone, 'Move to another patient');
     await pressButton(phone, 'Move 2 entries');
 
     await expectSyncStatus(phone, 'Up to date');
     for (const page of [phone, colleaguePhone]) {
       await openTab(page, 'Patients');
+      await pressButton(page, 'Back');
       await expect(getPatientRow(page, 'S-002')).toHaveText([/1 open AE/]);
     }
   });
@@ -32,6 +33,7 @@ test.describe('a subject ID that two offline phones enrolled', () => {
 
     await expectSyncStatus(phone, 'Up to date');
     await openTab(colleaguePhone, 'Patients');
+    await pressButton(colleaguePhone, 'Back');
     await expect(getPatientRow(colleaguePhone, 'S-003')).toContainText('1 open AE');
   });
 
@@ -84,7 +86,7 @@ test('records that a restore lost are listed until their author’s phone sends 
 }) => {
   await expect(phone.getByText(/^Fatigue, onset/)).toBeVisible();
 
-  await colleaguePhone.context().setOffline(false);
+  await reconnectPhone(colleaguePhone, 'Up to date');
 
   await expectSyncStatus(phone, 'Up to date');
   expect((await pullRecords(coordinator)).toxicities).toHaveLength(2);

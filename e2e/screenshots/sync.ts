@@ -21,13 +21,14 @@ test('up to date, then offline', async ({ syncedPhone: phone }) => {
 
 test('a subject ID enrolled twice', async ({ duplicatePhone: phone }) => {
   await captureScene(phone, 'sync-rejected');
-  await pressButton(phone, 'Move entries to another patient');
+  await pressButton(phone, 'Move to another patient');
   await captureScene(phone, 'sync-move');
   await pressButton(phone, 'Cancel');
   await pressButton(phone, 'Discard');
   await captureScene(phone, 'sync-discard');
   await pressButton(phone, 'Cancel');
   await openTab(phone, 'Patients');
+  await pressButton(phone, 'Back');
   await expect(phone.getByText('1 change was not accepted')).toBeVisible();
   await captureScene(phone, 'sync-rejected-notice');
 });
@@ -53,7 +54,7 @@ test('a first sync', async ({ syncedPhone: phone }) => {
   });
   await phone.reload();
   await openTab(phone, 'Patients');
-  await expect(phone.getByText('Records not downloaded yet')).toBeVisible();
+  await expect(phone.getByText('Not downloaded yet')).toBeVisible();
   await captureScene(phone, 'sync-first-offline');
 
   // The first page claims to be 40% of the site, and the second never arrives.
@@ -64,12 +65,13 @@ test('a first sync', async ({ syncedPhone: phone }) => {
     await route.fulfill({ response, json: { ...page, hasMore: true, siteSequence: page.cursor / 0.4 } });
   });
   await phone.context().setOffline(false);
+  await phone.reload();
   await expect(phone.getByRole('progressbar', { name: 'Downloading records' })).toHaveAttribute(
     'aria-valuenow',
     '40',
   );
   await captureScene(phone, 'sync-first');
-  await openTab(phone, 'Settings');
+  await phone.goto('/settings/sync');
   await expect(phone.getByText('40%')).toBeVisible();
   await captureScene(phone, 'sync-progress');
 });

@@ -53,9 +53,10 @@ export async function recordFatigue(phone: Page): Promise<void> {
   await expect(phone.getByRole('button', { name: /^Fatigue, Grade 2/ })).toBeVisible();
 }
 
-async function reconnectPhone(phone: Page, expectedStatus: string): Promise<void> {
+export async function reconnectPhone(phone: Page, expectedStatus: string): Promise<void> {
   await openTab(phone, 'Settings');
   await phone.context().setOffline(false);
+  await pressButton(phone, 'Sync now');
   await expectSyncStatus(phone, expectedStatus);
 }
 

@@ -3,45 +3,25 @@ import { randomUUID } from 'node:crypto';
 import { buildCreateEdit, type CreateFields, type Edit } from '@/sync/edits';
 
 import { STUDY } from '../../in-memory-server/fixed-site';
+import { ChartBuilder } from '../../seed/chart-builder';
 
-const NAUSEA_CODE = '10028813';
+function takeCreateEdit(chart: ChartBuilder, recordId: string): Edit {
+  const item = chart.takeItems().find((candidate) => candidate.recordId === recordId);
+  if (item?.action !== 'create') throw new Error(`chart has no create for recordId ${recordId}`);
+  return buildCreateEdit(item.table, recordId, item.payload);
+}
 
 export function buildPatientEdit(fields: Partial<CreateFields<'patients'>> = {}): Edit {
-  return buildCreateEdit('patients', randomUUID(), {
-    studyId: STUDY.id,
-    subjectId: 'S-001',
-    initials: 'JD',
-    mrnEnc: null,
-    mrnIndex: null,
-    dobEnc: null,
-    transplantDate: null,
-    offStudyDate: null,
-    offStudyReason: null,
-    ...fields,
-  });
+  const chart = new ChartBuilder(STUDY.id, fields);
+  return takeCreateEdit(chart, chart.patientId);
 }
 
 export function buildToxicityEdit(
   { patientId }: Edit,
   fields: Partial<CreateFields<'toxicities'>> = {},
 ): Edit {
-  return buildCreateEdit('toxicities', randomUUID(), {
-    patientId,
-    termCode: NAUSEA_CODE,
-    verbatimTerm: null,
-    attribution: 'possible',
-    serious: false,
-    onsetDate: '2026-12-01',
-    resolvedDate: null,
-    outcome: null,
-    actionTaken: null,
-    expectedness: null,
-    presentAtBaseline: false,
-    seriousCriteria: [],
-    awareAt: null,
-    reportedAt: null,
-    ...fields,
-  });
+  const chart = new ChartBuilder(STUDY.id, {}, patientId);
+  return takeCreateEdit(chart, chart.addAdverseEvent('Nausea', 1, { onsetDate: '2026-12-01', ...fields }));
 }
 
 export function buildScoreEdit(
@@ -61,20 +41,9 @@ export function buildCommentEdit({ patientId, recordId }: Edit, text = 'Improved
   return buildCreateEdit('comments', randomUUID(), { patientId, toxicityId: recordId, text });
 }
 
+/** Starts a course, or adds an entry to the course `fields.courseId`. */
 export function buildDrugEdit({ patientId }: Edit, fields: Partial<CreateFields<'drugCourses'>> = {}): Edit {
-  const recordId = randomUUID();
-  return buildCreateEdit('drugCourses', recordId, {
-    patientId,
-    courseId: recordId,
-    drug: 'Tacrolimus',
-    dose: 2,
-    unit: 'mg',
-    route: 'Oral',
-    frequency: 'Twice daily',
-    startDate: '2026-12-01',
-    stopDate: null,
-    targetTrough: null,
-    notes: null,
-    ...fields,
-  });
+  const chart = new ChartBuilder(STUDY.id, {}, patientId);
+  const edit = takeCreateEdit(chart, chart.addDrugCourse({ startDate: '2026-12-01', ...fields }));
+  return fields.courseId === undefined ? edit : { ...edit, recordId: randomUUID() };
 }
