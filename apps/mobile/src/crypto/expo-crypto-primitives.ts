@@ -27,8 +27,9 @@ export const expoCryptoPrimitives: CryptoPrimitives = {
 
   async decryptAesGcm(key, sealedData, additionalData) {
     const importedKey = await AESEncryptionKey.import(key);
-    return Uint8Array.from(
-      await aesDecryptAsync(AESSealedData.fromCombined(sealedData), importedKey, { additionalData }),
-    );
+    const parsedData = AESSealedData.fromCombined(sealedData);
+    const output = await aesDecryptAsync(parsedData, importedKey, { additionalData });
+    // On Android, expo-crypto returns the cipher's whole output buffer, which can be longer than the plaintext.
+    return Uint8Array.from(output).slice(0, parsedData.combinedSize - parsedData.ivSize - parsedData.tagSize);
   },
 };
