@@ -31,7 +31,7 @@ export function ConflictCard({ item }: { item: OutboxItem }): ReactNode {
         }
       />
       <Row isWrapping>
-        <ItemButton label="Audit trail" onPress={() => router.push(auditHref)} />
+        <ItemButton label="Audit trail" onPress={() => router.navigate(auditHref)} />
         <ItemButton label="Dismiss" onPress={() => runStorageAction(engine.dismissConflict(item.id))} />
       </Row>
     </ItemCard>

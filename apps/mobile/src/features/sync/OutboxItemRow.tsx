@@ -46,7 +46,9 @@ export function OutboxItemRow({ item, opensRecord = false }: OutboxItemRowProps)
       leading={<IconCircle icon={ACTION_ICONS[item.action]} />}
       title={describeAction(item.table, item.action, changes)}
       subtitle={formatDateTime(item.recordedAt)}
-      onPress={opensRecord && record ? () => router.push(getRecordHref({ ...item, parentId })) : undefined}
+      onPress={
+        opensRecord && record ? () => router.navigate(getRecordHref({ ...item, parentId })) : undefined
+      }
     >
       {description !== null && <Text variant="detail">{description}</Text>}
       <FieldChangeLines changes={changes} />

@@ -30,7 +30,7 @@ export function RejectedItemCard({ item, onOpenSheet }: ItemCardProps): ReactNod
 
   function openCorrection(): void {
     if (hasRejectedDate) onOpenSheet('correctDate', item);
-    else if (formHref !== null) router.push(formHref);
+    else if (formHref !== null) router.navigate(formHref);
   }
 
   return (
