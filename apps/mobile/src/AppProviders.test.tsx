@@ -5,10 +5,11 @@ import { AppState, Text, type AppStateStatus } from 'react-native';
 import { createMockDeviceServices } from '../../../dev/testing/mock-device-services';
 import { AppProviders } from './AppProviders';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
+// Only the provider is mocked, so that reading the insets outside one throws as it does on a phone.
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context'),
+  SafeAreaProvider: jest.requireActual('react-native-safe-area-context/jest/mock').default.SafeAreaProvider,
+}));
 
 const COVER_LABEL = 'Graftline is in the background';
 
