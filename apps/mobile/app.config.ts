@@ -28,11 +28,15 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [
     ['expo-router', { sitemap: false }],
-    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    // From Android 12, a transfer to a new phone ignores allowBackup. This plugin's rules leave databases out.
+    ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],
     ['./plugins/with-launch-background', { color: BRAND_COLOR }],
     './plugins/with-secure-window',
     './plugins/with-storage-size',
