@@ -3,8 +3,14 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
+import { Platform, type ViewStyle } from 'react-native';
 
 import type { DatePickerProps } from '../device-services';
+
+// Material's calendar cuts off its last column below 360 dp, so it may extend into its parent's margins.
+const CALENDAR_STYLE = Platform.select<ViewStyle>({
+  android: { alignSelf: 'center', width: '100%', minWidth: 360 },
+});
 
 export function PlatformDatePicker({
   value,
@@ -28,6 +34,7 @@ export function PlatformDatePicker({
       minimumDate={minimumDate === undefined ? undefined : parseISO(minimumDate)}
       maximumDate={maximumDate === undefined ? undefined : endOfDay(parseISO(maximumDate))}
       accentColor={accentColor}
+      style={CALENDAR_STYLE}
       onValueChange={(_event, selectedTime) => reportChange(selectedTime)}
     />
   );
