@@ -1,5 +1,5 @@
 import { formatDate } from '@graftline/clinical';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { IdentifierCipher } from '@/crypto/identifier-cipher';
 import type { Patient } from '@/sync/local-records';
@@ -7,7 +7,6 @@ import { Column } from '@/ui/Column';
 import { Icon } from '@/ui/Icon';
 import { InsetPanel } from '@/ui/InsetPanel';
 import { LabelledValue } from '@/ui/LabelledValue';
-import { Notice } from '@/ui/Notice';
 import { Pressable } from '@/ui/Pressable';
 import { Row } from '@/ui/Row';
 import { spacing } from '@/ui/tokens';
@@ -23,29 +22,23 @@ interface IdentifierPanelProps {
 }
 
 const MASK = '••••••••';
-const NOT_ENTERED = 'Not entered';
 
 /** The MRN and date of birth, which are decrypted only when the user taps the panel. */
 export function IdentifierPanel({ patient, cipher, identifiers, onChange }: IdentifierPanelProps): ReactNode {
-  const [isUnreadable, setIsUnreadable] = useState(false);
-
-  function toggleMask(): void {
-    if (identifiers === null) decryptIdentifiers(cipher, patient).then(onChange, () => setIsUnreadable(true));
-    else onChange(null);
+  async function toggleMask(): Promise<void> {
+    onChange(identifiers === null ? await decryptIdentifiers(cipher, patient) : null);
   }
 
-  if (isUnreadable) {
-    return (
-      <Notice
-        tone="error"
-        message="This phone cannot read the MRN and date of birth. They stay as they are. Try a colleague’s phone."
-      />
-    );
+  function describeIdentifier(ciphertext: string | null, plaintext: string | null | undefined): string {
+    if (ciphertext === null) return 'Not entered';
+    return identifiers === null ? MASK : (plaintext ?? 'Unreadable');
   }
 
-  const mrnText = patient.mrnEnc === null ? NOT_ENTERED : (identifiers?.mrn ?? MASK);
-  const shownBirthDate = identifiers?.birthDate ? formatDate(identifiers.birthDate) : MASK;
-  const birthDateText = patient.dobEnc === null ? NOT_ENTERED : shownBirthDate;
+  const mrnText = describeIdentifier(patient.mrnEnc, identifiers?.mrn);
+  const birthDateText = describeIdentifier(
+    patient.dobEnc,
+    identifiers?.birthDate && formatDate(identifiers.birthDate),
+  );
 
   return (
     <Pressable

@@ -17,13 +17,14 @@ export function hasIdentifiers({ mrnEnc, dobEnc }: Patient): boolean {
   return mrnEnc !== null || dobEnc !== null;
 }
 
+/** An identifier that cannot be decrypted is null, so that the other one is still shown and it can be replaced. */
 export async function decryptIdentifiers(
   cipher: IdentifierCipher,
   { id, mrnEnc, dobEnc }: Patient,
 ): Promise<Identifiers> {
   return {
-    mrn: mrnEnc === null ? null : await cipher.decryptIdentifier(id, 'mrn', mrnEnc),
-    birthDate: dobEnc === null ? null : await cipher.decryptIdentifier(id, 'dob', dobEnc),
+    mrn: mrnEnc === null ? null : await cipher.decryptIdentifier(id, 'mrn', mrnEnc).catch(() => null),
+    birthDate: dobEnc === null ? null : await cipher.decryptIdentifier(id, 'dob', dobEnc).catch(() => null),
   };
 }
 

@@ -37,7 +37,7 @@ export function PatientMenu({ patient, onOpenSheet, onClose }: PatientMenuProps)
   const canUnlock = useCurrentMember().canWrite && cipher === null && hasIdentifiers(patient);
   const [identifiers, setIdentifiers] = useState<Identifiers | null>(null);
 
-  // A sheet is above the app switcher's cover, so leaving the app masks the identifiers again.
+  // Leaving the app masks the identifiers again.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => setIdentifiers(null));
     return () => subscription.remove();

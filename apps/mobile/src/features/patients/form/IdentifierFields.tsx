@@ -24,6 +24,8 @@ interface IdentifierFieldsProps {
   onReveal: (identifiers: Identifiers | null) => void;
 }
 
+const UNREADABLE_HINT = 'The saved value cannot be read. Enter it again, or leave this empty to keep it.';
+
 export function IdentifierFields(props: IdentifierFieldsProps): ReactNode {
   return (
     <FieldGroup>
@@ -72,6 +74,7 @@ function IdentifierInputs({
         control={form.control}
         name="mrn"
         label="Medical record number"
+        hint={shownPatient?.mrnEnc && !shownIdentifiers?.mrn ? UNREADABLE_HINT : undefined}
         isMono
         autoCapitalize="characters"
         nextField="birthDate"
@@ -81,6 +84,7 @@ function IdentifierInputs({
         control={form.control}
         name="birthDate"
         label="Date of birth"
+        hint={shownPatient?.dobEnc && !shownIdentifiers?.birthDate ? UNREADABLE_HINT : undefined}
         placeholder="Such as 23 Apr 1968"
         keyboardType="numbers-and-punctuation"
       />

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { formatPatientLabel } from '@/features/records/patient-label';
 import { getPatientHref } from '@/features/records/record-routes';
@@ -96,7 +97,8 @@ export function PatientForm({
           hint="The ID that the study assigns, never the MRN."
           isMono
           autoCapitalize="characters"
-          autoFocus={isNew}
+          // Android reports no event for a keyboard that stays open from the search field, so it would cover Save.
+          autoFocus={isNew && !Keyboard.isVisible()}
           nextField="initials"
         />
         <TextField

@@ -77,3 +77,23 @@ test('a locked phone leaves the ciphertext as it is', async () => {
 test('a form that never decrypted the identifiers leaves the ciphertext as it is', async () => {
   expect(await listCorrections({ ...NO_IDENTIFIERS, initials: 'JB' }, null)).toEqual([{ initials: 'JB' }]);
 });
+
+describe('an MRN that cannot be decrypted', () => {
+  let shownIdentifiers: Identifiers;
+
+  beforeAll(async () => {
+    shownIdentifiers = await decryptIdentifiers(cipher, { ...storedPatient, mrnEnc: storedPatient.dobEnc });
+  });
+
+  test('does not hide the date of birth', () => {
+    expect(shownIdentifiers).toEqual({ mrn: null, birthDate: IDENTIFIERS.birthDate });
+  });
+
+  test('is replaced when it is entered again', async () => {
+    expect(await listCorrections({}, shownIdentifiers)).toEqual([{ mrnEnc: expect.any(String) }]);
+  });
+
+  test('is kept when its field is left empty', async () => {
+    expect(await listCorrections({ mrn: null }, shownIdentifiers)).toEqual([]);
+  });
+});
