@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, render } from '@testing-library/react-native';
+import { act, configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
@@ -20,6 +20,11 @@ const CONFIGURATION = { apiUrl: 'http://127.0.0.1', appVersion: '0.0.0', sentryD
 
 // The first query of a suite also waits for Jest to load the screen's modules.
 configure({ asyncUtilTimeout: 20_000 });
+
+/** FlashList sets state in an animation frame, which React reports unless it runs inside `act`. */
+function requestAnimationFrame(callback: (time: number) => void): ReturnType<typeof setTimeout> {
+  return setTimeout(() => act(() => void callback(Date.now())));
+}
 
 /** A WebSocket that never connects: the in-memory server has no live updates. */
 class IdleWebSocket extends EventTarget {
@@ -47,7 +52,7 @@ export async function renderApp({
   services = createMockDeviceServices(),
 }: RenderAppOptions = {}): Promise<{ server: InMemoryServer; services: DeviceServices }> {
   await AsyncStorage.clear();
-  Object.assign(globalThis, { fetch: server.fetch, WebSocket: IdleWebSocket });
+  Object.assign(globalThis, { fetch: server.fetch, WebSocket: IdleWebSocket, requestAnimationFrame });
 
   const connection = { baseUrl: CONFIGURATION.apiUrl, fetch: server.fetch };
   const anonymousClient = createApiClient(connection);

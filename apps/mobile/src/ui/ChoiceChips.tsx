@@ -12,6 +12,8 @@ interface ChoiceChipsProps<Value> {
   onChange: (value: Value) => void;
   /** Keeps the chips on one line, which scrolls under the screen's margins. */
   isScrollable?: boolean;
+  /** Takes only the width that it needs. In a `Row`, Yoga gives growing chips the whole row's width. */
+  isCompact?: boolean;
   isDisabled?: boolean;
 }
 
@@ -21,6 +23,7 @@ export function ChoiceChips<Value>({
   value,
   onChange,
   isScrollable,
+  isCompact,
   isDisabled,
 }: ChoiceChipsProps<Value>): ReactNode {
   const chips = (
@@ -32,7 +35,7 @@ export function ChoiceChips<Value>({
           label={option.label}
           isSelected={option.value === value}
           isDisabled={isDisabled || option.isDisabled}
-          isFlexible={!isScrollable}
+          isFlexible={!isScrollable && !isCompact}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -1,6 +1,6 @@
 import { SymbolView } from 'expo-symbols';
 import type { ReactNode } from 'react';
-import { PixelRatio, Platform, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 
 import { icons, type IconName } from './icons';
 import type { ColorName } from './tokens';
@@ -22,13 +22,17 @@ export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode 
   const boxSize = Platform.OS === 'ios' ? symbolSize : size;
 
   return (
-    <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
+    <View aria-hidden style={[styles.centered, { width: size, height: size }]}>
       <SymbolView
         name={icons[name]}
         size={symbolSize}
         tintColor={colors[color]}
-        style={{ width: boxSize, height: boxSize }}
+        style={[styles.centered, { width: boxSize, height: boxSize }]}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,12 +1,5 @@
-import { useRef, type ReactNode, type RefObject } from 'react';
-import {
-  ScrollView,
-  TextInput,
-  View,
-  type LayoutChangeEvent,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { createContext, useRef, type ReactNode, type RefObject } from 'react';
+import { ScrollView, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
@@ -19,6 +12,9 @@ export interface ScrollRefs {
 export function useScrollRefs(): ScrollRefs {
   return { scrollViewRef: useRef<ScrollView>(null), contentRef: useRef<View>(null) };
 }
+
+/** Scrolls the enclosing `InputScrollView` until the focused input is in view. */
+export const RevealInputContext = createContext<(() => void) | undefined>(undefined);
 
 interface InputScrollViewProps {
   /** For a parent that also scrolls this view. */
@@ -46,15 +42,16 @@ export function InputScrollView({
   const { scrollViewRef, contentRef } = scrollRefs ?? ownRefs;
   const isKeyboardVisible = useIsKeyboardVisible();
   const scrollOffsetRef = useRef(0);
+  const viewportHeightRef = useRef(0);
   const growthStyle = { flexGrow: fitsContent ? 0 : 1 };
 
-  function revealFocusedInput({ nativeEvent: { layout: viewport } }: LayoutChangeEvent): void {
-    if (!isKeyboardVisible || contentRef.current === null) return;
+  function revealFocusedInput(): void {
+    if (!isKeyboardVisible || viewportHeightRef.current === 0 || contentRef.current === null) return;
     // measureLayout does not call back for an input that is outside the content.
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_left, top, _width, height) => {
-        const y = top + height + BOTTOM_MARGIN - viewport.height;
+        const y = top + height + BOTTOM_MARGIN - viewportHeightRef.current;
         if (y > scrollOffsetRef.current) scrollViewRef.current?.scrollTo({ y, animated: false });
       },
     );
@@ -71,10 +68,13 @@ export function InputScrollView({
       onScroll={({ nativeEvent }) => {
         scrollOffsetRef.current = nativeEvent.contentOffset.y;
       }}
-      onLayout={revealFocusedInput}
+      onLayout={({ nativeEvent }) => {
+        viewportHeightRef.current = nativeEvent.layout.height;
+        revealFocusedInput();
+      }}
     >
       <View ref={contentRef} collapsable={false} style={contentStyle}>
-        {children}
+        <RevealInputContext value={revealFocusedInput}>{children}</RevealInputContext>
       </View>
     </ScrollView>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { describeTabPosition } from './describe-tab-position';
 import type { Option } from './option';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -32,13 +33,14 @@ export function SegmentTabs<Value extends string>({
       contentContainerStyle={styles.scrollContent}
     >
       <View role="tablist" style={styles.tabList}>
-        {options.map((option) => {
+        {options.map((option, index) => {
           const isSelected = option.value === value;
           return (
             <Pressable
               key={option.value}
               role="tab"
               aria-selected={isSelected}
+              accessibilityHint={describeTabPosition(index, options.length)}
               onPress={() => onChange(option.value)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { describeTabPosition } from './describe-tab-position';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Pressable } from './Pressable';
@@ -38,6 +39,7 @@ export function TabBar({ state, navigation, insets, tabs }: TabBarProps): ReactN
             role="tab"
             aria-label={tab.label}
             aria-selected={isSelected}
+            accessibilityHint={describeTabPosition(index, state.routes.length)}
             onPress={() => selectTab(route, isSelected)}
             style={styles.tab}
           >

@@ -60,7 +60,6 @@ export const icons = {
   signature: defineIcon('signature', 'signature'),
   signOut: defineIcon('rectangle.portrait.and.arrow.right', 'logout'),
   site: defineIcon('building.2', 'domain'),
-  stop: defineIcon('stop.circle', 'stop_circle'),
   strike: defineIcon('strikethrough', 'strikethrough_s'),
   study: defineIcon('testtube.2', 'science'),
   sync: defineIcon('arrow.triangle.2.circlepath', 'sync'),

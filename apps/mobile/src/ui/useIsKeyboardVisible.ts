@@ -1,17 +1,16 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
-
-// Android reports the keyboard only after it has moved.
-const SHOW_EVENT = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-const HIDE_EVENT = Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
+import { Keyboard } from 'react-native';
 
 export function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
 
   useEffect(() => {
+    // Android sends only the Did events, and on iOS a component can mount after the Will event.
     const subscriptions = [
-      Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
-      Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false)),
+      Keyboard.addListener('keyboardWillShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardWillHide', () => setIsVisible(false)),
+      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);

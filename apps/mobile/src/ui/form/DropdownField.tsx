@@ -1,6 +1,6 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, View, type ViewProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { Icon } from '../Icon';
@@ -16,6 +16,15 @@ import { PickerButton } from './PickerButton';
 interface DropdownFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   options: readonly Option<string>[];
   placeholder?: string;
+}
+
+/** The library puts a focusable view around each option, so the role belongs on the list's cell outside it. */
+function MenuCell({ onLayout, children }: Pick<ViewProps, 'onLayout' | 'children'>): ReactNode {
+  return (
+    <View role="menuitem" onLayout={onLayout}>
+      {children}
+    </View>
+  );
 }
 
 export function DropdownField<Values extends FieldValues, Output>({
@@ -34,7 +43,7 @@ export function DropdownField<Values extends FieldValues, Output>({
 
   function renderOption(option: Option<string>, isSelected?: boolean): ReactElement {
     return (
-      <View role="menuitem" style={styles.option}>
+      <View style={styles.option}>
         <Text>{option.label}</Text>
         {isSelected && <Icon name="check" size={20} color="primary" />}
       </View>
@@ -70,6 +79,7 @@ export function DropdownField<Values extends FieldValues, Output>({
               role: 'menu',
               'aria-label': fieldProps.label,
               ListHeaderComponent: listTitle,
+              CellRendererComponent: MenuCell,
               style: { flexGrow: 0 },
             }}
             activeColor={colors.primarySubtle}

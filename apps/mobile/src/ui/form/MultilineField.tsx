@@ -1,8 +1,9 @@
 import { formatNumber } from '@graftline/clinical';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { RevealInputContext } from '../InputScrollView';
 import { Text } from '../Text';
 import { spacing } from '../tokens';
 import { TextField, type TextFieldProps } from './TextField';
@@ -18,10 +19,14 @@ export function MultilineField<Values extends FieldValues, Output>({
 }: MultilineFieldProps<Values, Output>): ReactNode {
   const text: string = useWatch({ control: fieldProps.control, name: fieldProps.name }) ?? '';
   const characterCount = [...text].length;
+  // iOS scrolls to a single-line input by itself, but not to one that gains lines.
+  const revealInput = useContext(RevealInputContext);
   return (
     <TextField
       multiline
       returnKeyType="default"
+      onFocus={revealInput}
+      onLayout={revealInput}
       style={styles.input}
       trailing={
         <Text

@@ -14,8 +14,15 @@ interface FieldRegistry {
 // Leaves room for the title of the card that holds the field.
 const SCROLL_MARGIN = 64;
 
+/** A field outside `ancestor`, such as one in the form's header, cannot be measured and counts as topmost. */
 function measureTop(view: View, ancestor: View): Promise<number> {
-  return new Promise((resolve) => view.measureLayout(ancestor, (_left, top) => resolve(top)));
+  return new Promise((resolve) =>
+    view.measureLayout(
+      ancestor,
+      (_left, top) => resolve(top),
+      () => resolve(0),
+    ),
+  );
 }
 
 /** Tracks the fields that are on screen, so that the form can scroll to one. */
