@@ -41,6 +41,7 @@ export function BodyRegionSheet({ extents, onChange, onApply, onClose }: BodyReg
             subtitle={`${bsaPct}%`}
             trailing={
               <ChoiceChips
+                isCompact
                 label={label}
                 options={EXTENT_OPTIONS}
                 value={extents[id] ?? 'none'}
