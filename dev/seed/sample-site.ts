@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { addCalendarDays } from '@graftline/clinical';
+import { addCalendarDays, toCalendarDate } from '@graftline/clinical';
 
 import type { Role, Schemas } from '@/api/api-types';
 import type { IdentifierCipher } from '@/crypto/identifier-cipher';
 
 import type { ServerStack } from '../stack/server-stack';
 import { TEST_LOGINS } from '../test-logins';
-import { ChartBuilder, getPastDate, type PushItem } from './chart-builder';
+import { ChartBuilder, getPastDate, getTermCode, type PushItem } from './chart-builder';
+import { signToxicities, updateToxicity } from './review-steps';
 import {
   addAcuteGvhdCourse,
   addChronicGvhdCourse,
@@ -68,14 +69,61 @@ async function buildPatientItems(
   return chart.takeItems();
 }
 
+function listItemsBetween(items: PushItem[], startDate: string, endDate: string): PushItem[] {
+  return items
+    .filter(({ recordedAt }) => {
+      const date = toCalendarDate(new Date(recordedAt));
+      return date >= startDate && date <= endDate;
+    })
+    .sort((left, right) => left.recordedAt.localeCompare(right.recordedAt));
+}
+
+function getPatientId(records: Schemas['PulledRecords'], subjectId: string): string {
+  const patient = records.patients.find((candidate) => candidate.subjectId === subjectId);
+  if (patient === undefined) throw new Error(`subjectId ${subjectId} is not in the sample site`);
+  return patient.id;
+}
+
+/** Signs S-001's events and S-014's mucositis, whose onset two members then change without seeing each other. */
+async function addReviewHistory(
+  investigator: TestMember,
+  coordinator: TestMember,
+  nurse: TestMember,
+): Promise<void> {
+  const { records } = await investigator.api.get('/sync', { query: { since: 0 } });
+  const listToxicities = (subjectId: string): Schemas['Toxicity'][] =>
+    records.toxicities.filter(({ patientId }) => patientId === getPatientId(records, subjectId));
+  const mucositis = listToxicities('S-014').find(
+    ({ termCode }) => termCode === getTermCode('Mucositis oral'),
+  );
+  if (mucositis === undefined) throw new Error('S-014 has no Mucositis oral');
+
+  await signToxicities(
+    investigator,
+    [...listToxicities('S-001'), mucositis].map(({ id }) => id),
+  );
+  const { id, onsetDate } = mucositis;
+  const previousValues = { onsetDate };
+  await updateToxicity(coordinator, id, {
+    previousValues,
+    payload: { onsetDate: addCalendarDays(onsetDate, -2) },
+  });
+  await updateToxicity(nurse, id, {
+    previousValues,
+    payload: { onsetDate: addCalendarDays(onsetDate, -1) },
+    reason: 'Per nursing note',
+  });
+}
+
 /** Seeds a site with two studies and the test logins, through the API. S-014's MRN is 7700014, and so on. */
 export async function seedSampleSite(stack: ServerStack): Promise<SampleSite> {
   const [adminLogin, coordinatorLogin, investigatorLogin, monitorLogin] = TEST_LOGINS;
   const site = await createTestSite(stack, adminLogin);
-  const [coordinator, investigator, monitor] = await Promise.all([
+  const [coordinator, investigator, monitor, nurse] = await Promise.all([
     site.addMember('coordinator', coordinatorLogin),
     site.addMember('investigator', investigatorLogin),
     site.addMember('monitor', monitorLogin),
+    site.addMember('coordinator', { email: 'nurse@example.org', displayName: 'Study Nurse' }),
   ]);
   const chronicStudy = await site.admin.api.post('/studies', {
     body: { name: 'GVH-2604', protocolNo: '26-0418', acuteCriteria: 'magic' },
@@ -85,19 +133,17 @@ export async function seedSampleSite(stack: ServerStack): Promise<SampleSite> {
     ...TRANSPLANT_PATIENTS.map((patient) => buildPatientItems(site.cipher, site.study.id, patient)),
     buildPatientItems(site.cipher, chronicStudy.id, CHRONIC_PATIENT),
   ]);
-  await coordinator.pushItems(
-    itemsByPatient.flat().sort((left, right) => left.recordedAt.localeCompare(right.recordedAt)),
-  );
+  const items = itemsByPatient.flat();
+  await coordinator.pushItems(listItemsBetween(items, getPastDate(365), getPastDate(14)));
+  await nurse.pushItems(listItemsBetween(items, getPastDate(13), getPastDate(2)));
+  await coordinator.pushItems(listItemsBetween(items, getPastDate(1), getPastDate(0)));
+  await addReviewHistory(investigator, coordinator, nurse);
 
   const { records } = await coordinator.api.get('/sync', { query: { since: 0 } });
   return {
     ...site,
     members: { admin: site.admin, coordinator, investigator, monitor },
     records,
-    getPatientId(subjectId) {
-      const patient = records.patients.find((candidate) => candidate.subjectId === subjectId);
-      if (patient === undefined) throw new Error(`subjectId ${subjectId} is not in the sample site`);
-      return patient.id;
-    },
+    getPatientId: (subjectId) => getPatientId(records, subjectId),
   };
 }

@@ -9,7 +9,7 @@ import { ListRow } from '@/ui/ListRow';
 import { describeSyncState, SyncMark } from '@/ui/SyncMark';
 import { Text } from '@/ui/Text';
 
-import type { AuditEntry } from './audit-entry';
+import { type AuditEntry, formatChange } from './audit-entry';
 import { describeAuditEntry, getAuthorName } from './describe/describe-audit-entry';
 import { formatEntryTimes } from './entry-times';
 
@@ -38,7 +38,7 @@ export function AuditEntryRow({ entry, chart, showsSubject }: AuditEntryRowProps
     title,
     subject,
     struckText,
-    ...changes.map(({ label, oldText, newText }) => `${label} from ${oldText} to ${newText}`),
+    ...changes.map(formatChange),
     ...lines,
     conflictText,
     describeSyncState(entry.syncState),

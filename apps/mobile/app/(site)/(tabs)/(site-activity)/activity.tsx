@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/features/settings/SettingsScreen';
+export { ActivityScreen as default } from '@/features/activity/ActivityScreen';

@@ -7,6 +7,8 @@ import { ChartLoader } from '@/features/records/ChartLoader';
 import { RecordDetailScreen } from '@/features/records/RecordDetailScreen';
 import { type StrikeTarget } from '@/features/records/strike-target';
 import { useCanEdit } from '@/features/records/useCanEdit';
+import { SignatureNotice } from '@/features/review/SignatureNotice';
+import { SignatureSection } from '@/features/review/SignatureSection';
 import { type PatientChart } from '@/sync/local-records';
 
 import { AttributionConfirmation } from './AttributionConfirmation';
@@ -53,8 +55,10 @@ function AdverseEventDetail({ chart, event }: { chart: PatientChart; event: Adve
       {isActive(toxicity) && <InconsistencyNotices event={event} />}
       {toxicity.serious && <SeriousEventCard {...sectionProps} />}
       <AttributionConfirmation {...sectionProps} />
+      <SignatureNotice chart={chart} event={event} />
       <ScoreSection {...sectionProps} />
       <CommentSection {...sectionProps} />
+      <SignatureSection chart={chart} event={event} />
     </RecordDetailScreen>
   );
 }
