@@ -1,3 +1,5 @@
+from datetime import datetime, timedelta
+
 import pytest
 
 from graftline.database.columns import generate_id
@@ -122,6 +124,17 @@ def test_record_is_not_stored_if_its_audit_event_fails(admin_client, database, p
         response = post_items(admin_client, [build_child_create("toxicities", patient)])
 
     assert (response.status_code, pull_records(admin_client, "toxicities")) == (500, [])
+
+
+def test_time_of_a_push_is_read_after_the_wait_for_the_site_lock(admin_client, database, clock, toxicity):
+    def delay_lock(statement):
+        if "FOR UPDATE" in statement:
+            clock.advance(timedelta(seconds=1))
+
+    with watch_statements(database, delay_lock):
+        [result] = push_items(admin_client, build_update(toxicity, expectedness="expected"))
+
+    assert datetime.fromisoformat(result["firstAppliedAt"]) == clock.now
 
 
 def build_chart_items(study_id):

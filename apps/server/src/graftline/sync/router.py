@@ -6,7 +6,7 @@ from graftline.alerts.service import store_serious_alerts
 from graftline.audit.restore import check_history
 from graftline.auth.dependencies import CurrentMember
 from graftline.auth.membership import require_unchanged_membership
-from graftline.dependencies import AppMailQueue, CurrentTime, Database
+from graftline.dependencies import AppClock, AppMailQueue, CurrentTime, Database
 from graftline.errors import ApiError, ErrorCode
 from graftline.records.batch import Batch
 from graftline.records.fields import SequenceNumber
@@ -25,7 +25,7 @@ def push_changes(
     body: PushRequest,
     member: CurrentMember,
     database: Database,
-    now: CurrentTime,
+    clock: AppClock,
     mail_queue: AppMailQueue,
     background_tasks: BackgroundTasks,
 ) -> PushReply:
@@ -37,6 +37,8 @@ def push_changes(
         site = lock_site(session, member.site_id)
         require_unchanged_membership(session, member)
         check_history(site, body.history_id)
+        # A replay orders edits by this time. Only under the lock does it follow the order of commits.
+        now = clock()
         batch = Batch(session, site, member, now)
         results = push_items(batch, items)
         alert_count = store_serious_alerts(batch)
