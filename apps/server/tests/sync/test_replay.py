@@ -16,6 +16,7 @@ from tests.support.items import (
     build_update,
 )
 from tests.support.sync import (
+    add_child,
     apply_items,
     pull_record,
     pull_records,
@@ -169,3 +170,25 @@ def test_item_is_no_replay_at_a_site_that_was_never_restored(admin_client, patie
     item = build_child_create("toxicities", patient) | {"firstAppliedAt": "2024-01-01T00:00:00Z"}
 
     assert push_for_rejection(admin_client, item) == ("patient_struck", "patientId")
+
+
+def test_investigator_who_changed_an_attribution_back_is_still_its_setter(
+    history, order, coordinator_client, investigator_client, toxicity
+):
+    updated = history.save_record(coordinator_client, build_update(toxicity, attribution="probable"))
+    history.save_record(investigator_client, build_update(updated, attribution=toxicity["attribution"]))
+
+    assert_replay_restores_records(history, investigator_client, order)
+
+
+def test_course_ends_with_the_stop_date_written_last_originally(
+    database, clock, order, admin_client, coordinator_client, patient
+):
+    first_entry = add_child(admin_client, "drugCourses", patient)
+    history = History(database, clock)
+    second_entry = history.save_record(admin_client, build_dose_change(first_entry, dose=1))
+    history.save_record(admin_client, build_update(second_entry, stopDate="2024-05-01"))
+    stopped_entry = pull_record(coordinator_client, first_entry)
+    history.save_record(coordinator_client, build_update(stopped_entry, stopDate="2024-05-02"))
+
+    assert_replay_restores_records(history, admin_client, order)

@@ -81,6 +81,10 @@ class RecordType(Generic[RecordT]):
         """Return the record that an update addressed to `record` changes."""
         return record
 
+    def list_update_scope(self, batch: Batch, record: RecordT) -> list[RecordT]:
+        """Return the records that share their updatable fields with `record`, itself included."""
+        return [record]
+
     def check_update(self, batch: Batch, edit: Edit, stored: RecordT, merged: RecordT) -> None:
         """Check an update against its author's rights and other stored records."""
 

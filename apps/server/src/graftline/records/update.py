@@ -1,5 +1,7 @@
 """Applies an update or a confirm. The last write to reach the server wins, field by field."""
 
+from dataclasses import replace
+
 from graftline.audit.chain import AuditChange
 from graftline.records.batch import Batch
 from graftline.records.record_type import Edit
@@ -7,12 +9,17 @@ from graftline.records.registry import list_child_types
 from graftline.records.schemas import Record
 
 
-def find_superseding_author(batch: Batch, change: AuditChange) -> str | None:
-    """For a replayed change, return the author of a write that originally came after it."""
-    if change.first_applied_at is None:
+def find_superseding_author(batch: Batch, edit: Edit, stored: Record, field: str | None) -> str | None:
+    """For a replayed edit, return the author of the last write to `field` that originally came after it."""
+    if edit.first_applied_at is None:
         return None
-    writes = batch.list_writes(change.entity_id, change.field)
-    return writes[-1].user_id if writes and writes[-1].first_applied_at > change.first_applied_at else None
+    later_writes = [
+        write
+        for record in edit.record_type.list_update_scope(batch, stored)
+        for write in batch.list_writes(record.id, field)
+        if write.first_applied_at > edit.first_applied_at
+    ]
+    return max(later_writes, key=lambda write: write.first_applied_at).user_id if later_writes else None
 
 
 def resolve_field_change(batch: Batch, edit: Edit, stored: Record, name: str) -> AuditChange:
@@ -22,7 +29,7 @@ def resolve_field_change(batch: Batch, edit: Edit, stored: Record, name: str) ->
     if not stored.is_active:
         change.is_applied = False
         change.other_user_id = stored.struck_by
-    elif superseding_author_id := find_superseding_author(batch, change):
+    elif superseding_author_id := find_superseding_author(batch, edit, stored, change.field):
         change.is_applied = False
         change.other_user_id = superseding_author_id
     elif getattr(stored, name) not in (edit.shown_values[name], edit.values[name]):
@@ -55,4 +62,4 @@ def update_record(batch: Batch, edit: Edit) -> None:
     for change in changes.values():
         batch.add_change(record_type, merged, change)
     if applied_values:
-        record_type.cascade_change(batch, edit, stored, merged)
+        record_type.cascade_change(batch, replace(edit, values=applied_values), stored, merged)

@@ -134,6 +134,9 @@ class DrugCourseType(RecordType[DrugCourse]):
             return record
         return find_latest_entry(list_active_entries(batch, record.course_id)) or record
 
+    def list_update_scope(self, batch: Batch, record: DrugCourse) -> list[DrugCourse]:
+        return batch.store.list_children(self, record.course_id)
+
     def check_update(self, batch: Batch, edit: Edit, stored: DrugCourse, merged: DrugCourse) -> None:
         if merged.stop_date is None:
             raise RuleError(ErrorCode.INVALID_VALUE, "stopDate", "cannot be cleared")

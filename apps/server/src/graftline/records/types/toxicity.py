@@ -130,7 +130,10 @@ class ToxicityType(RecordType[Toxicity]):
             raise ApiError(403, ErrorCode.ATTRIBUTION_LOCKED, message, "attribution")
 
     def cascade_change(self, batch: Batch, edit: Edit, stored: Toxicity | None, record: Toxicity) -> None:
-        if edit.action == "confirm" or (stored and stored.attribution != record.attribution):
+        if stored is None or "attribution" not in edit.values:
+            return
+        # An investigator who writes the stored value confirms it; anyone else must not take it over that way.
+        if batch.author.role == Role.INVESTIGATOR or stored.attribution != record.attribution:
             batch.cascade_value(edit, record, "attribution_set_by", batch.author.id)
 
 
