@@ -22,3 +22,12 @@ test('an equal list and an undefined value are not changes', async () => {
     buildUpdateEdits('toxicities', await readShownToxicity(), { seriousCriteria: [], outcome: undefined }),
   ).toEqual([]);
 });
+
+test('a changed MRN is sent with its blind index although the index is the same', async () => {
+  const { phone, patient } = await createSyncedSite();
+  const shownPatient = { ...(await phone.readChart(patient)).patient, mrnEnc: 'old', mrnIndex: 'index' };
+
+  const [edit] = buildUpdateEdits('patients', shownPatient, { mrnEnc: 'new', mrnIndex: 'index' });
+
+  expect(edit!.payload).toEqual({ mrnEnc: 'new', mrnIndex: 'index' });
+});

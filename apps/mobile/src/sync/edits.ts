@@ -51,9 +51,11 @@ export function pickFields(values: FieldValues, fieldNames: FieldName[]): FieldV
 
 /** The fields that `newValues` sets to something other than their value in `oldValues`. */
 export function listChangedFields(oldValues: FieldValues, newValues: FieldValues): FieldName[] {
+  const isChanged = (fieldName: FieldName): boolean =>
+    newValues[fieldName] !== undefined && !isSameJson(oldValues[fieldName], newValues[fieldName]);
+  // The server merges field by field, so an MRN sent alone could be paired with the index of a colleague's.
   return listFieldNames(newValues).filter(
-    (fieldName) =>
-      newValues[fieldName] !== undefined && !isSameJson(oldValues[fieldName], newValues[fieldName]),
+    (fieldName) => isChanged(fieldName) || (fieldName === 'mrnIndex' && isChanged('mrnEnc')),
   );
 }
 

@@ -1,11 +1,12 @@
 import { USERS } from '../../../../dev/in-memory-server/fixed-site';
 import {
   buildCommentEdit,
+  buildDrugEdit,
   buildPatientEdit,
   buildScoreEdit,
 } from '../../../../dev/testing/sync/sample-edits';
 import { createSyncedSite, openSecondPhone, type TestPhone } from '../../../../dev/testing/sync/test-phone';
-import { buildStrikeEdit } from './edits';
+import { buildStrikeEdit, buildUpdateEdits } from './edits';
 import { UnreadableRecordsError } from './local-copy/local-copy';
 import { removeLocalCopy } from './remove-local-copy';
 import { UnknownFormatError } from './storage/format-version';
@@ -35,6 +36,22 @@ describe('saving', () => {
     await Promise.all([1, 2, 3].map(() => phone.engine.saveEdits(edits)));
 
     expect(phone.engine.getOutboxItems()).toMatchObject(edits);
+  });
+
+  test('an edit that equals an earlier one is stored if another action came between them', async () => {
+    const { phone, patient } = await createSyncedSite();
+    const firstEntry = buildDrugEdit(patient);
+    await phone.saveAndSync([firstEntry, buildDrugEdit(patient, { courseId: firstEntry.recordId })]);
+    async function saveStopDate(entryIndex: number, stopDate: string) {
+      const entry = (await phone.readChart(patient)).drugCourses[entryIndex]!;
+      await phone.engine.saveEdits(buildUpdateEdits('drugCourses', entry, { stopDate }));
+    }
+
+    await saveStopDate(0, '2026-12-20');
+    await saveStopDate(1, '2026-12-25');
+    await saveStopDate(0, '2026-12-20');
+
+    expect((await phone.readChart(patient)).drugCourses[0]).toMatchObject({ stopDate: '2026-12-20' });
   });
 
   test('a create that reuses a record id for other values is refused', async () => {

@@ -1,5 +1,6 @@
 import { listChangedFields, pickFields } from '../edits';
 import { isRejected, isUnsent, reissueItem, type OutboxItem } from '../outbox-item';
+import { getParentId } from './find-dependents';
 
 /**
  * Merges each rejected create or update with the later updates of its record, which would otherwise wait for
@@ -13,20 +14,33 @@ export function foldCorrections(items: OutboxItem[], createId: () => string): Ou
     const laterItems = foldedItems.slice(index + 1);
     const isCorrection = (item: OutboxItem): boolean =>
       item.recordId === rejectedItem.recordId && item.action === 'update' && isUnsent(item);
-    if (!laterItems.some(isCorrection)) continue;
-    const correctedItem = laterItems.filter(isCorrection).reduce(mergeUpdate, rejectedItem);
+    const corrections = laterItems.filter(isCorrection);
+    if (corrections.length === 0) continue;
+    const correctedItem = corrections.reduce(mergeUpdate, rejectedItem);
     const isReverted = Object.keys(correctedItem.payload).length === 0;
     foldedItems = [
       ...foldedItems.slice(0, index),
       ...(isReverted ? [] : [reissueItem(correctedItem, createId())]),
-      ...laterItems.filter((item) => !isCorrection(item)),
+      ...laterItems.filter((item) => !isCorrection(item) && !isOverriddenConfirm(item, laterItems)),
     ];
   }
   return foldedItems;
 }
 
 function isCorrectable(item: OutboxItem): boolean {
-  return isRejected(item) && (item.action === 'create' || item.action === 'update');
+  // The server gives a dose change its course's stop date, which would replace a merged one.
+  const isDoseChange = item.table === 'drugCourses' && getParentId(item) !== null;
+  return isRejected(item) && (item.action === 'create' || item.action === 'update') && !isDoseChange;
+}
+
+/** A confirm writes the attribution that it saw, so it would undo a correction that moves ahead of it. */
+function isOverriddenConfirm(item: OutboxItem, items: OutboxItem[]): boolean {
+  return (
+    item.action === 'confirm' &&
+    items
+      .slice(items.indexOf(item))
+      .some(({ recordId, payload }) => recordId === item.recordId && payload.attribution !== undefined)
+  );
 }
 
 function mergeUpdate(item: OutboxItem, update: OutboxItem): OutboxItem {

@@ -46,10 +46,12 @@ async function isRepeatedCreate(database: LocalDatabase, edit: Edit): Promise<bo
   return true;
 }
 
+/** Only the latest action counts: a later one can change the record through another, as a stop date does. */
 function isRepeatedChange(items: OutboxItem[], edit: Edit): boolean {
   const lastItem = items.filter((item) => item.recordId === edit.recordId).at(-1);
   return (
     lastItem?.action === edit.action &&
+    lastItem.position === items.at(-1)?.position &&
     lastItem.reason === edit.reason &&
     isSameJson(lastItem.payload, edit.payload)
   );
