@@ -56,6 +56,7 @@ async function createSiteWithQueuedEdits() {
 }
 
 const syncPhone = ({ phone }: TestSite) => phone.engine.syncNow();
+const signOut = ({ phone }: TestSite) => removeLocalCopy(phone.storage, USERS.coordinator.id);
 
 describe('after a kill at any storage write', () => {
   test('of a sync, the saved edits are on screen before the next sync', async () => {
@@ -123,10 +124,16 @@ describe('after a kill at any storage write', () => {
   });
 
   test('of a sign-out, the next sign-in gets every record', async () => {
-    const signOut = ({ phone }: TestSite) => removeLocalCopy(phone.storage, USERS.coordinator.id);
-
     for await (const site of killAtEachWrite(createSiteWithQueuedEdits, signOut))
       await expectConvergence(site);
+  });
+
+  test('of a sign-out, each listed patient has a readable chart', async () => {
+    for await (const { phone } of killAtEachWrite(createSyncedSite, signOut)) {
+      for (const { patient } of phone.engine.getPatientList()) {
+        expect(await phone.engine.readChart(patient.id)).toMatchObject({ patient });
+      }
+    }
   });
 
   test('of a move to another patient, all entries have moved or none has', async () => {

@@ -118,6 +118,25 @@ describe('a user who becomes a monitor', () => {
     ).not.toContain(CIPHERTEXT);
   });
 
+  test.each([0, 1, 2, 3, 4])(
+    'gets the ciphertext back although the sync as a monitor was killed after %i writes',
+    async (writeCount) => {
+      const server = createInMemoryServer();
+      const killedPhone = await openPhone(server);
+      await killedPhone.engine.syncNow();
+      await (await openSecondPhone(server)).saveAndSync([buildPatientEdit({ mrnEnc: CIPHERTEXT })]);
+      killedPhone.network.rewritePage = filterForRole('monitor');
+      killedPhone.storage.remainingWriteCount = writeCount;
+      await killedPhone.engine.syncNow();
+
+      const phone = await killedPhone.relaunch();
+      phone.network.rewritePage = filterForRole('coordinator');
+      await phone.engine.syncNow();
+
+      expect(phone.engine.getPatientList()).toMatchObject([{ patient: { mrnEnc: CIPHERTEXT } }]);
+    },
+  );
+
   test('pulls the ciphertext again on becoming a coordinator', async () => {
     const phone = await becomeMonitor();
     phone.network.rewritePage = filterForRole('coordinator');

@@ -16,6 +16,8 @@ export async function runSync(
   environment: SyncEnvironment,
   onProgress: ProgressListener,
 ): Promise<void> {
+  // A kill can have prevented this step at the end of the last sync.
+  await invalidateCopyOnRoleChange(database, environment);
   try {
     await pushAndPull(database, environment, onProgress);
   } catch (error) {
@@ -24,15 +26,21 @@ export async function runSync(
     await pushAndPull(database, environment, onProgress);
   }
 
+  if (await invalidateCopyOnRoleChange(database, environment))
+    await pushAndPull(database, environment, onProgress);
+}
+
+/** Requests a full pull, and resolves to true, if the user has become or ceased to be a monitor. */
+async function invalidateCopyOnRoleChange(
+  database: LocalDatabase,
+  { user }: SyncEnvironment,
+): Promise<boolean> {
   // The pulled membership, and not the session's, is the role that the server filtered the records by.
   const { directory, isMonitorCopy } = database.copy.state;
-  const isMonitor = directory.members.some(
-    ({ id, role }) => id === environment.user.id && role === 'monitor',
-  );
-  if (isMonitor !== isMonitorCopy) {
-    await database.runExclusive(() => database.copy.requestFullPull(isMonitor));
-    await pushAndPull(database, environment, onProgress);
-  }
+  const member = directory.members.find(({ id }) => id === user.id);
+  if (member === undefined || (member.role === 'monitor') === isMonitorCopy) return false;
+  await database.runExclusive(() => database.copy.requestFullPull(!isMonitorCopy));
+  return true;
 }
 
 async function pushAndPull(
