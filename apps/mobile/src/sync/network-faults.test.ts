@@ -62,6 +62,16 @@ test.each([
   expect(phone.engine.getStatus()).toMatchObject({ isOffline: true, syncError: { kind: 'unexpectedReply' } });
 });
 
+test('after a Wi-Fi login page the same session sends the item', async () => {
+  const { server, phone, toxicity } = await createSyncedSite();
+  phone.network.interceptNext('POST', async () => new Response('<html>Sign in</html>'));
+  await phone.saveAndSync([buildScoreEdit(toxicity)]);
+
+  await phone.engine.syncNow();
+
+  expect(server.tables.scoreEntries.size).toBe(1);
+});
+
 test('an edit made while its record is being pushed survives the pull and is sent', async () => {
   const { server, phone, toxicity } = await createSyncedSite();
   await phone.updateToxicity(toxicity, { attribution: 'probable' });

@@ -74,6 +74,21 @@ def test_page_is_not_the_last_if_a_record_changes_while_it_is_read(admin_client,
     assert list_record_ids(pull_page(admin_client, since=page["cursor"])) == [toxicity["id"]]
 
 
+def test_record_that_is_uncommitted_during_a_pull_is_in_the_next_one(admin_client, database, toxicity):
+    item = build_child_create("scoreEntries", toxicity)
+    pages = []
+
+    def pull_before_commit(statement):
+        if statement.startswith("INSERT INTO audit_events"):
+            with ThreadPoolExecutor() as executor:
+                pages.append(executor.submit(pull_page, admin_client).result())
+
+    with watch_statements(database, pull_before_commit):
+        apply_items(admin_client, item)
+
+    assert list_record_ids(pull_page(admin_client, since=pages[0]["cursor"])) == [item["recordId"]]
+
+
 def test_phone_that_pulls_during_concurrent_pushes_receives_every_record(admin_client, toxicity):
     items = [build_child_create(table, toxicity) for table in ["scoreEntries", "comments"] * 30]
     pages = [pull_page(admin_client)]

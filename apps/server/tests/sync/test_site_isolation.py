@@ -2,7 +2,15 @@
 
 import pytest
 
-from tests.support.items import build_child_create, build_create, build_dose_change, build_update
+from graftline.auth.models import Role
+from tests.support.clients import add_member
+from tests.support.items import (
+    build_child_create,
+    build_confirm,
+    build_create,
+    build_dose_change,
+    build_update,
+)
 from tests.support.sync import (
     add_child,
     list_events,
@@ -55,6 +63,12 @@ def test_dose_change_in_another_sites_course_is_blocked(
 
 def test_update_of_another_sites_record_is_blocked(other_site_client, toxicity):
     assert push_for_outcomes(other_site_client, build_update(toxicity, serious=True)) == ["blocked"]
+
+
+def test_confirmation_of_another_sites_toxicity_is_blocked(app, other_site_client, toxicity):
+    investigator_client = add_member(app, other_site_client.site_id, Role.INVESTIGATOR, "Other Investigator")
+
+    assert push_for_outcomes(investigator_client, build_confirm(toxicity)) == ["blocked"]
 
 
 def test_two_sites_can_use_the_same_item_id_and_record_id(
