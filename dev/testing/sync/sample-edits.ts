@@ -17,7 +17,7 @@ export function buildPatientEdit(fields: Partial<CreateFields<'patients'>> = {})
 }
 
 export function buildToxicityEdit(
-  { patientId }: Edit,
+  { patientId }: Pick<Edit, 'patientId'>,
   fields: Partial<CreateFields<'toxicities'>> = {},
 ): Edit {
   const chart = new ChartBuilder(STUDY.id, {}, patientId);
@@ -25,7 +25,7 @@ export function buildToxicityEdit(
 }
 
 export function buildScoreEdit(
-  { patientId, recordId }: Edit,
+  { patientId, recordId }: Pick<Edit, 'patientId' | 'recordId'>,
   fields: Partial<CreateFields<'scoreEntries'>> = {},
 ): Edit {
   return buildCreateEdit('scoreEntries', randomUUID(), {
@@ -37,12 +37,18 @@ export function buildScoreEdit(
   });
 }
 
-export function buildCommentEdit({ patientId, recordId }: Edit, text = 'Improved with ondansetron'): Edit {
+export function buildCommentEdit(
+  { patientId, recordId }: Pick<Edit, 'patientId' | 'recordId'>,
+  text = 'Improved with ondansetron',
+): Edit {
   return buildCreateEdit('comments', randomUUID(), { patientId, toxicityId: recordId, text });
 }
 
 /** Starts a course, or adds an entry to the course `fields.courseId`. */
-export function buildDrugEdit({ patientId }: Edit, fields: Partial<CreateFields<'drugCourses'>> = {}): Edit {
+export function buildDrugEdit(
+  { patientId }: Pick<Edit, 'patientId'>,
+  fields: Partial<CreateFields<'drugCourses'>> = {},
+): Edit {
   const chart = new ChartBuilder(STUDY.id, {}, patientId);
   const edit = takeCreateEdit(chart, chart.addDrugCourse({ startDate: '2026-12-01', ...fields }));
   return fields.courseId === undefined ? edit : { ...edit, recordId: randomUUID() };

@@ -15,22 +15,27 @@ from graftline.sites.tenancy import lock_site
 HISTORY_FIELD = "historyId"
 
 
+def mark_site_restored(session: Session, site_id: str, now: datetime) -> None:
+    """Give the site a new history id, which makes its phones replay their edits."""
+    site = lock_site(session, site_id)
+    previous_history_id, site.history_id = site.history_id, generate_id()
+    change = AuditChange(
+        entity_type="sites",
+        entity_id=site.id,
+        action="update",
+        user_id=None,
+        field=HISTORY_FIELD,
+        old_value=previous_history_id,
+        new_value=site.history_id,
+    )
+    append_audit_events(session, site, [change], now)
+
+
 def mark_sites_restored(session: Session, now: datetime) -> int:
-    """Give every site a new history id, which makes its phones replay their edits. Return the site count."""
+    """Mark every site, and return the site count."""
     site_ids = session.scalars(select(Site.id)).all()
     for site_id in site_ids:
-        site = lock_site(session, site_id)
-        previous_history_id, site.history_id = site.history_id, generate_id()
-        change = AuditChange(
-            entity_type="sites",
-            entity_id=site.id,
-            action="update",
-            user_id=None,
-            field=HISTORY_FIELD,
-            old_value=previous_history_id,
-            new_value=site.history_id,
-        )
-        append_audit_events(session, site, [change], now)
+        mark_site_restored(session, site_id, now)
     return len(site_ids)
 
 

@@ -1,0 +1,57 @@
+import { parseArgs } from 'node:util';
+
+import { formatFailure, runSeed } from './run-seed';
+import { startSimulationServer } from './simulation-server';
+
+const PARALLEL_RUN_COUNT = 4;
+const PROGRESS_INTERVAL = 50;
+
+function parsePositiveInteger(optionName: string, text: string): number {
+  if (!/^[1-9]\d*$/.test(text)) throw new Error(`--${optionName} must be a positive integer, not "${text}"`);
+  return Number(text);
+}
+
+function readSeeds(): number[] {
+  const { values } = parseArgs({
+    options: { 'first-seed': { type: 'string', default: '1' }, count: { type: 'string', default: '100' } },
+  });
+  const firstSeed = parsePositiveInteger('first-seed', values['first-seed']);
+  return Array.from({ length: parsePositiveInteger('count', values.count) }, (_, index) => firstSeed + index);
+}
+
+async function runSimulation(): Promise<void> {
+  const seeds = readSeeds();
+  const seedQueue = seeds.values();
+  const server = await startSimulationServer();
+  const eventCounts: Record<string, number> = {};
+  const failedSeeds: number[] = [];
+  let runCount = 0;
+
+  async function runQueuedSeeds(): Promise<void> {
+    for (const seed of seedQueue) {
+      const log = await runSeed(server, seed);
+      for (const [kind, count] of log.eventCounts) eventCounts[kind] = (eventCounts[kind] ?? 0) + count;
+      if (log.problems.length > 0) {
+        failedSeeds.push(seed);
+        console.error(formatFailure(seed, log));
+      }
+      runCount += 1;
+      if (runCount % PROGRESS_INTERVAL === 0)
+        console.log(`${runCount} seeds run, ${failedSeeds.length} failed`);
+    }
+  }
+
+  // Ctrl+C lets the running seeds end, so that the servers stop and the database is dropped.
+  process.on('SIGINT', () => (seeds.length = 0));
+  await Promise.all(Array.from({ length: PARALLEL_RUN_COUNT }, runQueuedSeeds));
+  await server.stopServer();
+  console.table(eventCounts);
+  if (failedSeeds.length > 0)
+    throw new Error(`${failedSeeds.length} of ${runCount} seeds failed: ${failedSeeds.join(', ')}`);
+  console.log(`All ${runCount} seeds passed`);
+}
+
+runSimulation().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+});
