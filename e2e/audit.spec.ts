@@ -93,7 +93,7 @@ test('an open trail shows a new conflict with both values and both authors', asy
 test('an edit in Activity opens its record', async ({ openPhone, coordinator, nausea }) => {
   const phone = await openPhone(coordinator, { path: '/activity' });
 
-  await tapButton(phone, /^Nausea added, Grade 2, S-001 · Coordinator/);
+  await tapButton(phone, /^Nausea added S-001 · Coordinator.*Grade 2/);
 
   await expect(phone).toHaveURL(nausea.path);
   await expect(phone.getByRole('tab', { name: 'Activity' })).toHaveAttribute('aria-selected', 'true');

@@ -59,7 +59,7 @@ test('review: one password signs the selected events and no other', async ({
   await submitSignature(phone);
 
   await expect(phone.getByRole('tab', { name: 'To sign · 1' })).toBeVisible();
-  await expect(phone.getByRole('button', { name: /, Grade \d/ })).toHaveText([/^Fatigue/]);
+  await expect(phone.getByRole('button', { name: /Onset.*Grade \d/ })).toHaveText([/^Fatigue/]);
 });
 
 test('review: a change that syncs during the review is signed only after a reload', async ({
@@ -159,11 +159,11 @@ test('review: a serious event is mailed to the investigator and counts down unti
   });
   await tapTab(phone, 'Activity');
   await tapTab(phone, 'Serious · 1');
-  await tapButton(phone, /^Diarrhea, Grade 3.*Report due in 23 h/);
+  await tapButton(phone, /^Diarrhea S-001.*Report due in 23 h/);
   await tapButton(phone, 'Mark reported');
   await tapButton(phone, 'Save as reported');
   await tapButton(phone, 'Back');
-  await expect(phone.getByRole('button', { name: /^Diarrhea, Grade 3.*Reported/ })).toBeVisible();
+  await expect(phone.getByRole('button', { name: /^Diarrhea S-001.*Reported/ })).toBeVisible();
   await expect(phone.getByRole('tab', { name: 'Serious', exact: true })).toBeVisible();
 });
 

@@ -37,6 +37,8 @@ export function SectionedList<Row extends { id: string }>({
     <ScreenList
       {...listProps}
       gap={0}
+      // A keyboard can scroll a list without buttons only if the list takes focus.
+      tabIndex={0}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

@@ -2,7 +2,6 @@ import { formatTime } from '@graftline/clinical';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { formatChange } from '@/features/audit/audit-entry';
 import { describeAuditEntry, getAuthorName } from '@/features/audit/describe/describe-audit-entry';
 import { FieldChangeLines } from '@/features/sync/FieldChangeLines';
 import type { PatientChart } from '@/sync/local-records';
@@ -11,7 +10,7 @@ import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { Avatar } from '@/ui/Avatar';
 import { ListRow } from '@/ui/ListRow';
 import { SeverityBadge } from '@/ui/SeverityBadge';
-import { describeSyncState, SyncMark } from '@/ui/SyncMark';
+import { SyncMark } from '@/ui/SyncMark';
 import { Text } from '@/ui/Text';
 
 import type { RecentEdit } from './recent-edits';
@@ -43,14 +42,6 @@ function EditRow({ edit, chart }: { edit: RecentEdit; chart: PatientChart | null
   // An edit without a patient is in no other trail, so its values are shown here.
   const { changes, details } = edit.patientId === null ? description : { changes: [], details: [] };
   const lines = subject === null ? details : [subject, ...details];
-  const spokenParts = [
-    title,
-    ...lines,
-    ...changes.map(formatChange),
-    result?.label,
-    describeSyncState(edit.syncState),
-    byline,
-  ];
 
   return (
     <ListRow
@@ -59,7 +50,7 @@ function EditRow({ edit, chart }: { edit: RecentEdit; chart: PatientChart | null
       subtitle={byline}
       trailing={result && <SeverityBadge {...result} />}
       onPress={href === null ? undefined : () => router.navigate(href, { withAnchor })}
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      hasChevron={false}
     >
       {lines.map((line) => (
         <Text key={line} variant="detail">

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ACTION_ICONS } from '@/features/records/action-icons';
 import { FieldChangeLines } from '@/features/sync/FieldChangeLines';
 import type { PatientChart } from '@/sync/local-records';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
@@ -9,16 +10,9 @@ import { ListRow } from '@/ui/ListRow';
 import { describeSyncState, SyncMark } from '@/ui/SyncMark';
 import { Text } from '@/ui/Text';
 
-import { type AuditEntry, formatChange } from './audit-entry';
+import type { AuditEntry } from './audit-entry';
 import { describeAuditEntry, getAuthorName } from './describe/describe-audit-entry';
 import { formatEntryTimes } from './entry-times';
-
-const ACTION_ICONS: Record<AuditEntry['action'], IconName> = {
-  create: 'add',
-  update: 'edit',
-  strike: 'strike',
-  confirm: 'check',
-};
 
 interface AuditEntryRowProps {
   entry: AuditEntry;
@@ -38,7 +32,7 @@ export function AuditEntryRow({ entry, chart, showsSubject }: AuditEntryRowProps
     title,
     subject,
     struckText,
-    ...changes.map(formatChange),
+    ...changes.map(({ label, oldText, newText }) => `${label} from ${oldText} to ${newText}`),
     ...lines,
     conflictText,
     describeSyncState(entry.syncState),

@@ -4,6 +4,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { ChartLoader } from '@/features/records/ChartLoader';
 import { RECORD_NAMES } from '@/features/records/describe-action';
+import { findTermOrDrug } from '@/features/records/find-record';
 import { formatPatientLabel } from '@/features/records/patient-label';
 import type { PatientChart, RecordTable } from '@/sync/local-records';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
@@ -11,7 +12,6 @@ import { DetailScreen } from '@/ui/DetailScreen';
 
 import { AuditEntryRow } from './AuditEntryRow';
 import { AuditList } from './AuditList';
-import { findTermOrDrug } from './find-record';
 import { groupEntriesByDay } from './group-entries-by-day';
 import { useAuditTrail } from './useAuditTrail';
 

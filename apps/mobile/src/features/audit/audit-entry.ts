@@ -81,8 +81,3 @@ export function buildDescription(title: string, parts: Partial<AuditDescription>
 export function formatNewValue({ label, newText }: FieldChange): string {
   return `${label}: ${newText}`;
 }
-
-/** `Attribution from Possible to Probable` */
-export function formatChange({ label, oldText, newText }: FieldChange): string {
-  return `${label} from ${oldText} to ${newText}`;
-}

@@ -1,10 +1,10 @@
+import { findRecord } from '@/features/records/find-record';
 import type { FieldValues } from '@/sync/edits';
 import type { PatientChart } from '@/sync/local-records';
 import { isRejected, type OutboxItem } from '@/sync/outbox-item';
 
 import type { AuditEntry } from './audit-entry';
 import type { AuditEvent } from './fetch-audit-events';
-import { findRecord } from './find-record';
 
 interface OutboxScope {
   /** Selects one patient's items; null selects those of the whole site. */

@@ -7,7 +7,7 @@ import {
 } from '@graftline/clinical';
 
 import { type AdverseEvent, listAdverseEvents } from '@/features/adverse-events/adverse-event';
-import { getCtcaeVersion } from '@/features/audit/find-record';
+import { getCtcaeVersion } from '@/features/records/find-record';
 import type { Patient, PatientChart, SiteDirectory } from '@/sync/local-records';
 
 /** One review shows every event in full on one screen, and one password signs them all. */

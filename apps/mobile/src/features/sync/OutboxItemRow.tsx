@@ -2,6 +2,7 @@ import { formatDateTime } from '@graftline/clinical';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ACTION_ICONS } from '@/features/records/action-icons';
 import { describeAction } from '@/features/records/describe-action';
 import { describeFieldChanges } from '@/features/records/describe-field';
 import { describeRecord } from '@/features/records/describe-record';
@@ -9,19 +10,11 @@ import { getRecordHref } from '@/features/records/record-routes';
 import type { OutboxItem } from '@/sync/outbox-item';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { IconCircle } from '@/ui/IconCircle';
-import type { IconName } from '@/ui/icons';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 
 import { FieldChangeLines } from './FieldChangeLines';
 import { useRecordContext } from './useRecordContext';
-
-const ACTION_ICONS: Record<OutboxItem['action'], IconName> = {
-  create: 'add',
-  update: 'edit',
-  strike: 'strike',
-  confirm: 'check',
-};
 
 interface OutboxItemRowProps {
   item: OutboxItem;

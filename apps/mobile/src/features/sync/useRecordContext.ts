@@ -1,5 +1,6 @@
-import { CTCAE_VERSION, getDisplayTerm } from '@graftline/clinical';
+import { getDisplayTerm } from '@graftline/clinical';
 
+import { findRecord, getCtcaeVersion } from '@/features/records/find-record';
 import { formatPatientLabel } from '@/features/records/patient-label';
 import type { FieldValues } from '@/sync/edits';
 import type { LocalRecord, RecordTable } from '@/sync/local-records';
@@ -23,11 +24,9 @@ export function useRecordContext(item: {
   patientId: string;
   recordId: string;
 }): RecordContext {
-  const { data: chart } = usePatientChart(item.patientId);
-  const { studies } = useSiteDirectory();
-  const ctcaeVersion = studies.find(({ id }) => id === chart?.patient.studyId)?.ctcaeVersion ?? CTCAE_VERSION;
-  const record =
-    item.table === 'patients' ? chart?.patient : chart?.[item.table].find(({ id }) => id === item.recordId);
+  const { data: chart = null } = usePatientChart(item.patientId);
+  const ctcaeVersion = getCtcaeVersion(chart, useSiteDirectory());
+  const record = findRecord(chart, item.table, item.recordId);
   const { toxicityId, courseId }: FieldValues = record ?? {};
   const toxicity = chart?.toxicities.find(({ id }) => id === (toxicityId ?? item.recordId));
   return {

@@ -4,7 +4,7 @@ import {
   type AuditEntry,
   buildDescription,
 } from '@/features/audit/audit-entry';
-import { findTermOrDrug } from '@/features/audit/find-record';
+import { findTermOrDrug } from '@/features/records/find-record';
 import type { SiteDirectory } from '@/sync/local-records';
 import { getMemberName } from '@/sync/member-name';
 

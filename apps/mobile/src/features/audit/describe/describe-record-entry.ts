@@ -8,10 +8,10 @@ import {
   buildDescription,
   formatNewValue,
 } from '@/features/audit/audit-entry';
-import { findRecord, getCtcaeVersion } from '@/features/audit/find-record';
 import { describeAction } from '@/features/records/describe-action';
 import { describeFieldChanges } from '@/features/records/describe-field';
 import { describeRecord } from '@/features/records/describe-record';
+import { findRecord, getCtcaeVersion } from '@/features/records/find-record';
 import { subtractElements } from '@/sync/collections';
 import type { CreateFields, FieldValues } from '@/sync/edits';
 import type { RecordTable, SiteDirectory } from '@/sync/local-records';

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type AdverseEvent, listAdverseEvents } from '@/features/adverse-events/adverse-event';
 import { useHasUnsentSae } from '@/features/adverse-events/useHasUnsentSae';
-import { getCtcaeVersion } from '@/features/audit/find-record';
+import { getCtcaeVersion } from '@/features/records/find-record';
 import { formatPatientLabel } from '@/features/records/patient-label';
 import { ChartPlaceholderRow } from '@/features/review/ChartPlaceholderRow';
 import { openAdverseEvent } from '@/features/review/review-navigation';
@@ -47,14 +47,12 @@ function LoadedRow({ patient, event }: { patient: Patient; event: AdverseEvent }
   const criteria = toxicity.seriousCriteria.map((criterion) => SERIOUS_CRITERION_LABELS[criterion]);
   const summary = [formatPatientLabel(patient), ...criteria].join(' · ');
   const subtitle = describeReportTime(toxicity);
-  const spokenParts = [displayTerm, formatGrade(latestGrade), summary, countdown, warning, subtitle];
 
   return (
     <ListRow
       title={displayTerm}
       subtitle={subtitle}
       trailing={<SeverityBadge label={formatGrade(latestGrade)} severity={latestGrade} />}
-      aria-label={spokenParts.filter(Boolean).join(', ')}
       onPress={() => openAdverseEvent(toxicity)}
     >
       <Text variant="detail">{summary}</Text>

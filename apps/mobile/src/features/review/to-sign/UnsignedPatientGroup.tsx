@@ -68,7 +68,6 @@ function UnsignedEventRow({ event }: { event: ReviewEvent }): ReactNode {
       title={displayTerm}
       subtitle={subtitle}
       trailing={<SeverityBadge label={formatGrade(latestGrade)} severity={latestGrade} />}
-      aria-label={[displayTerm, formatGrade(latestGrade), ...flags, subtitle].join(', ')}
       onPress={() => openAdverseEvent(toxicity)}
     >
       {flags.length > 0 && (
