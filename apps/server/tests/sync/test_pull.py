@@ -107,6 +107,12 @@ def test_page_is_compressed(admin_client, toxicity):
     assert admin_client.get("/sync").headers["Content-Encoding"] == "gzip"
 
 
+def test_page_is_plain_for_a_client_without_gzip(admin_client, toxicity):
+    response = admin_client.get("/sync", headers={"Accept-Encoding": "identity"})
+
+    assert "Content-Encoding" not in response.headers
+
+
 @pytest.mark.parametrize("since", ["-1", "one", "1" + "0" * 30])
 def test_invalid_cursor_is_refused(admin_client, since):
     response = admin_client.get("/sync", params={"since": since})

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, BackgroundTasks, Query, Response
+from fastapi import APIRouter, BackgroundTasks, Query, Request, Response
 
 from graftline.alerts.service import store_serious_alerts
 from graftline.audit.restore import check_history
@@ -12,6 +12,7 @@ from graftline.records.batch import Batch
 from graftline.records.fields import SequenceNumber
 from graftline.schemas import UuidString
 from graftline.sites.tenancy import lock_site
+from graftline.sync.page_response import build_page_response
 from graftline.sync.parse_item import parse_item
 from graftline.sync.pull import read_page_json
 from graftline.sync.push import push_items
@@ -50,6 +51,7 @@ def push_changes(
 
 @router.get("/sync", response_model=PullPage)
 def pull_changes(
+    request: Request,
     member: CurrentMember,
     database: Database,
     now: CurrentTime,
@@ -59,4 +61,4 @@ def pull_changes(
     """Return one page of what changed after the sequence `since`."""
     with database() as session:
         page_json = read_page_json(session, member, since, history_id, now)
-    return Response(page_json, media_type="application/json")
+    return build_page_response(request, page_json)
