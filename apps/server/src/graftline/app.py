@@ -1,3 +1,4 @@
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -55,4 +56,7 @@ def create_production_app() -> FastAPI:
     logging.basicConfig(format="%(asctime)s %(levelname)s %(message)s")
     # Libraries stay at WARNING: at INFO, httpx logs each URL, with its NPI.
     logging.getLogger("graftline").setLevel(logging.INFO)
-    return create_app(load_settings(), CmsNpiRegistry(httpx.AsyncClient()))
+    app = create_app(load_settings(), CmsNpiRegistry(httpx.AsyncClient()))
+    # Otherwise each full collection traverses every module and schema, and stalls all requests meanwhile.
+    gc.freeze()
+    return app
