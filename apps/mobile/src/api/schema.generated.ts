@@ -3177,7 +3177,6 @@ export interface operations {
             query?: {
                 recordId?: string | null;
                 patientId?: string | null;
-                studyId?: string | null;
                 before?: number | null;
                 limit?: number;
             };

@@ -94,8 +94,6 @@ def test_site_trail_has_no_event_of_another_site(other_site_client, other_patien
     assert {event["siteId"] for event in list_events(other_site_client)} == {other_site_client.site_id}
 
 
-@pytest.mark.parametrize(
-    ("parameter", "field"), [("recordId", "id"), ("patientId", "id"), ("studyId", "studyId")]
-)
+@pytest.mark.parametrize(("parameter", "field"), [("recordId", "id"), ("patientId", "id")])
 def test_trail_filtered_by_another_sites_id_is_empty(other_site_client, patient, parameter, field):
     assert list_events(other_site_client, **{parameter: patient[field]}) == []

@@ -7,7 +7,6 @@ export type AuditEvent = Schemas['AuditEvent'];
 export interface AuditFilter {
   recordId?: string;
   patientId?: string;
-  studyId?: string;
 }
 
 const MAX_PAGE_SIZE = 1000;

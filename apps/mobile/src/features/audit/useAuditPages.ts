@@ -23,7 +23,7 @@ export type AuditPagesQuery = UseInfiniteQueryResult<AuditPages>;
 const MAX_RETAINED_PAGE_COUNT = 4;
 
 /** The pages of a trail. They are fetched again when the screen gains focus or a sync changes their patient. */
-export function useAuditPages({ patientId, recordId }: Omit<AuditFilter, 'studyId'>): AuditPagesQuery {
+export function useAuditPages({ patientId, recordId }: AuditFilter): AuditPagesQuery {
   const api = useApiClient();
   const engine = useSyncEngine();
   const queryClient = useQueryClient();

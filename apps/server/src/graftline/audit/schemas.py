@@ -41,7 +41,6 @@ class AuditQuery(ApiModel):
 
     record_id: UuidString | None = None
     patient_id: UuidString | None = None
-    study_id: UuidString | None = None
     before: SequenceNumber | None = None
     limit: Annotated[int, Field(ge=1, le=1000)] = 50
 

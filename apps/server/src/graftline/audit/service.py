@@ -10,22 +10,15 @@ from graftline.audit.models import audit_events
 from graftline.audit.schemas import AuditEvent, AuditPage, AuditQuery
 from graftline.auth.dependencies import SiteMember
 from graftline.auth.models import Role
-from graftline.records.types.patient import IDENTIFIER_FIELDS, patients
+from graftline.records.types.patient import IDENTIFIER_FIELDS
 
 
-def build_alternative_conditions(
-    session: Session, site_id: str, query: AuditQuery
-) -> list[ColumnElement[bool]]:
+def build_alternative_conditions(query: AuditQuery) -> list[ColumnElement[bool]]:
     """An event matches `query` if it meets any of the returned conditions, each of which has an index."""
     if query.record_id:
         return [audit_events.c.entity_id == query.record_id, audit_events.c.parent_id == query.record_id]
     if query.patient_id:
         return [audit_events.c.patient_id == query.patient_id]
-    if query.study_id:
-        patient_ids = session.scalars(
-            select(patients.c.id).filter_by(site_id=site_id, study_id=query.study_id)
-        )
-        return [audit_events.c.entity_id == query.study_id, audit_events.c.patient_id.in_(patient_ids.all())]
     return [true()]
 
 
@@ -36,7 +29,7 @@ def list_page_sequences(session: Session, site_id: str, query: AuditQuery) -> li
         newest = newest.where(audit_events.c.sequence < query.before)
     newest = newest.order_by(audit_events.c.sequence.desc()).limit(query.limit + 1)
     # With OR instead of UNION, MySQL would scan the site's whole trail.
-    conditions = build_alternative_conditions(session, site_id, query)
+    conditions = build_alternative_conditions(query)
     sequences = session.scalars(union(*(newest.where(condition) for condition in conditions)))
     return sorted(sequences, reverse=True)[: query.limit + 1]
 
