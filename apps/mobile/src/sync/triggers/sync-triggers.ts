@@ -1,6 +1,7 @@
 import type { SyncEngine } from '../sync-engine';
 import { getBackoffDelayMs } from './backoff';
-import { startLiveUpdates, type LiveConnection } from './live-updates';
+import { startLiveSyncs } from './live-syncs';
+import type { LiveConnection } from './live-updates';
 
 const POLL_INTERVAL_MS = 30_000;
 
@@ -26,7 +27,7 @@ export function startSyncTriggers(engine: SyncEngine, connection: LiveConnection
   const stopFunctions = [
     engine.userEdits.addListener(startSync),
     engine.syncEnds.addListener(scheduleNextSync),
-    startLiveUpdates(connection, (sequence) => void engine.syncToSequence(sequence)),
+    startLiveSyncs(engine, connection),
   ];
   startSync();
 
