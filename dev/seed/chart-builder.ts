@@ -134,6 +134,16 @@ export class ChartBuilder {
     return this.addItem({ ...createEnvelope(randomUUID(), 0), table: 'comments', action: 'create', payload });
   }
 
+  resolveAdverseEvent(toxicityId: string, resolvedDate: string): void {
+    this.items.push({
+      ...createEnvelope(toxicityId, 1, resolvedDate),
+      table: 'toxicities',
+      action: 'update',
+      payload: { resolvedDate, outcome: 'recovered' },
+      previousValues: { resolvedDate: null, outcome: null },
+    });
+  }
+
   addAcuteAssessment(date: string, fields: Partial<Schemas['AcuteAssessmentPayload']>): string {
     const inputs = {
       criteria: 'seattle' as const,
