@@ -1,11 +1,16 @@
 import type { ApiClient } from '@/api/api-client';
-import type { AuditDescription, AuditEntry } from '@/features/audit/audit-entry';
+import type { AuditContext, AuditDescription, AuditEntry } from '@/features/audit/audit-entry';
 import { describeAuditEntry, getAuthorName } from '@/features/audit/describe/describe-audit-entry';
 import { fetchAllAuditEvents } from '@/features/audit/fetch-audit-events';
 import { listAuditEntries } from '@/features/audit/list-audit-entries';
 import { listOutboxEntries } from '@/features/audit/list-outbox-entries';
+import { splitIntoChunks } from '@/sync/collections';
 import type { PatientChart, SiteDirectory } from '@/sync/local-records';
 import type { SyncEngine } from '@/sync/sync-engine';
+
+import { yieldToEventLoop } from './map-in-batches';
+
+const ENTRIES_PER_CHUNK = 200;
 
 /** The signed-in member's access to the local copy and to the server. */
 export interface RecordSource {
@@ -54,12 +59,23 @@ export async function fetchStudyAuditRows(
   return toAuditRows(listAuditEntries(events), null, engine.getSiteDirectory());
 }
 
-function toAuditRows(
+/** Pauses between chunks, because describing a long trail at once would block input. */
+async function toAuditRows(
   newestFirst: AuditEntry[],
   chart: PatientChart | null,
   directory: SiteDirectory,
-): AuditRow[] {
-  const rows = newestFirst.map((entry) => ({
+): Promise<AuditRow[]> {
+  const context = { directory, chart, omitsStruckText: true };
+  const rows: AuditRow[] = [];
+  for (const entries of splitIntoChunks(newestFirst, ENTRIES_PER_CHUNK)) {
+    rows.push(...entries.map((entry) => toAuditRow(entry, context)));
+    await yieldToEventLoop();
+  }
+  return rows.reverse();
+}
+
+function toAuditRow(entry: AuditEntry, context: AuditContext): AuditRow {
+  return {
     entityType: entry.entityType,
     entityId: entry.entityId,
     parentId: entry.parentId,
@@ -68,8 +84,7 @@ function toAuditRows(
     recordedAt: entry.recordedAt,
     syncedAt: entry.syncedAt,
     syncState: entry.syncState,
-    authorName: getAuthorName(entry, directory),
-    ...describeAuditEntry(entry, { directory, chart, omitsStruckText: true }),
-  }));
-  return rows.reverse();
+    authorName: getAuthorName(entry, context.directory),
+    ...describeAuditEntry(entry, context),
+  };
 }

@@ -29,7 +29,11 @@ export async function* mapInBatches<Item, Result>(
 
     if (performance.now() - sliceStartTime < TIME_SLICE_MS) continue;
     reportProgress((index + 1) / batches.length);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     sliceStartTime = performance.now();
   }
+}
+
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }

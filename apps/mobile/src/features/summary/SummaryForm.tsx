@@ -41,7 +41,7 @@ export function SummaryForm({ patient, study }: { patient: Patient; study: Study
   const { state, shareDocument, mailDocument } = useDocumentExport();
   const form = useForm({
     resolver: zodResolver(createSummarySchema(useMrnCheck(patient))),
-    defaultValues: getDefaultValues(patient, getStudyCode(study), now),
+    defaultValues: getDefaultValues(patient, getStudyCode(study)),
   });
   const { dirtyFields } = useFormState({ control: form.control });
   const hasTypedText = Boolean(dirtyFields.to || dirtyFields.cc || dirtyFields.subject);

@@ -5,7 +5,7 @@ import { buildPatient } from '../../../../../dev/testing/patient-fixtures';
 import { buildMailDraft, createSummarySchema, getDefaultValues } from './summary-form';
 
 const PATIENT = buildPatient();
-const DEFAULT_VALUES = getDefaultValues(PATIENT, 'BMT-2701', new Date(2027, 0, 9));
+const DEFAULT_VALUES = getDefaultValues(PATIENT, 'BMT-2701');
 const schema = createSummarySchema(checkMrn);
 
 test('the subject refuses the MRN', async () => {

@@ -1,4 +1,4 @@
-import { formatDate, formatList, toCalendarDate } from '@graftline/clinical';
+import { formatList } from '@graftline/clinical';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -39,11 +39,11 @@ export function createSummarySchema(mrnCheck: MrnCheck): z.ZodType<SummaryFormOu
 }
 
 /** Every section that works offline is chosen. */
-export function getDefaultValues(patient: Patient, studyCode: string, now: Date): SummaryFormValues {
+export function getDefaultValues(patient: Patient, studyCode: string): SummaryFormValues {
   return {
     to: '',
     cc: '',
-    subject: `${patient.subjectId} summary, ${studyCode}, ${formatDate(toCalendarDate(now))}`,
+    subject: `${studyCode}: summary of ${patient.subjectId}`,
     sections: SUMMARY_SECTIONS.filter((section) => section !== 'audit'),
   };
 }

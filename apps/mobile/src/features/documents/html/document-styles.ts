@@ -41,10 +41,12 @@ const RULES = `
   th, td { padding: 4pt 5pt; text-align: left; vertical-align: top; }
   thead th { border-bottom: 0.75pt solid ${colors.primary}; background: ${colors.primarySubtle}; vertical-align: bottom; }
   tbody > tr:last-child > td { border-bottom: 0.5pt solid ${severity.unknown.stripe}; }
+  .unbroken td { padding: 2.5pt 5pt; }
   .numeric { text-align: right; }
   .notes > td { padding-top: 0; }
   .note { padding: 1pt 0 1pt 6pt; border-left: 1.5pt solid ${severity.unknown.stripe}; }
-  .note + .note, .entry + .entry { margin-top: 3pt; }
+  .note + .note { margin-top: 3pt; }
+  .score { margin-bottom: 1.5pt; }
   .free-text { white-space: pre-wrap; unicode-bidi: isolate; }
   .struck { color: ${colors.textSecondary}; text-decoration: line-through; }
   .tag { display: inline-block; padding: 0 3pt; border: 0.75pt dashed; font-size: 7pt; font-weight: 700; }
@@ -54,7 +56,7 @@ const RULES = `
   .track { position: relative; z-index: 0; height: 12pt; margin-right: 12pt; }
   .tick, .gridline, .bar { position: absolute; top: 0; bottom: 0; white-space: nowrap; }
   .tick { transform: translateX(-50%); line-height: 14pt; text-transform: none; }
-  .gridline { top: -4pt; bottom: -4pt; border-left: 0.5pt solid ${colors.border}; }
+  .gridline { top: -2.5pt; bottom: -2.5pt; border-left: 0.5pt solid ${colors.border}; }
   .bar { background: ${colors.primarySubtle}; font-size: 7.5pt; line-height: 10.5pt; text-align: center; }
   .partial { border-style: dashed; }
   .stacked-bar { display: flex; height: 7pt; margin-top: 2.5pt; background: ${severity.unknown.fill}; }

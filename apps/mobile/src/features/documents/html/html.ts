@@ -6,14 +6,23 @@ export class Html {
 /** Null and false render nothing, as in JSX. */
 export type HtmlContent = Html | string | number | null | false | readonly HtmlContent[];
 
+const SPECIAL_CHARACTERS = /[&<>"']/g;
+
 function escapeText(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  if (text.search(SPECIAL_CHARACTERS) === -1) return text;
+  return text.replace(SPECIAL_CHARACTERS, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 function toMarkup(content: HtmlContent): string {
+  if (typeof content === 'string') return escapeText(content);
+  if (typeof content === 'number') return String(content);
   if (content === null || content === false) return '';
   if (content instanceof Html) return content.markup;
-  return typeof content === 'object' ? content.map(toMarkup).join('') : escapeText(String(content));
+
+  // join() would copy the text again at each level of nesting.
+  let markup = '';
+  for (const element of content) markup += toMarkup(element);
+  return markup;
 }
 
 /** A template tag that escapes every interpolated value, in text and in quoted attributes, unless it is `Html`. */

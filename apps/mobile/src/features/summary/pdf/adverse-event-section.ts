@@ -5,6 +5,7 @@ import {
   formatCount,
   formatDate,
   formatGrade,
+  formatList,
   getSignatureState,
   groupByToxicity,
   isActive,
@@ -37,9 +38,9 @@ import type { SummaryInput } from './summary-input';
 const COLUMNS: TableColumn[] = [
   { heading: 'No.', widthPercent: 5 },
   { heading: 'Event' },
-  { heading: 'Dates', widthPercent: 19 },
-  { heading: 'Grades', widthPercent: 20 },
-  { heading: 'Assessment', widthPercent: 21.5 },
+  { heading: 'Dates', widthPercent: 20.5 },
+  { heading: 'Grades', widthPercent: 20.5 },
+  { heading: 'Assessment', widthPercent: 20 },
   { heading: 'Sign-off', widthPercent: 11 },
 ];
 
@@ -104,17 +105,20 @@ function renderDates(
 }
 
 function renderGrades({ toxicity, scores, latestGrade }: AdverseEvent, members: Member[]): HtmlContent {
+  const authorIds = new Set(scores.map(({ createdBy }) => createdBy));
+  const authorNames = [...authorIds].map((userId) => getMemberName(members, userId));
   return [
-    sortOldestFirst(scores, ({ assessedOn }) => assessedOn).map((score) => renderScore(score, members)),
+    sortOldestFirst(scores, ({ assessedOn }) => assessedOn).map(renderScore),
     latestGrade === null && isActive(toxicity) && formatGrade(null),
+    authorNames.length > 0 && renderSecondaryLine(`By ${formatList(authorNames)}`),
   ];
 }
 
-function renderScore(score: ScoreEntry, members: Member[]): Html {
+function renderScore(score: ScoreEntry): Html {
   const badge = renderBadge(formatGrade(score.grade), isActive(score) ? score.grade : null);
-  const author = renderSecondaryLine(getMemberName(members, score.createdBy));
-  const content = [badge, ' ', formatDate(score.assessedOn), author, renderSyncTag(score)];
-  return html`<div class="entry ${!isActive(score) && 'struck'}">${content}</div>`;
+  return html`<div class="score ${!isActive(score) && 'struck'}">
+    ${badge} ${formatDate(score.assessedOn)}${renderSyncTag(score)}
+  </div>`;
 }
 
 function renderAssessment({
