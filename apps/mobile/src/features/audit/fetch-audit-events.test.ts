@@ -10,12 +10,12 @@ test('every page of the filter is fetched, newest first', async () => {
     .mockResolvedValueOnce(Response.json({ events: [buildEvent({ sequence: 3 })], nextBefore: null }));
 
   const events = await fetchAllAuditEvents(createApiClient({ baseUrl: 'http://127.0.0.1', fetch }), {
-    studyId: 'study',
+    patientId: 'patient',
   });
 
   expect(events.map((event) => event.sequence)).toEqual([7, 3]);
   expect(fetch).toHaveBeenLastCalledWith(
-    expect.stringContaining('studyId=study&before=7'),
+    expect.stringContaining('patientId=patient&before=7'),
     expect.anything(),
   );
 });
