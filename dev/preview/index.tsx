@@ -10,7 +10,7 @@ import { PhoneFrame } from './PhoneFrame';
 import { PREVIEW_SETTING_KEYS } from './preview-settings';
 import { browserDeviceServices } from './stand-ins/browser-device-services';
 
-const MAXIMUM_PHONE_WIDTH = 500;
+const MAX_PHONE_WIDTH = 500;
 
 const configuration = {
   apiUrl:
@@ -24,4 +24,4 @@ function PreviewApp(): ReactElement {
   return <App services={browserDeviceServices} configuration={configuration} />;
 }
 
-registerRootComponent(window.innerWidth > MAXIMUM_PHONE_WIDTH ? PhoneFrame : PreviewApp);
+registerRootComponent(window.innerWidth > MAX_PHONE_WIDTH ? PhoneFrame : PreviewApp);

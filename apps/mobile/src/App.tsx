@@ -1,9 +1,9 @@
 import { ExpoRoot } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { AppProviders, type AppDependencies } from './AppProviders';
 
-export function App(dependencies: AppDependencies): ReactElement {
+export function App(dependencies: AppDependencies): ReactNode {
   return (
     <AppProviders {...dependencies}>
       <ExpoRoot context={require.context('../app')} />

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AppConfigurationContext, type AppConfiguration } from '@/device/AppConfigurationContext';
@@ -17,7 +17,7 @@ export function AppProviders({
   services,
   configuration,
   children,
-}: PropsWithChildren<AppDependencies>): ReactElement {
+}: PropsWithChildren<AppDependencies>): ReactNode {
   return (
     <AppConfigurationContext value={configuration}>
       <DeviceServicesContext value={services}>

@@ -1,7 +1,7 @@
 export const MRN_MAX_LENGTH = 32;
 
 // A shorter MRN would match ordinary doses and laboratory values.
-const MINIMUM_DETECTED_LENGTH = 5;
+const MIN_DETECTED_LENGTH = 5;
 // Pasted text carries soft hyphens, zero-width characters and text direction marks.
 const INVISIBLE_CHARACTERS = '\\u00AD\\u200B-\\u200F\\u202A-\\u202E\\u2060-\\u2069';
 const DASHES = '\\u2010-\\u2015\\u2212\\-';
@@ -30,11 +30,11 @@ export function normalizeMrn(mrn: string): string {
  */
 export function containsMrn(text: string, mrn: string): boolean {
   const normalizedMrn = normalizeMrn(mrn);
-  if (normalizedMrn.length < MINIMUM_DETECTED_LENGTH) return false;
+  if (normalizedMrn.length < MIN_DETECTED_LENGTH) return false;
 
   const unpaddedMrn = normalizedMrn.replace(/^0+/, '');
   const mrnPattern =
-    unpaddedMrn.length < MINIMUM_DETECTED_LENGTH
+    unpaddedMrn.length < MIN_DETECTED_LENGTH
       ? buildSeparatedPattern(normalizedMrn)
       : `0*${buildSeparatedPattern(unpaddedMrn)}`;
   return new RegExp(`(^|[^A-Z0-9])(MRN)?${mrnPattern}($|[^A-Z0-9])`).test(foldCase(text));

@@ -29,7 +29,7 @@ export function createQueryClient(): QueryClient {
 /** Serializes the most recently fetched queries that fit in `MAX_PERSISTED_CHARACTER_COUNT`. */
 export function serializeQueryCache(client: PersistedClient): string {
   const newestFirst = [...client.clientState.queries].sort(
-    (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    (left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt,
   );
   const queries = [];
   let characterCount = 0;

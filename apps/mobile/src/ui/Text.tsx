@@ -14,7 +14,7 @@ interface TextProps extends NativeTextProps {
 }
 
 const SECONDARY_VARIANTS: TextVariant[] = ['meta', 'caption', 'label'];
-const MAXIMUM_FONT_SCALE = 2;
+const MAX_FONT_SCALE = 2;
 
 export function Text({
   variant = 'body',
@@ -29,7 +29,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

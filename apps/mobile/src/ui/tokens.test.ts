@@ -1,6 +1,6 @@
 import { darkTheme, lightTheme, type ColorName } from './tokens';
 
-const MINIMUM_CONTRAST = 4.5;
+const MIN_CONTRAST = 4.5;
 
 const BACKGROUNDS_BY_TEXT_COLOR: [ColorName, ColorName[]][] = [
   ['text', ['background', 'surface', 'surfaceNested', 'primarySubtle']],
@@ -35,7 +35,7 @@ describe.each([
   test.each(BACKGROUNDS_BY_TEXT_COLOR)('%s meets WCAG AA on %j', (textColor, backgrounds) => {
     const contrasts = backgrounds.map((background) => computeContrast(colors[textColor], colors[background]));
 
-    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MINIMUM_CONTRAST);
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });
 
   test('each severity’s text meets WCAG AA on its fill', () => {
@@ -43,6 +43,6 @@ describe.each([
       computeContrast(text, fill),
     );
 
-    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MINIMUM_CONTRAST);
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });
 });

@@ -31,7 +31,7 @@ const ALIASES_BY_DRUG: Record<string, string[]> = {
   Vedolizumab: ['Entyvio'],
 };
 
-const MAXIMUM_SUGGESTION_COUNT = 6;
+const MAX_SUGGESTION_COUNT = 6;
 
 /**
  * Returns the generic names that have a word or an alias that starts with `text`. Blank text gives the most
@@ -43,7 +43,7 @@ export function suggestDrugNames(text: string): string[] {
   return Object.entries(ALIASES_BY_DRUG)
     .filter(([drug, aliases]) => [drug, ...aliases].some((name) => normalizeWords(name).includes(query)))
     .map(([drug]) => drug)
-    .slice(0, MAXIMUM_SUGGESTION_COUNT);
+    .slice(0, MAX_SUGGESTION_COUNT);
 }
 
 export function isSameDrugName(firstName: string, secondName: string): boolean {

@@ -43,14 +43,20 @@ export function scoreChronicGvhd({
   const organScores = listOrganScores({ ...scores, lungs: getLungScore(scores.lungs ?? null, fev1Pct) });
   if (organScores.length === 0) return { severity: null, determiningOrgans: [] };
 
-  const involved = organScores.filter(({ organ, score }) => score >= 1 && !nonGvhdOrgans.includes(organ));
-  const severe = involved.filter(({ organ, score }) => (organ === 'lungs' ? score >= 2 : score === 3));
-  const moderate = involved.filter(({ organ, score }) => (organ === 'lungs' ? score === 1 : score === 2));
+  const involvedOrgans = organScores.filter(
+    ({ organ, score }) => score >= 1 && !nonGvhdOrgans.includes(organ),
+  );
+  const severeOrgans = involvedOrgans.filter(({ organ, score }) =>
+    organ === 'lungs' ? score >= 2 : score === 3,
+  );
+  const moderateOrgans = involvedOrgans.filter(({ organ, score }) =>
+    organ === 'lungs' ? score === 1 : score === 2,
+  );
 
-  if (severe.length > 0) return buildResult('severe', severe);
-  if (moderate.length > 0) return buildResult('moderate', moderate);
-  if (involved.length >= 3) return buildResult('moderate', involved);
-  if (involved.length >= 1) return buildResult('mild', involved);
+  if (severeOrgans.length > 0) return buildResult('severe', severeOrgans);
+  if (moderateOrgans.length > 0) return buildResult('moderate', moderateOrgans);
+  if (involvedOrgans.length >= 3) return buildResult('moderate', involvedOrgans);
+  if (involvedOrgans.length >= 1) return buildResult('mild', involvedOrgans);
   return buildResult('none', []);
 }
 

@@ -37,7 +37,7 @@ export const CHRONIC_ORGAN_LABELS: Record<ChronicOrgan, string> = {
 };
 
 // A longer list would not fit the banner, which then gives a count.
-const MAXIMUM_NAMED_UNASSESSED_COUNT = 2;
+const MAX_NAMED_UNASSESSED_COUNT = 2;
 
 /** `Skin 1 · Eyes 2 (another cause) · FEV1 85%`: the organs that score above 0. */
 export function describeChronicScores({ scores, fev1Pct, nonGvhdOrgans }: ChronicInputs): string {
@@ -67,7 +67,7 @@ export function explainChronicSeverity(assessment: ChronicInputs): string {
   return [
     describeCause(assessment),
     excludedOrgans.length > 0 && `Not counted (another cause): ${formatOrgans(excludedOrgans)}.`,
-    CHRONIC_ORGANS.length - scoredOrgans.length > MAXIMUM_NAMED_UNASSESSED_COUNT
+    CHRONIC_ORGANS.length - scoredOrgans.length > MAX_NAMED_UNASSESSED_COUNT
       ? `${scoredOrgans.length} of ${CHRONIC_ORGANS.length} organs scored.`
       : describeUnassessedChronicOrgans(assessment.scores),
   ]

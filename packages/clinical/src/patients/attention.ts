@@ -2,14 +2,14 @@ import { getHighestGrade } from '../adverse-events';
 import { CHRONIC_SEVERITIES } from '../gvhd';
 import { type PatientSummary } from './patient-summary';
 
-const MINIMUM_AE_GRADE = 3;
-const MINIMUM_ACUTE_GRADE = 2;
+const MIN_AE_GRADE = 3;
+const MIN_ACUTE_GRADE = 2;
 
 export function needsAttention(summary: PatientSummary): boolean {
   return (
-    (summary.highestOpenGrade ?? 0) >= MINIMUM_AE_GRADE ||
+    (summary.highestOpenGrade ?? 0) >= MIN_AE_GRADE ||
     summary.hasOpenSae ||
-    (summary.latestAcute?.grade ?? 0) >= MINIMUM_ACUTE_GRADE ||
+    (summary.latestAcute?.grade ?? 0) >= MIN_ACUTE_GRADE ||
     summary.chronicSeverity === 'severe'
   );
 }

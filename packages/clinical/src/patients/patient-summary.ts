@@ -91,7 +91,11 @@ export function summarizePatient(chart: SummarizedChart): PatientSummary {
 function summarizeLatestAcute(
   assessments: readonly SummarizedAcuteAssessment[],
 ): PatientSummary['latestAcute'] {
-  const latest = findLatestActive(assessments, ({ date }) => date);
-  if (latest === null) return null;
-  return { date: latest.date, grade: latest.overallGrade, isPartial: isPartialAcuteAssessment(latest) };
+  const latestAssessment = findLatestActive(assessments, ({ date }) => date);
+  if (latestAssessment === null) return null;
+  return {
+    date: latestAssessment.date,
+    grade: latestAssessment.overallGrade,
+    isPartial: isPartialAcuteAssessment(latestAssessment),
+  };
 }

@@ -16,7 +16,7 @@ export interface TimelineAxis extends DateInterval {
   pageCount: number;
 }
 
-const MINIMUM_DAY_COUNT = 7;
+const MIN_DAY_COUNT = 7;
 
 /** Returns the shortest interval that contains `periods` and `followUpEndDate`. */
 export function getRecordInterval(
@@ -39,7 +39,7 @@ export function buildAxis(
   pageIndex: number,
 ): TimelineAxis {
   const recordDayCount = countDaysBetween(recordInterval.startDate, recordInterval.endDate) + 1;
-  const dayCount = range === 'all' ? Math.max(recordDayCount, MINIMUM_DAY_COUNT) : range;
+  const dayCount = range === 'all' ? Math.max(recordDayCount, MIN_DAY_COUNT) : range;
   const skippedDayCount = Math.max(0, recordDayCount - dayCount * (pageIndex + 1));
   const startDate = addCalendarDays(recordInterval.startDate, skippedDayCount);
   return {

@@ -19,7 +19,7 @@ export interface BarLayout extends BarBox {
 }
 
 /** How far an edge may move from its date to make room for a label. */
-const MAXIMUM_SHIFT_DAYS = 3;
+const MAX_SHIFT_DAYS = 3;
 
 /**
  * Positions one row's bars. Short bars are widened to fit their labels, unless that would misstate a date. The
@@ -70,5 +70,5 @@ function widenBoxes(boxes: readonly BarBox[], { trackWidth, characterWidth }: Tr
 
 function isNearDates({ bar, left, right }: BarBox, { trackWidth, dayCount }: TrackMetrics): boolean {
   const shift = Math.max(Math.abs(left / trackWidth - bar.start), Math.abs(right / trackWidth - bar.end));
-  return left >= 0 && shift * dayCount <= MAXIMUM_SHIFT_DAYS;
+  return left >= 0 && shift * dayCount <= MAX_SHIFT_DAYS;
 }

@@ -17,8 +17,8 @@ export interface TimelineTick {
 }
 
 // What fits on the narrowest phone.
-const MAXIMUM_DAY_TICK_COUNT = 6;
-const MAXIMUM_DATE_TICK_COUNT = 4;
+const MAX_DAY_TICK_COUNT = 6;
+const MAX_DATE_TICK_COUNT = 4;
 
 const TRANSPLANT_DAY_STEPS = [1, 2, 7, 14, 20, 30, 50, 100, 180];
 const CALENDAR_DAY_STEPS = [2, 7, 10, 14];
@@ -30,9 +30,7 @@ const MONTHS_PER_YEAR = 12;
 /** Returns ticks in transplant days, or in calendar dates when `transplantDate` is null. */
 export function listTicks(axis: TimelineAxis, transplantDate: CalendarDate | null): TimelineTick[] {
   if (transplantDate !== null) return listTransplantDayTicks(axis, transplantDate);
-  return axis.dayCount > MAXIMUM_DATE_TICK_COUNT * DAYS_PER_MONTH
-    ? listMonthTicks(axis)
-    : listDateTicks(axis);
+  return axis.dayCount > MAX_DATE_TICK_COUNT * DAYS_PER_MONTH ? listMonthTicks(axis) : listDateTicks(axis);
 }
 
 function listTransplantDayTicks(
@@ -40,7 +38,7 @@ function listTransplantDayTicks(
   transplantDate: CalendarDate,
 ): TimelineTick[] {
   const firstDay = getTransplantDay(transplantDate, startDate);
-  const step = chooseStep(dayCount / MAXIMUM_DAY_TICK_COUNT, TRANSPLANT_DAY_STEPS, DAYS_PER_YEAR);
+  const step = chooseStep(dayCount / MAX_DAY_TICK_COUNT, TRANSPLANT_DAY_STEPS, DAYS_PER_YEAR);
   return listMultiples(step, firstDay, firstDay + dayCount - 1).map((day) => ({
     position: (day - firstDay) / dayCount,
     label: day === 0 ? formatTransplantDay(day) : formatSignedDay(day),
@@ -48,7 +46,7 @@ function listTransplantDayTicks(
 }
 
 function listDateTicks({ startDate, dayCount }: TimelineAxis): TimelineTick[] {
-  const step = chooseStep(dayCount / MAXIMUM_DATE_TICK_COUNT, CALENDAR_DAY_STEPS, DAYS_PER_MONTH);
+  const step = chooseStep(dayCount / MAX_DATE_TICK_COUNT, CALENDAR_DAY_STEPS, DAYS_PER_MONTH);
   return listMultiples(step, 0, dayCount - 1).map((day) => ({
     position: day / dayCount,
     label: formatDayAndMonth(addCalendarDays(startDate, day)),
@@ -58,11 +56,7 @@ function listDateTicks({ startDate, dayCount }: TimelineAxis): TimelineTick[] {
 function listMonthTicks({ startDate, endDate, dayCount }: TimelineAxis): TimelineTick[] {
   const firstMonth = getMonthIndex(addCalendarDays(startDate, -1)) + 1;
   const lastMonth = getMonthIndex(endDate);
-  const step = chooseStep(
-    (lastMonth - firstMonth + 1) / MAXIMUM_DATE_TICK_COUNT,
-    MONTH_STEPS,
-    MONTHS_PER_YEAR,
-  );
+  const step = chooseStep((lastMonth - firstMonth + 1) / MAX_DATE_TICK_COUNT, MONTH_STEPS, MONTHS_PER_YEAR);
   return listMultiples(step, firstMonth, lastMonth)
     .map(getFirstDateOfMonth)
     .map((date) => ({

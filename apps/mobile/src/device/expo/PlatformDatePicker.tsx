@@ -2,10 +2,10 @@ import { DateTimePicker } from '@expo/ui/community/datetime-picker';
 import { endOfDay } from 'date-fns/endOfDay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
 
-import type { DatePickerProps } from '../device-services';
+import type { DatePickerProps } from '@/device/device-services';
 
 // Material's calendar cuts off its last column below 360 dp, so it may extend into its parent's margins.
 const CALENDAR_STYLE = Platform.select<ViewStyle>({
@@ -18,7 +18,7 @@ export function PlatformDatePicker({
   maximumDate,
   accentColor,
   onChange,
-}: DatePickerProps): ReactElement {
+}: DatePickerProps): ReactNode {
   function reportChange(selectedTime: Date): void {
     const selectedDate = lightFormat(selectedTime, 'yyyy-MM-dd');
     // Android also reports the initial selection when the calendar mounts.

@@ -1,6 +1,7 @@
 import { captureException } from '@sentry/react-native';
 
-import type { DeviceServices } from '../device-services';
+import type { DeviceServices } from '@/device/device-services';
+
 import { expoDocuments } from './expo-documents';
 import { expoHaptics } from './expo-haptics';
 import { expoMailComposer } from './expo-mail-composer';

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import type { DocumentService } from '../device-services';
+import type { DocumentService } from '@/device/device-services';
 
 // iOS ignores the HTML's `@page` margin and Android ignores this option, so documents state both.
 const PAGE_MARGIN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
@@ -11,7 +11,7 @@ const PAGE_MARGIN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
 const TEXT_ZOOM_PERCENT = 100;
 
 // No form accepts a larger file, so copying one would only delay its refusal.
-const MAXIMUM_COPY_BYTE_COUNT = 50 * 1024 * 1024;
+const MAX_COPY_BYTE_COUNT = 50 * 1024 * 1024;
 
 const IOS_TYPE_IDENTIFIERS = {
   'application/pdf': 'com.adobe.pdf',
@@ -40,13 +40,13 @@ async function copyPickedFile(pickedFile: File): Promise<File> {
 
 export const expoDocuments: DocumentService = {
   async createPdf(fileName, html) {
-    const printed = await printToFileAsync({
+    const printResult = await printToFileAsync({
       html,
       margins: PAGE_MARGIN_POINTS,
       textZoom: TEXT_ZOOM_PERCENT,
     });
     const file = new File(createDocumentDirectory(), fileName);
-    await new File(printed.uri).move(file);
+    await new File(printResult.uri).move(file);
     return { uri: file.uri, name: fileName, mimeType: 'application/pdf' };
   },
 
@@ -72,7 +72,7 @@ export const expoDocuments: DocumentService = {
   async pickFile() {
     const { result: pickedFile } = await File.pickFileAsync();
     if (pickedFile === null) return null;
-    const file = pickedFile.size > MAXIMUM_COPY_BYTE_COUNT ? pickedFile : await copyPickedFile(pickedFile);
+    const file = pickedFile.size > MAX_COPY_BYTE_COUNT ? pickedFile : await copyPickedFile(pickedFile);
     return { name: file.name, byteCount: file.size, content: file };
   },
 };

@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-import type { Haptics } from '../device-services';
+import type { Haptics } from '@/device/device-services';
 
 function playFeedback(type: NotificationFeedbackType): void {
   // A phone without a vibrator rejects the call; the action that it confirms has already succeeded.

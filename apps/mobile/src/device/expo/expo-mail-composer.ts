@@ -1,6 +1,6 @@
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 
-import type { MailComposer } from '../device-services';
+import type { MailComposer } from '@/device/device-services';
 
 export const expoMailComposer: MailComposer = {
   isAvailable: isAvailableAsync,

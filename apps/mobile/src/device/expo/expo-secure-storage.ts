@@ -1,7 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 
-import type { SecureStorage } from '../device-services';
+import type { SecureStorage } from '@/device/device-services';
 
 // Keeps tokens and the site key out of backups that could be restored to another phone.
 const options = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };

@@ -10,10 +10,10 @@ import { useCurrentMember } from '@/session/useCurrentMember';
 import { FieldGroup } from '@/ui/form/FieldGroup';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { PasswordField } from '@/ui/form/PasswordField';
+import { throwFieldError } from '@/ui/form/throw-field-error';
 import { Notice } from '@/ui/Notice';
 
 import { NEW_PASSWORD_HINT, passwordChangeSchema } from './account-schemas';
-import { throwAtField } from './throw-at-field';
 
 export function ChangePasswordScreen(): ReactNode {
   const store = useSessionStore();
@@ -25,7 +25,7 @@ export function ChangePasswordScreen(): ReactNode {
   });
 
   async function changePassword(body: Schemas['PasswordChange']): Promise<void> {
-    await store.acceptSession(await api.post('/auth/password', { body }).catch(throwAtField));
+    await store.acceptSession(await api.post('/auth/password', { body }).catch(throwFieldError));
   }
 
   return (

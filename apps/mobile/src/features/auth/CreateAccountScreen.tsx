@@ -9,22 +9,22 @@ import { Button } from '@/ui/Button';
 import { FormCard } from '@/ui/form/FormCard';
 import { PasswordField } from '@/ui/form/PasswordField';
 import { TextField } from '@/ui/form/TextField';
+import { throwFieldError } from '@/ui/form/throw-field-error';
 import { navigateBack } from '@/ui/navigate-back';
 
-import { createAccountSchema, NEW_PASSWORD_HINT } from './account-schemas';
+import { newAccountSchema, NEW_PASSWORD_HINT } from './account-schemas';
 import { EmailField } from './EmailField';
 import { OnboardingScreen } from './OnboardingScreen';
-import { throwAtField } from './throw-at-field';
 
 export function CreateAccountScreen(): ReactNode {
   const store = useSessionStore();
   const form = useForm({
-    resolver: zodResolver(createAccountSchema),
+    resolver: zodResolver(newAccountSchema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
 
   async function createAccount(body: Schemas['SignUpRequest']): Promise<void> {
-    await store.acceptSession(await store.publicApi.post('/auth/signup', { body }).catch(throwAtField));
+    await store.acceptSession(await store.publicApi.post('/auth/signup', { body }).catch(throwFieldError));
   }
 
   return (

@@ -9,7 +9,7 @@ import { Button } from '@/ui/Button';
 import { FormCard } from '@/ui/form/FormCard';
 import { TextField } from '@/ui/form/TextField';
 
-import { createSiteSchema } from './account-schemas';
+import { newSiteSchema } from './account-schemas';
 import { OnboardingScreen } from './OnboardingScreen';
 import { SignedInFooter } from './SignedInFooter';
 
@@ -18,7 +18,7 @@ export function CreateSiteScreen(): ReactNode {
   const state = useSessionState();
   const api = state.status === 'signedIn' ? state.api : null;
   const form = useForm({
-    resolver: zodResolver(createSiteSchema),
+    resolver: zodResolver(newSiteSchema),
     defaultValues: { name: '', studyName: '' },
   });
 

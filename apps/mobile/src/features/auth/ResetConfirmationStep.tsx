@@ -8,12 +8,12 @@ import { useSessionStore } from '@/session/SessionContext';
 import { Button } from '@/ui/Button';
 import { FormCard } from '@/ui/form/FormCard';
 import { PasswordField } from '@/ui/form/PasswordField';
+import { throwFieldError } from '@/ui/form/throw-field-error';
 import { navigateBack } from '@/ui/navigate-back';
 
 import { NEW_PASSWORD_HINT, resetConfirmationSchema } from './account-schemas';
 import { CodeField } from './CodeField';
 import { OnboardingScreen } from './OnboardingScreen';
-import { throwAtField } from './throw-at-field';
 
 interface ResetConfirmationStepProps {
   email: string;
@@ -30,7 +30,7 @@ export function ResetConfirmationStep({ email, onRestart }: ResetConfirmationSte
   async function resetPassword(values: z.output<typeof resetConfirmationSchema>): Promise<void> {
     const body = { email, ...values };
     await store.acceptSession(
-      await store.publicApi.post('/auth/reset/confirm', { body }).catch(throwAtField),
+      await store.publicApi.post('/auth/reset/confirm', { body }).catch(throwFieldError),
     );
   }
 

@@ -7,12 +7,12 @@ import { describeError } from '@/api/error-messages';
 import { useSessionStore } from '@/session/SessionContext';
 import { Button } from '@/ui/Button';
 import { FormCard } from '@/ui/form/FormCard';
+import { throwFieldError } from '@/ui/form/throw-field-error';
 import { navigateBack } from '@/ui/navigate-back';
 
 import { resetRequestSchema } from './account-schemas';
 import { EmailField } from './EmailField';
 import { OnboardingScreen } from './OnboardingScreen';
-import { throwAtField } from './throw-at-field';
 
 interface ResetRequestStepProps {
   initialEmail: string;
@@ -24,7 +24,7 @@ export function ResetRequestStep({ initialEmail, onCodeSent }: ResetRequestStepP
   const form = useForm({ resolver: zodResolver(resetRequestSchema), defaultValues: { email: initialEmail } });
 
   async function requestCode(body: Schemas['ResetRequest']): Promise<void> {
-    await publicApi.post('/auth/reset', { body }).catch(throwAtField);
+    await publicApi.post('/auth/reset', { body }).catch(throwFieldError);
     onCodeSent(body.email);
   }
 

@@ -1,4 +1,4 @@
-import { createAccountSchema, emailSchema, invitationCodeSchema } from './account-schemas';
+import { newAccountSchema, emailSchema, invitationCodeSchema } from './account-schemas';
 
 test.each([' Nurse@Example.org\n', 'Study Nurse <nurse@example.org>', 'mailto:nurse@example.org'])(
   '%j is read as nurse@example.org',
@@ -31,7 +31,7 @@ test('the message for an incomplete mailed code names its length', () => {
 });
 
 test('a password keeps its spaces', () => {
-  const account = createAccountSchema.parse({
+  const account = newAccountSchema.parse({
     displayName: '',
     email: 'nurse@example.org',
     password: ' two words ',

@@ -40,20 +40,20 @@ const mailedCodeSchema = z
 
 export const signInSchema = z.object({ email: emailSchema, password: enteredPasswordSchema });
 
-export const createAccountSchema = z.object({
+export const newAccountSchema = z.object({
   displayName: createTextSchema(),
   email: emailSchema,
   password: newPasswordSchema,
 });
 
-export const createSiteSchema = z.object({
+export const newSiteSchema = z.object({
   name: createTextSchema().min(1, 'Enter the site’s name.'),
   studyName: createTextSchema().min(1, 'Enter the study’s name.'),
 });
 
 export const invitationCodeSchema = z.object({ code: mailedCodeSchema });
 
-export const joinSchema = createAccountSchema.extend(invitationCodeSchema.shape);
+export const joinSchema = newAccountSchema.extend(invitationCodeSchema.shape);
 
 export const resetRequestSchema = z.object({ email: emailSchema });
 

@@ -2,8 +2,7 @@ import type { ApiClient } from '@/api/api-client';
 import { hasErrorCode } from '@/api/api-errors';
 import type { Schemas, Session } from '@/api/api-types';
 import { FormError } from '@/ui/form/form-error';
-
-import { throwAtField } from './throw-at-field';
+import { throwFieldError } from '@/ui/form/throw-field-error';
 
 /** An invitee may have an account already, if only from an earlier attempt with a mistyped code. */
 export async function signUpOrSignIn(
@@ -34,5 +33,5 @@ export function throwInvitationError(error: unknown): never {
   if (hasErrorCode(error, 'already_member')) {
     throw new FormError('This account already belongs to a site. Go back and sign in.');
   }
-  throwAtField(error);
+  throwFieldError(error);
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CenteredScreen } from '@/ui/CenteredScreen';
@@ -6,7 +6,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { UiProvider } from '@/ui/UiProvider';
 
 /** Replaces the router and the root layout, so it mounts their providers itself. */
-export function CrashScreen({ onRestart }: { onRestart: () => void }): ReactElement {
+export function CrashScreen({ onRestart }: { onRestart: () => void }): ReactNode {
   return (
     <SafeAreaProvider>
       <UiProvider>

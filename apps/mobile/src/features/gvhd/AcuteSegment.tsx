@@ -1,12 +1,12 @@
 import { summarizeAcuteGvhd } from '@graftline/clinical';
-import { type ReactElement } from 'react';
+import { type ReactNode } from 'react';
 
 import { type PatientChart } from '@/sync/local-records';
 
 import { buildAcuteView } from './acute/acute-view';
 import { AssessmentSegment } from './AssessmentSegment';
 
-export function AcuteSegment({ chart }: { chart: PatientChart }): ReactElement {
+export function AcuteSegment({ chart }: { chart: PatientChart }): ReactNode {
   return (
     <AssessmentSegment
       patient={chart.patient}

@@ -1,5 +1,5 @@
 import { type CalendarDate, formatDateWithTransplantDay, isActive } from '@graftline/clinical';
-import { type ReactElement } from 'react';
+import { type ReactNode } from 'react';
 
 import { useStrikeDescription } from '@/features/records/useStrikeDescription';
 import { Badge } from '@/ui/Badge';
@@ -19,7 +19,7 @@ interface AssessmentCardProps {
   transplantDate: CalendarDate | null;
 }
 
-export function AssessmentCard({ view, transplantDate }: AssessmentCardProps): ReactElement {
+export function AssessmentCard({ view, transplantDate }: AssessmentCardProps): ReactNode {
   const { record, banner, description, isPartial } = view;
   const describeStrike = useStrikeDescription();
   const isStruck = !isActive(record);

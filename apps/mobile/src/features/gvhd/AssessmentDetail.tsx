@@ -1,6 +1,6 @@
 import { formatDateTime, formatDateWithTransplantDay, isActive } from '@graftline/clinical';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement } from 'react';
+import { type ReactNode } from 'react';
 
 import { MissingRecordScreen } from '@/features/records/MissingRecordScreen';
 import { RecordDetailScreen } from '@/features/records/RecordDetailScreen';
@@ -31,7 +31,7 @@ export function AssessmentDetail<Assessment extends AssessmentView['record']>({
   chart,
   assessments,
   buildView,
-}: AssessmentDetailProps<Assessment>): ReactElement {
+}: AssessmentDetailProps<Assessment>): ReactNode {
   const { assessmentId } = useLocalSearchParams<{ assessmentId: string }>();
   const getMemberName = useMemberName();
   const record = assessments.find(({ id }) => id === assessmentId);

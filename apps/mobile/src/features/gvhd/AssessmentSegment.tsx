@@ -1,6 +1,6 @@
 import { type AssessmentSummary, isActive, sortLatestFirst } from '@graftline/clinical';
 import { router } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { useCanEdit } from '@/features/records/useCanEdit';
 import { type Patient } from '@/sync/local-records';
@@ -38,10 +38,10 @@ export function AssessmentSegment<Assessment extends AssessmentView['record']>({
   formPath,
   emptyTitle,
   emptyMessage,
-}: AssessmentSegmentProps<Assessment>): ReactElement {
+}: AssessmentSegmentProps<Assessment>): ReactNode {
   const engine = useSyncEngine();
   const canEdit = useCanEdit(patient);
-  const [isShowingStruck, setIsShowingStruck] = useState(false);
+  const [showsStruck, setShowsStruck] = useState(false);
   const views = useMemo(
     () => sortLatestFirst(assessments, ({ date }) => date).map(buildView),
     [assessments, buildView],
@@ -51,7 +51,7 @@ export function AssessmentSegment<Assessment extends AssessmentView['record']>({
 
   const items: ListItem[] = [...activeViews];
   if (struckViews.length > 0) items.push('struckHeader');
-  if (isShowingStruck) items.push(...struckViews);
+  if (showsStruck) items.push(...struckViews);
 
   const assessAction: ButtonAction | undefined = canEdit
     ? { label: 'Assess', icon: 'add', onPress: () => router.navigate(`${formPath}?patientId=${patient.id}`) }
@@ -83,9 +83,7 @@ export function AssessmentSegment<Assessment extends AssessmentView['record']>({
           <SectionHeader
             title="Struck"
             count={struckViews.length}
-            action={
-              <SwitchRow label="Show struck" isOn={isShowingStruck} onChange={setIsShowingStruck} isCompact />
-            }
+            action={<SwitchRow label="Show struck" isOn={showsStruck} onChange={setShowsStruck} isCompact />}
           />
         ) : (
           <AssessmentCard view={item} transplantDate={patient.transplantDate} />

@@ -1,12 +1,12 @@
 import { summarizeChronicGvhd } from '@graftline/clinical';
-import { type ReactElement } from 'react';
+import { type ReactNode } from 'react';
 
 import { type PatientChart } from '@/sync/local-records';
 
-import { buildChronicView } from './chronic/chronic-view';
 import { AssessmentSegment } from './AssessmentSegment';
+import { buildChronicView } from './chronic/chronic-view';
 
-export function ChronicSegment({ chart }: { chart: PatientChart }): ReactElement {
+export function ChronicSegment({ chart }: { chart: PatientChart }): ReactNode {
   return (
     <AssessmentSegment
       patient={chart.patient}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 import { GradeTile } from '@/ui/GradeTile';
 import { ListRow } from '@/ui/ListRow';
@@ -11,7 +11,7 @@ interface OrganRowProps {
   onPress?: () => void;
 }
 
-export function OrganRow({ organ, trailing, onPress }: OrganRowProps): ReactElement {
+export function OrganRow({ organ, trailing, onPress }: OrganRowProps): ReactNode {
   return (
     <ListRow
       leading={<GradeTile {...getOrganTile(organ)} />}

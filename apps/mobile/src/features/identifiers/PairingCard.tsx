@@ -15,7 +15,7 @@ import { PairingCodeSheet } from './PairingCodeSheet';
 
 export function PairingCard(): ReactNode {
   const store = useSessionStore();
-  const pairing = useMutation({
+  const pairingMutation = useMutation({
     async mutationFn() {
       const code = generateUnlockCode(expoCryptoPrimitives);
       await store.registerUnlockCode('pairing', code);
@@ -29,14 +29,18 @@ export function PairingCard(): ReactNode {
         title="Unlock a colleague’s phone"
         subtitle="They read a code off this screen and type it on theirs. Both phones need a connection."
       />
-      {pairing.isError && <Notice tone="error" message={describeError(pairing.error)} />}
-      <Button label="Show pairing code" isLoading={pairing.isPending} onPress={() => pairing.mutate()} />
-      {pairing.isSuccess && (
+      {pairingMutation.isError && <Notice tone="error" message={describeError(pairingMutation.error)} />}
+      <Button
+        label="Show pairing code"
+        isLoading={pairingMutation.isPending}
+        onPress={() => pairingMutation.mutate()}
+      />
+      {pairingMutation.isSuccess && (
         <PairingCodeSheet
-          code={pairing.data}
-          createdAtMs={pairing.submittedAt}
-          onRenew={() => pairing.mutate()}
-          onClose={pairing.reset}
+          code={pairingMutation.data}
+          createdAtMs={pairingMutation.submittedAt}
+          onRenew={() => pairingMutation.mutate()}
+          onClose={pairingMutation.reset}
         />
       )}
     </Card>

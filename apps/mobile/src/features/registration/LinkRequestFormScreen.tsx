@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 
 import { describeError } from '@/api/error-messages';
 import { EmailField } from '@/features/auth/EmailField';
-import { throwAtField } from '@/features/auth/throw-at-field';
 import { NoPermissionScreen } from '@/features/settings/NoPermissionScreen';
 import { useApiClient } from '@/session/useApiClient';
 import { useCurrentMember } from '@/session/useCurrentMember';
@@ -13,6 +12,7 @@ import { FieldGroup } from '@/ui/form/FieldGroup';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { MultilineField } from '@/ui/form/MultilineField';
 import { TextField } from '@/ui/form/TextField';
+import { throwFieldError } from '@/ui/form/throw-field-error';
 
 import { AttachmentField } from './AttachmentField';
 import { LINK_REQUEST_QUERY_KEY } from './link-request-query';
@@ -45,7 +45,9 @@ export function LinkRequestFormScreen(): ReactNode {
 
   async function sendLinkRequest(values: LinkRequestValues): Promise<void> {
     const timeoutMs = values.attachment === null ? undefined : UPLOAD_TIMEOUT_MS;
-    await api.post('/link-requests', { body: buildLinkRequestBody(values), timeoutMs }).catch(throwAtField);
+    await api
+      .post('/link-requests', { body: buildLinkRequestBody(values), timeoutMs })
+      .catch(throwFieldError);
     await queryClient.invalidateQueries({ queryKey: LINK_REQUEST_QUERY_KEY });
   }
 

@@ -16,12 +16,12 @@ interface NpiLookupProps {
 /** Shows the registry's name for `npi`. The form never waits for it. */
 export function NpiLookup({ npi, confirmedName, onConfirm }: NpiLookupProps): ReactNode {
   const api = useApiClient();
-  const lookup = useQuery({
+  const lookupQuery = useQuery({
     queryKey: ['npi', npi],
     queryFn: ({ signal }) => api.get('/registration/npi/{npi}', { path: { npi }, signal }),
     staleTime: Infinity,
   });
-  const providerName = confirmedName ?? lookup.data?.providerName;
+  const providerName = confirmedName ?? lookupQuery.data?.providerName;
 
   if (providerName) {
     return (
@@ -39,12 +39,12 @@ export function NpiLookup({ npi, confirmedName, onConfirm }: NpiLookupProps): Re
       </InsetPanel>
     );
   }
-  if (lookup.isPending) return <Notice icon="search" message="Looking up this NPI…" />;
-  if (lookup.isError) {
+  if (lookupQuery.isPending) return <Notice icon="search" message="Looking up this NPI…" />;
+  if (lookupQuery.isError) {
     return (
       <Notice
         message="The lookup did not work. You can save without a match."
-        action={{ label: 'Try again', onPress: () => lookup.refetch() }}
+        action={{ label: 'Try again', onPress: () => lookupQuery.refetch() }}
       />
     );
   }

@@ -5,7 +5,6 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import type { Schemas } from '@/api/api-types';
 import { describeError } from '@/api/error-messages';
-import { throwAtField } from '@/features/auth/throw-at-field';
 import { useApiClient } from '@/session/useApiClient';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
@@ -13,10 +12,11 @@ import { CheckboxField } from '@/ui/form/CheckboxField';
 import { FieldGroup } from '@/ui/form/FieldGroup';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { TextField } from '@/ui/form/TextField';
+import { throwFieldError } from '@/ui/form/throw-field-error';
 
 import { parseNpi } from './npi';
 import { NpiLookup } from './NpiLookup';
-import { getRegistrationValues, registrationSchema } from './registration-schema';
+import { getRegistrationDefaults, registrationSchema } from './registration-schema';
 
 function describeSubscription(description: string, optedInAt: string | null | undefined): string {
   return optedInAt
@@ -34,7 +34,7 @@ export function RegistrationForm({
   const { site } = useSiteDirectory();
   const form = useForm({
     resolver: zodResolver(registrationSchema),
-    defaultValues: getRegistrationValues(
+    defaultValues: getRegistrationDefaults(
       registration ?? { name: displayName === email ? '' : displayName, organization: site?.name },
     ),
   });
@@ -44,7 +44,7 @@ export function RegistrationForm({
   const npi = parsedNpi.isValid ? parsedNpi.value : null;
 
   async function saveRegistration(body: Schemas['RegistrationRequest']): Promise<void> {
-    await api.put('/registration', { body }).catch(throwAtField);
+    await api.put('/registration', { body }).catch(throwFieldError);
   }
 
   return (

@@ -1,6 +1,6 @@
-import { getRegistrationValues, registrationSchema } from './registration-schema';
+import { getRegistrationDefaults, registrationSchema } from './registration-schema';
 
-const CONFIRMED_VALUES = getRegistrationValues({
+const CONFIRMED_VALUES = getRegistrationDefaults({
   name: 'Study Nurse',
   role: 'Research nurse',
   organization: 'Transplant Research Unit',
@@ -9,7 +9,7 @@ const CONFIRMED_VALUES = getRegistrationValues({
 });
 
 test('both opt-ins start off', () => {
-  expect(getRegistrationValues({})).toMatchObject({ newsletterOptIn: false, updatesOptIn: false });
+  expect(getRegistrationDefaults({})).toMatchObject({ newsletterOptIn: false, updatesOptIn: false });
 });
 
 test('a confirmed provider name is kept while the NPI is unchanged', () => {

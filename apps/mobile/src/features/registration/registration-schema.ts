@@ -22,9 +22,9 @@ export const registrationSchema = z
     providerName: confirmedMatch?.npi === fields.npi ? confirmedMatch.providerName : null,
   }));
 
-export type RegistrationValues = z.input<typeof registrationSchema>;
+export type RegistrationInput = z.input<typeof registrationSchema>;
 
-export function getRegistrationValues(registration: Partial<Schemas['Registration']>): RegistrationValues {
+export function getRegistrationDefaults(registration: Partial<Schemas['Registration']>): RegistrationInput {
   const {
     name = '',
     role = '',

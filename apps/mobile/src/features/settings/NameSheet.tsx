@@ -5,11 +5,11 @@ import { useForm } from 'react-hook-form';
 import type { Schemas } from '@/api/api-types';
 import { describeError } from '@/api/error-messages';
 import { profileSchema } from '@/features/auth/account-schemas';
-import { throwAtField } from '@/features/auth/throw-at-field';
 import { useApiClient } from '@/session/useApiClient';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import { FormSheet } from '@/ui/form/FormSheet';
 import { TextField } from '@/ui/form/TextField';
+import { throwFieldError } from '@/ui/form/throw-field-error';
 
 export function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
   const api = useApiClient();
@@ -17,7 +17,7 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
   const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: { displayName } });
 
   async function saveName(body: Schemas['ProfileUpdate']): Promise<void> {
-    await api.patch('/profile', { body }).catch(throwAtField);
+    await api.patch('/profile', { body }).catch(throwFieldError);
     await api.refreshSession();
   }
 

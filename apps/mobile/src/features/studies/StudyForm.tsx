@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { describeError } from '@/api/error-messages';
-import { throwAtField } from '@/features/auth/throw-at-field';
 import { useApiClient } from '@/session/useApiClient';
 import type { Study } from '@/sync/local-records';
 import { useSyncEngine } from '@/sync/useSyncEngine';
@@ -12,6 +11,7 @@ import { ChoiceField } from '@/ui/form/ChoiceField';
 import { FieldGroup } from '@/ui/form/FieldGroup';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { TextField } from '@/ui/form/TextField';
+import { throwFieldError } from '@/ui/form/throw-field-error';
 import { Notice } from '@/ui/Notice';
 
 import { ACUTE_CRITERIA_DESCRIPTIONS } from './acute-criteria';
@@ -41,7 +41,7 @@ export function StudyForm({ study }: { study?: Study }): ReactNode {
           body: buildStudyUpdate(shownValues, values),
         })
       : api.post('/studies', { body: values });
-    await request.catch(throwAtField);
+    await request.catch(throwFieldError);
     await engine.syncNow();
   }
 

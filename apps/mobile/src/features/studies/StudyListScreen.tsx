@@ -35,7 +35,7 @@ export function StudyListScreen(): ReactNode {
   const engine = useSyncEngine();
   if (studies.length === 0) return <MissingStudyScreen title="Studies" />;
 
-  const sortedStudies = [...studies].sort((a, b) => a.name.localeCompare(b.name));
+  const sortedStudies = [...studies].sort((left, right) => left.name.localeCompare(right.name));
   return (
     <DetailScreen title="Studies" subtitle={site?.name}>
       <ScreenScroll onRefresh={() => engine.syncNow()}>

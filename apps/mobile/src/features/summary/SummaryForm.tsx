@@ -23,8 +23,8 @@ import { SectionFields } from './SectionFields';
 import {
   buildMailDraft,
   createSummarySchema,
-  getDefaultValues,
-  type SummaryFormOutput,
+  getSummaryFormDefaults,
+  type SummaryFormValues,
 } from './summary-form';
 import { SummaryStatus } from './SummaryStatus';
 import { useHasMailAccount } from './useHasMailAccount';
@@ -41,7 +41,7 @@ export function SummaryForm({ patient, study }: { patient: Patient; study: Study
   const { state, shareDocument, mailDocument } = useDocumentExport();
   const form = useForm({
     resolver: zodResolver(createSummarySchema(useMrnCheck(patient))),
-    defaultValues: getDefaultValues(patient, getStudyCode(study)),
+    defaultValues: getSummaryFormDefaults(patient, getStudyCode(study)),
   });
   const { dirtyFields } = useFormState({ control: form.control });
   const hasTypedText = Boolean(dirtyFields.to || dirtyFields.cc || dirtyFields.subject);
@@ -56,7 +56,7 @@ export function SummaryForm({ patient, study }: { patient: Patient; study: Study
     if (await form.trigger('sections')) await shareDocument(createPdf);
   }
 
-  async function submitSummary(values: SummaryFormOutput): Promise<'keepOpen'> {
+  async function submitSummary(values: SummaryFormValues): Promise<'keepOpen'> {
     await (hasMailAccount ? mailDocument(createPdf, buildMailDraft(patient, values)) : sharePdf());
     return 'keepOpen';
   }

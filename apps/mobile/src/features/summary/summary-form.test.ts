@@ -2,10 +2,10 @@ import { checkMrn, collectErrors, MRN } from '@/features/drugs/course.fixtures';
 import { MRN_IN_TEXT_MESSAGE } from '@/features/records/free-text-schema';
 
 import { buildPatient } from '../../../../../dev/testing/patient-fixtures';
-import { buildMailDraft, createSummarySchema, getDefaultValues } from './summary-form';
+import { buildMailDraft, createSummarySchema, getSummaryFormDefaults } from './summary-form';
 
 const PATIENT = buildPatient();
-const DEFAULT_VALUES = getDefaultValues(PATIENT, 'BMT-2701');
+const DEFAULT_VALUES = getSummaryFormDefaults(PATIENT, 'BMT-2701');
 const schema = createSummarySchema(checkMrn);
 
 test('the subject refuses the MRN', async () => {

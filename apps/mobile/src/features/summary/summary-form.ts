@@ -12,20 +12,20 @@ import { SECTION_TITLES, SUMMARY_SECTIONS, type SummarySection } from './summary
 
 const SUBJECT_MAX_LENGTH = 200;
 
-export interface SummaryFormValues {
+export interface SummaryFormInput {
   to: string;
   cc: string;
   subject: string;
   sections: SummarySection[];
 }
 
-export interface SummaryFormOutput extends Pick<MailDraft, 'to' | 'cc' | 'subject'> {
+export interface SummaryFormValues extends Pick<MailDraft, 'to' | 'cc' | 'subject'> {
   sections: SummarySection[];
 }
 
-export type SummaryFormControl = Control<SummaryFormValues, unknown, SummaryFormOutput>;
+export type SummaryFormControl = Control<SummaryFormInput, unknown, SummaryFormValues>;
 
-export function createSummarySchema(mrnCheck: MrnCheck): z.ZodType<SummaryFormOutput, SummaryFormValues> {
+export function createSummarySchema(mrnCheck: MrnCheck): z.ZodType<SummaryFormValues, SummaryFormInput> {
   return z.object({
     to: recipientsSchema,
     cc: recipientsSchema,
@@ -39,7 +39,7 @@ export function createSummarySchema(mrnCheck: MrnCheck): z.ZodType<SummaryFormOu
 }
 
 /** Every section that works offline is chosen. */
-export function getDefaultValues(patient: Patient, studyCode: string): SummaryFormValues {
+export function getSummaryFormDefaults(patient: Patient, studyCode: string): SummaryFormInput {
   return {
     to: '',
     cc: '',
@@ -50,7 +50,7 @@ export function getDefaultValues(patient: Patient, studyCode: string): SummaryFo
 
 export function buildMailDraft(
   patient: Patient,
-  { to, cc, subject, sections }: SummaryFormOutput,
+  { to, cc, subject, sections }: SummaryFormValues,
 ): Omit<MailDraft, 'attachment'> {
   const contents = formatList(sections.map((section) => SECTION_TITLES[section]));
   return {

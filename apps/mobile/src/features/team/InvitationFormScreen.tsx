@@ -6,7 +6,6 @@ import { hasErrorCode } from '@/api/api-errors';
 import type { Schemas } from '@/api/api-types';
 import { describeError } from '@/api/error-messages';
 import { EmailField } from '@/features/auth/EmailField';
-import { throwAtField } from '@/features/auth/throw-at-field';
 import { NoPermissionScreen } from '@/features/settings/NoPermissionScreen';
 import { useApiClient } from '@/session/useApiClient';
 import { useCurrentMember } from '@/session/useCurrentMember';
@@ -14,6 +13,7 @@ import { DropdownField } from '@/ui/form/DropdownField';
 import { FieldGroup } from '@/ui/form/FieldGroup';
 import { FormError } from '@/ui/form/form-error';
 import { FormScreen } from '@/ui/form/FormScreen';
+import { throwFieldError } from '@/ui/form/throw-field-error';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { SectionHeader } from '@/ui/SectionHeader';
@@ -39,7 +39,7 @@ export function InvitationFormScreen(): ReactNode {
     try {
       await api.post('/team/invite', { body });
     } catch (error) {
-      if (!hasErrorCode(error, 'already_member')) throwAtField(error);
+      if (!hasErrorCode(error, 'already_member')) throwFieldError(error);
       throw new FormError(
         'This person is already in your team’s list. Change their role or reactivate them there.',
         'email',

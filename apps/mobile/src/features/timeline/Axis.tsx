@@ -6,7 +6,7 @@ import { Text } from '@/ui/Text';
 import { fonts, typography } from '@/ui/tokens';
 
 import { listAxisLabels } from './axis-labels';
-import { MAXIMUM_LABEL_SCALE, TRACK_INSET, useTrackMetrics } from './track-metrics';
+import { MAX_LABEL_SCALE, TRACK_INSET, useTrackMetrics } from './track-metrics';
 
 const LABEL_WIDTH = 72;
 
@@ -26,7 +26,7 @@ export function Axis({ timeline }: { timeline: Timeline }): ReactNode {
           <Text
             variant="caption"
             color={isToday ? 'primary' : 'textSecondary'}
-            maxFontSizeMultiplier={MAXIMUM_LABEL_SCALE}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
             style={isToday && styles.todayLabel}
           >
             {text}

@@ -7,18 +7,18 @@ import { Text } from '@/ui/Text';
 import { fonts, type SeverityColors, type Theme } from '@/ui/tokens';
 import { useTheme } from '@/ui/useTheme';
 
-import { MAXIMUM_LABEL_SCALE, TRACK_HEIGHT } from './track-metrics';
+import { MAX_LABEL_SCALE, TRACK_HEIGHT } from './track-metrics';
 
 const BAR_GAP = 1;
 /** A narrower bar would be all outline, so it is drawn solid. */
-const MINIMUM_OUTLINED_WIDTH = 8;
+const MIN_OUTLINED_WIDTH = 8;
 
 export function Bar({ bar: { period }, left, right, isLabelVisible }: BarLayout): ReactNode {
   const { stripe, fill, text } = getBarColors(useTheme(), period);
   const width = right - left;
   const zIndex = period.severity ?? 0;
 
-  if (width < MINIMUM_OUTLINED_WIDTH) {
+  if (width < MIN_OUTLINED_WIDTH) {
     return <View style={[styles.solidBar, { left, width, zIndex, backgroundColor: stripe }]} />;
   }
   return (
@@ -32,7 +32,7 @@ export function Bar({ bar: { period }, left, right, isLabelVisible }: BarLayout)
       {isLabelVisible && (
         <Text
           variant="caption"
-          maxFontSizeMultiplier={MAXIMUM_LABEL_SCALE}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
           style={{ fontFamily: fonts.mono, color: text }}
         >
           {period.label}

@@ -12,7 +12,7 @@ export function listAxisLabels(
   trackWidth: number,
   characterWidth: number,
 ): AxisLabel[] {
-  const overlaps = (first: AxisLabel, second: AxisLabel): boolean =>
+  const areOverlapping = (first: AxisLabel, second: AxisLabel): boolean =>
     Math.abs(first.center - second.center) <
     ((first.text.length + second.text.length) / 2 + 1) * characterWidth;
 
@@ -20,7 +20,7 @@ export function listAxisLabels(
     todayPosition === null ? [] : [{ text: 'Now', center: todayPosition * trackWidth, isToday: true }];
   for (const tick of ticks) {
     const label = { text: tick.label, center: tick.position * trackWidth, isToday: false };
-    if (!labels.some((otherLabel) => overlaps(label, otherLabel))) labels.push(label);
+    if (!labels.some((otherLabel) => areOverlapping(label, otherLabel))) labels.push(label);
   }
   return labels;
 }

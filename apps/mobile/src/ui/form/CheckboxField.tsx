@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { Checkbox } from '../Checkbox';
+import { Checkbox } from '@/ui/Checkbox';
+
 import { BoundField } from './BoundField';
 import type { FieldProps } from './form-props';
 

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Checkbox } from '../Checkbox';
-import type { Option } from '../option';
+import { Checkbox } from '@/ui/Checkbox';
+import type { Option } from '@/ui/option';
+
 import { BoundField } from './BoundField';
 import type { FieldProps } from './form-props';
 

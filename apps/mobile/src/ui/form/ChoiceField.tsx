@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { ChoiceChips } from '../ChoiceChips';
-import type { Option } from '../option';
+import { ChoiceChips } from '@/ui/ChoiceChips';
+import type { Option } from '@/ui/option';
+
 import { BoundField } from './BoundField';
 import type { FieldProps } from './form-props';
 

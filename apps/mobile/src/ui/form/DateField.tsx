@@ -2,7 +2,8 @@ import { formatDate } from '@graftline/clinical';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { useNow } from '../useNow';
+import { useNow } from '@/ui/useNow';
+
 import { DateSheet, type DateLimits } from './DateSheet';
 import { findRecentDayLabel } from './recent-days';
 import { SheetPickerField, type PickerFieldProps } from './SheetPickerField';

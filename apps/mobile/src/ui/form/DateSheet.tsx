@@ -2,9 +2,9 @@ import { formatDate, toCalendarDate } from '@graftline/clinical';
 import { useState, type ReactNode } from 'react';
 
 import { useDeviceServices } from '@/device/DeviceServicesContext';
+import { useNow } from '@/ui/useNow';
+import { useTheme } from '@/ui/useTheme';
 
-import { useNow } from '../useNow';
-import { useTheme } from '../useTheme';
 import { PickerSheet, type PickerBinding } from './PickerSheet';
 import { getDateDaysAgo, RECENT_DAYS } from './recent-days';
 

@@ -9,10 +9,10 @@ import {
 import { useState, type ReactNode } from 'react';
 
 import { useDeviceServices } from '@/device/DeviceServicesContext';
+import { InputBox } from '@/ui/InputBox';
+import { useNow } from '@/ui/useNow';
+import { useTheme } from '@/ui/useTheme';
 
-import { InputBox } from '../InputBox';
-import { useNow } from '../useNow';
-import { useTheme } from '../useTheme';
 import { FieldFrame } from './FieldFrame';
 import { PickerSheet, type PickerBinding } from './PickerSheet';
 

@@ -3,12 +3,13 @@ import type { FieldValues } from 'react-hook-form';
 import { Keyboard, View, type ViewProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
-import { Icon } from '../Icon';
-import type { Option } from '../option';
-import { Text } from '../Text';
-import { createThemedStyles } from '../themed-styles';
-import { radius, sizes, spacing } from '../tokens';
-import { useTheme } from '../useTheme';
+import { Icon } from '@/ui/Icon';
+import type { Option } from '@/ui/option';
+import { Text } from '@/ui/Text';
+import { createThemedStyles } from '@/ui/themed-styles';
+import { radius, sizes, spacing } from '@/ui/tokens';
+import { useTheme } from '@/ui/useTheme';
+
 import { BoundField } from './BoundField';
 import type { FieldProps } from './form-props';
 import { PickerButton } from './PickerButton';

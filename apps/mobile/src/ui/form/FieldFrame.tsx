@@ -1,8 +1,9 @@
 import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../Text';
-import { useAnnouncement } from '../useAnnouncement';
+import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/useAnnouncement';
+
 import { FormScopeContext } from './FormScope';
 
 interface FieldFrameProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '../Card';
-import { CardHeader } from '../CardHeader';
+import { Card } from '@/ui/Card';
+import { CardHeader } from '@/ui/CardHeader';
 
 export function FieldGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {
   return (

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+
 import { FieldGroup } from './FieldGroup';
 import type { FormProps } from './form-props';
 import { FormScopeContext } from './FormScope';

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 
-import { Button } from '../Button';
-import { ConfirmationHost } from '../ConfirmationHost';
-import { Notice } from '../Notice';
-import { SheetBody } from '../SheetBody';
-import { SheetModal } from '../SheetModal';
-import { useConfirm } from '../useConfirm';
-import { useIsKeyboardVisible } from '../useIsKeyboardVisible';
-import { useSheetPresentation } from '../useSheetPresentation';
+import { Button } from '@/ui/Button';
+import { ConfirmationHost } from '@/ui/ConfirmationHost';
+import { Notice } from '@/ui/Notice';
+import { SheetBody } from '@/ui/SheetBody';
+import { SheetModal } from '@/ui/SheetModal';
+import { useConfirm } from '@/ui/useConfirm';
+import { useIsKeyboardVisible } from '@/ui/useIsKeyboardVisible';
+import { useSheetPresentation } from '@/ui/useSheetPresentation';
+
 import { DISCARD_CONFIRMATION } from './discard-confirmation';
 import type { FormProps } from './form-props';
 import { FormScopeContext } from './FormScope';

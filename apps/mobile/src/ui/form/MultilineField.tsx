@@ -3,9 +3,10 @@ import { useContext, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { RevealInputContext } from '../InputScrollView';
-import { Text } from '../Text';
-import { spacing } from '../tokens';
+import { RevealInputContext } from '@/ui/InputScrollView';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
 import { TextField, type TextFieldProps } from './TextField';
 
 interface MultilineFieldProps<Values extends FieldValues, Output> extends TextFieldProps<Values, Output> {

@@ -2,7 +2,8 @@ import { useContext, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { Text } from '../Text';
+import { Text } from '@/ui/Text';
+
 import { FormScopeContext } from './FormScope';
 import { TextField, type TextFieldProps } from './TextField';
 

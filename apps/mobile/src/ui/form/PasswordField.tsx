@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { InputButton } from '../InputButton';
+import { InputButton } from '@/ui/InputButton';
+
 import { TextField, type TextFieldProps } from './TextField';
 
 interface PasswordFieldProps<Values extends FieldValues, Output> extends TextFieldProps<Values, Output> {

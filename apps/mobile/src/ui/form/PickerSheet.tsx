@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../Button';
-import { Chip } from '../Chip';
-import { Row } from '../Row';
-import { SheetBody } from '../SheetBody';
-import { SheetModal } from '../SheetModal';
-import { useSheetPresentation } from '../useSheetPresentation';
+import { Button } from '@/ui/Button';
+import { Chip } from '@/ui/Chip';
+import { Row } from '@/ui/Row';
+import { SheetBody } from '@/ui/SheetBody';
+import { SheetModal } from '@/ui/SheetModal';
+import { useSheetPresentation } from '@/ui/useSheetPresentation';
 
 /** What a field passes to the sheet that picks its value. */
 export interface PickerBinding {

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import type { IconName } from '../icons';
+import type { IconName } from '@/ui/icons';
+
 import { BoundField } from './BoundField';
 import type { FieldProps } from './form-props';
 import { PickerButton, type PickerVariant } from './PickerButton';

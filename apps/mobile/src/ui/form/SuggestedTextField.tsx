@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { ChoiceChips } from '../ChoiceChips';
-import { Column } from '../Column';
-import { Text } from '../Text';
+import { ChoiceChips } from '@/ui/ChoiceChips';
+import { Column } from '@/ui/Column';
+import { Text } from '@/ui/Text';
+
 import { TextField, type TextFieldProps } from './TextField';
 
 interface SuggestedTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps<Values, Output> {

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import type { IconName } from '../icons';
-import { SwitchRow } from '../SwitchRow';
+import type { IconName } from '@/ui/icons';
+import { SwitchRow } from '@/ui/SwitchRow';
+
 import { BoundField } from './BoundField';
 import type { FieldProps } from './form-props';
 

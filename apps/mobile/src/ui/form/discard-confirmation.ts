@@ -1,4 +1,4 @@
-import type { Confirmation } from '../useConfirm';
+import type { Confirmation } from '@/ui/useConfirm';
 
 export const DISCARD_CONFIRMATION: Confirmation = {
   title: 'Discard changes?',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
-import type { IconName } from '../icons';
+import type { IconName } from '@/ui/icons';
 
 export interface FormProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
@@ -11,7 +11,7 @@ export interface FormProps<Values extends FieldValues, Output> {
   submitIcon?: IconName;
   /** Shown in a toast after the save, with haptic feedback. */
   successMessage?: string;
-  /** The place to navigate: the form no longer asks about discarding its input. */
+  /** Called once the form no longer asks about discarding its input, so it may navigate. */
   onSaved?: () => void;
   /** Turns an error of `onSubmit`, other than a `FormError`, into the user's words. */
   getErrorMessage?: (error: unknown) => string;

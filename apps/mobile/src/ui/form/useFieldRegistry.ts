@@ -1,8 +1,9 @@
 import { useCallback, useRef } from 'react';
 import type { View } from 'react-native';
 
-import type { ScrollRefs } from '../InputScrollView';
-import { useIsReduceMotionEnabled } from '../useIsReduceMotionEnabled';
+import type { ScrollRefs } from '@/ui/InputScrollView';
+import { useIsReduceMotionEnabled } from '@/ui/useIsReduceMotionEnabled';
+
 import type { FormScope } from './FormScope';
 
 interface FieldRegistry {

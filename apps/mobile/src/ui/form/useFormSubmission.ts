@@ -3,10 +3,10 @@ import { get, type FieldErrors, type FieldPath, type FieldValues } from 'react-h
 import { Keyboard } from 'react-native';
 
 import { useDeviceServices } from '@/device/DeviceServicesContext';
+import { useScrollRefs, type ScrollRefs } from '@/ui/InputScrollView';
+import { useAnnouncement } from '@/ui/useAnnouncement';
+import { useToast } from '@/ui/useToast';
 
-import { useScrollRefs, type ScrollRefs } from '../InputScrollView';
-import { useAnnouncement } from '../useAnnouncement';
-import { useToast } from '../useToast';
 import { findErrorMessage } from './find-error-message';
 import { FormError } from './form-error';
 import type { FormProps } from './form-props';

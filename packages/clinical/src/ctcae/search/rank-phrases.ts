@@ -107,7 +107,7 @@ export function rankPhrases(index: SearchIndex, queryWords: QueryWord[]): Phrase
     const score = scoreCandidate(candidate, queryWords.length);
     if (score > (bestByTerm.get(phrase.term)?.score ?? 0)) bestByTerm.set(phrase.term, { phrase, score });
   }
-  const ranked = [...bestByTerm.values()].sort((first, second) => second.score - first.score);
-  const minScore = (ranked[0]?.score ?? 0) * MIN_SHARE_OF_BEST_SCORE;
-  return ranked.filter(({ score }) => score >= minScore).map(({ phrase }) => phrase);
+  const rankedPhrases = [...bestByTerm.values()].sort((first, second) => second.score - first.score);
+  const minScore = (rankedPhrases[0]?.score ?? 0) * MIN_SHARE_OF_BEST_SCORE;
+  return rankedPhrases.filter(({ score }) => score >= minScore).map(({ phrase }) => phrase);
 }

@@ -1,5 +1,8 @@
 import { type ReactNode } from 'react';
 
+import { getLatestEntry } from '@/features/drugs/course-entries';
+import { CourseLoader } from '@/features/drugs/CourseLoader';
+import { type LocalCourse } from '@/features/drugs/useCourses';
 import { ChartLoader } from '@/features/records/ChartLoader';
 import { RecordDetailScreen } from '@/features/records/RecordDetailScreen';
 import { type StrikeTarget } from '@/features/records/strike-target';
@@ -8,9 +11,6 @@ import { type PatientChart } from '@/sync/local-records';
 import { ListGroup } from '@/ui/ListGroup';
 import { SectionHeader } from '@/ui/SectionHeader';
 
-import { getLatestEntry } from '../course-entries';
-import { CourseLoader } from '../CourseLoader';
-import { type LocalCourse } from '../useCourses';
 import { CourseSummaryCard } from './CourseSummaryCard';
 import { DoseEntryRow } from './DoseEntryRow';
 

@@ -1,17 +1,16 @@
 import { capitalizeFirstLetter, formatDate } from '@graftline/clinical';
 import { type ReactNode, useState } from 'react';
 
+import { CourseActions } from '@/features/drugs/CourseActions';
+import { CourseHeading } from '@/features/drugs/CourseHeading';
+import { StopSheet } from '@/features/drugs/forms/StopSheet';
+import { StepChart } from '@/features/drugs/StepChart';
+import { type LocalCourse } from '@/features/drugs/useCourses';
 import { type Patient } from '@/sync/local-records';
 import { Card } from '@/ui/Card';
 import { LabelledValue } from '@/ui/LabelledValue';
 import { Row } from '@/ui/Row';
 import { spacing } from '@/ui/tokens';
-
-import { CourseActions } from '../CourseActions';
-import { CourseHeading } from '../CourseHeading';
-import { StopSheet } from '../forms/StopSheet';
-import { StepChart } from '../StepChart';
-import { type LocalCourse } from '../useCourses';
 
 interface CourseSummaryCardProps {
   patient: Patient;

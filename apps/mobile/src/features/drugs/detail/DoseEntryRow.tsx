@@ -2,6 +2,7 @@ import { describeDosePeriod, type DosePeriod, formatDate, formatDose } from '@gr
 import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatAdministration } from '@/features/drugs/course-text';
 import { StrikableRow } from '@/features/records/StrikableRow';
 import { useStrikeDescription } from '@/features/records/useStrikeDescription';
 import { type DrugCourse, type Patient } from '@/sync/local-records';
@@ -10,8 +11,6 @@ import { Badge } from '@/ui/Badge';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
-
-import { formatAdministration } from '../course-text';
 
 interface DoseEntryRowProps {
   patient: Patient;

@@ -3,6 +3,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
+import { CourseHeading } from '@/features/drugs/CourseHeading';
+import { CourseLoader } from '@/features/drugs/CourseLoader';
+import { type LocalCourse } from '@/features/drugs/useCourses';
 import { ChartFormLoader } from '@/features/records/ChartFormLoader';
 import { ChartFormScreen } from '@/features/records/ChartFormScreen';
 import { useMrnCheck } from '@/features/records/useMrnCheck';
@@ -16,9 +19,6 @@ import { ListGroup } from '@/ui/ListGroup';
 import { Notice } from '@/ui/Notice';
 import { useConfirm } from '@/ui/useConfirm';
 
-import { CourseHeading } from '../CourseHeading';
-import { CourseLoader } from '../CourseLoader';
-import { type LocalCourse } from '../useCourses';
 import {
   buildDoseChangeEdits,
   createDoseChangeSchema,

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
+import { useCourses } from '@/features/drugs/useCourses';
 import { ChartFormLoader } from '@/features/records/ChartFormLoader';
 import { ChartFormScreen } from '@/features/records/ChartFormScreen';
 import { useMrnCheck } from '@/features/records/useMrnCheck';
@@ -13,7 +14,6 @@ import { FieldGroup } from '@/ui/form/FieldGroup';
 import { ListGroup } from '@/ui/ListGroup';
 import { useConfirm } from '@/ui/useConfirm';
 
-import { useCourses } from '../useCourses';
 import { CoursePanel } from './CoursePanel';
 import { DoseFields } from './DoseFields';
 import { DrugNameField } from './DrugNameField';

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { type LocalCourse } from '@/features/drugs/useCourses';
 import { ChartFormSheet } from '@/features/records/ChartFormSheet';
 import { formatPatientLabel } from '@/features/records/patient-label';
 import { useMrnCheck } from '@/features/records/useMrnCheck';
@@ -10,7 +11,6 @@ import { type Patient } from '@/sync/local-records';
 import { DateField } from '@/ui/form/DateField';
 import { TextField } from '@/ui/form/TextField';
 
-import { type LocalCourse } from '../useCourses';
 import { CoursePanel } from './CoursePanel';
 import { buildStopEdits, createStopSchema } from './stop-form';
 

@@ -1,5 +1,6 @@
-import { buildCourse, buildEntry, checkMrn, collectErrors, TODAY } from '../course.fixtures';
-import { type LocalCourse } from '../useCourses';
+import { buildCourse, buildEntry, checkMrn, collectErrors, TODAY } from '@/features/drugs/course.fixtures';
+import { type LocalCourse } from '@/features/drugs/useCourses';
+
 import {
   buildDoseChangeEdits,
   createDoseChangeSchema,

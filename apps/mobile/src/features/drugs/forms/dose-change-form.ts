@@ -1,12 +1,12 @@
 import { type CalendarDate, DRUG_FREQUENCIES, formatDate, takesEffect } from '@graftline/clinical';
 import { z } from 'zod';
 
+import { getLatestEntry } from '@/features/drugs/course-entries';
+import { type LocalCourse } from '@/features/drugs/useCourses';
 import { createFreeTextSchema, type MrnCheck, REASON_MAX_LENGTH } from '@/features/records/free-text-schema';
 import { buildDoseChangeEdit, type Edit } from '@/sync/edits';
 import { type DrugCourse } from '@/sync/local-records';
 
-import { getLatestEntry } from '../course-entries';
-import { type LocalCourse } from '../useCourses';
 import { createDoseShape, type DoseInput, type DoseValues, OTHER_FREQUENCY } from './dose-fields';
 
 export type DoseChangeInput = DoseInput & { reason: string };

@@ -1,6 +1,13 @@
+import {
+  buildCourse,
+  buildEntry,
+  checkMrn,
+  collectErrors,
+  MRN,
+  TODAY,
+} from '@/features/drugs/course.fixtures';
 import { MRN_IN_TEXT_MESSAGE } from '@/features/records/free-text-schema';
 
-import { buildCourse, buildEntry, checkMrn, collectErrors, MRN, TODAY } from '../course.fixtures';
 import {
   createNewCourseSchema,
   findOverlappingCourse,

@@ -1,10 +1,10 @@
 import { type CalendarDate, isSameDrugName, SINGLE_DOSE_FREQUENCY } from '@graftline/clinical';
 import { z } from 'zod';
 
+import { type LocalCourse } from '@/features/drugs/useCourses';
 import { createRequiredTextSchema, type MrnCheck } from '@/features/records/free-text-schema';
 import { buildCreateEdit, type Edit } from '@/sync/edits';
 
-import { type LocalCourse } from '../useCourses';
 import { createDoseShape, type DoseInput, type DoseValues } from './dose-fields';
 import { describeEarlyStop } from './stop-form';
 

@@ -1,4 +1,5 @@
-import { buildCourse, buildEntry, checkMrn, collectErrors, TODAY } from '../course.fixtures';
+import { buildCourse, buildEntry, checkMrn, collectErrors, TODAY } from '@/features/drugs/course.fixtures';
+
 import { buildStopEdits, createStopSchema } from './stop-form';
 
 const schema = createStopSchema(

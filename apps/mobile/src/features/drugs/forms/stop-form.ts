@@ -1,11 +1,11 @@
 import { type CalendarDate, formatDate } from '@graftline/clinical';
 import { z } from 'zod';
 
+import { getLatestEntry } from '@/features/drugs/course-entries';
+import { type LocalCourse } from '@/features/drugs/useCourses';
 import { createFreeTextSchema, type MrnCheck, REASON_MAX_LENGTH } from '@/features/records/free-text-schema';
 import { buildUpdateEdits, type Edit } from '@/sync/edits';
 
-import { getLatestEntry } from '../course-entries';
-import { type LocalCourse } from '../useCourses';
 import { createChoiceSchema } from './dose-fields';
 
 interface StopInput {

@@ -1,11 +1,11 @@
-import { type ReactElement } from 'react';
+import { type ReactNode } from 'react';
 
+import { AssessmentDetail } from '@/features/gvhd/AssessmentDetail';
 import { ChartLoader } from '@/features/records/ChartLoader';
 
-import { AssessmentDetail } from '../AssessmentDetail';
 import { ACUTE_TITLE, buildAcuteView } from './acute-view';
 
-export function AcuteDetailScreen(): ReactElement {
+export function AcuteDetailScreen(): ReactNode {
   return (
     <ChartLoader title={ACUTE_TITLE}>
       {(chart) => (

@@ -1,8 +1,10 @@
 import { type AcuteCriteria, describeUnassessedAcuteOrgans } from '@graftline/clinical';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement } from 'react';
+import { type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { findPreviousAssessment } from '@/features/gvhd/find-previous-assessment';
+import { usePartialConfirmation } from '@/features/gvhd/usePartialConfirmation';
 import { ChartFormScreen } from '@/features/records/ChartFormScreen';
 import { useRecordId } from '@/features/records/useRecordId';
 import { buildCreateEdit } from '@/sync/edits';
@@ -11,10 +13,8 @@ import { DateField } from '@/ui/form/DateField';
 import { ResultBanner } from '@/ui/ResultBanner';
 import { useConfirm } from '@/ui/useConfirm';
 
-import { findPreviousAssessment } from '../find-previous-assessment';
-import { usePartialConfirmation } from '../usePartialConfirmation';
 import { buildLiveAcuteBanner } from './acute-banner';
-import { acuteFormSchema, type AcuteFormValues, createBlankAcuteForm } from './acute-form-schema';
+import { acuteFormSchema, type AcuteFormValues, getAcuteFormDefaults } from './acute-form-schema';
 import { ACUTE_TITLE } from './acute-view';
 import { buildAcuteFields } from './build-acute-fields';
 import { GiCard } from './GiCard';
@@ -26,13 +26,13 @@ interface AcuteFormProps {
   criteria: AcuteCriteria;
 }
 
-export function AcuteForm({ chart: { patient, acuteAssessments }, criteria }: AcuteFormProps): ReactElement {
+export function AcuteForm({ chart: { patient, acuteAssessments }, criteria }: AcuteFormProps): ReactNode {
   const recordId = useRecordId();
   const confirm = useConfirm();
   const confirmPartial = usePartialConfirmation();
   const form = useForm({
     resolver: zodResolver(acuteFormSchema),
-    defaultValues: createBlankAcuteForm(new Date()),
+    defaultValues: getAcuteFormDefaults(new Date()),
     mode: 'onChange',
   });
   const { control } = form;

@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import { type ReactNode } from 'react';
 
 import { ChartFormLoader } from '@/features/records/ChartFormLoader';
 import { useStudy } from '@/features/records/useStudy';
@@ -9,12 +9,12 @@ import { EmptyState } from '@/ui/EmptyState';
 import { ACUTE_TITLE } from './acute-view';
 import { AcuteForm } from './AcuteForm';
 
-export function AcuteFormScreen(): ReactElement {
+export function AcuteFormScreen(): ReactNode {
   return <ChartFormLoader title={ACUTE_TITLE}>{(chart) => <CriteriaLoader chart={chart} />}</ChartFormLoader>;
 }
 
 /** A patient can arrive before their study, and assuming Seattle would grade a MAGIC study wrongly. */
-function CriteriaLoader({ chart }: { chart: PatientChart }): ReactElement {
+function CriteriaLoader({ chart }: { chart: PatientChart }): ReactNode {
   const study = useStudy(chart.patient);
   if (study !== undefined) return <AcuteForm chart={chart} criteria={study.acuteCriteria} />;
 

@@ -1,5 +1,5 @@
 import { type AcuteCriteria, type AcuteOrgan, getAcuteOrganStage, gradeAcuteGvhd } from '@graftline/clinical';
-import { type ReactElement, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,7 @@ export interface AcuteCardProps {
 interface AcuteOrganCardProps extends Omit<AcuteCardProps, 'control'> {
   organ: AcuteOrgan;
   title: string;
-  action?: ReactElement;
+  action?: ReactNode;
   children: ReactNode;
 }
 
@@ -32,7 +32,7 @@ export function AcuteOrganCard({
   criteria,
   action,
   children,
-}: AcuteOrganCardProps): ReactElement {
+}: AcuteOrganCardProps): ReactNode {
   const findings = acuteOrganSchemas[organ].safeParse(input);
   const stage = findings.success
     ? getAcuteOrganStage(gradeAcuteGvhd({ ...findings.data, criteria }), organ)

@@ -1,5 +1,5 @@
 import { BODY_REGIONS, type RashExtent, type RashExtentByRegion, sumRashArea } from '@graftline/clinical';
-import { type ReactElement } from 'react';
+import { type ReactNode } from 'react';
 
 import { CardHeader } from '@/ui/CardHeader';
 import { ChoiceChips } from '@/ui/ChoiceChips';
@@ -22,7 +22,7 @@ const EXTENT_OPTIONS: Option<RashExtent>[] = [
   { value: 'whole', label: 'Whole' },
 ];
 
-export function BodyRegionSheet({ extents, onChange, onApply, onClose }: BodyRegionSheetProps): ReactElement {
+export function BodyRegionSheet({ extents, onChange, onApply, onClose }: BodyRegionSheetProps): ReactNode {
   const { exactBsaPct, skinBsaPct } = sumRashArea(extents);
 
   return (

@@ -1,5 +1,5 @@
 import { ACUTE_FINDING_DEFINITIONS, ACUTE_FINDING_LABELS, type AcuteFinding } from '@graftline/clinical';
-import { type ReactElement } from 'react';
+import { type ReactNode } from 'react';
 
 import { CheckboxField } from '@/ui/form/CheckboxField';
 
@@ -9,7 +9,7 @@ interface FindingCheckboxProps extends Omit<AcuteCardProps, 'input'> {
   name: AcuteFinding;
 }
 
-export function FindingCheckbox({ control, criteria, name }: FindingCheckboxProps): ReactElement {
+export function FindingCheckbox({ control, criteria, name }: FindingCheckboxProps): ReactNode {
   return (
     <CheckboxField
       control={control}

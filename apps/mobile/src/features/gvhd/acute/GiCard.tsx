@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/ui/Button';
 import { NumberField } from '@/ui/form/NumberField';
@@ -11,7 +11,7 @@ interface GiCardProps extends AcuteCardProps {
   previousWeightKg: number | null;
 }
 
-export function GiCard({ control, input, criteria, previousWeightKg }: GiCardProps): ReactElement {
+export function GiCard({ control, input, criteria, previousWeightKg }: GiCardProps): ReactNode {
   // Hidden until asked for: an adult's weight entered here would change the thresholds.
   const [isWeightShown, setIsWeightShown] = useState(previousWeightKg !== null);
   const weightReminder =

@@ -1,10 +1,10 @@
-import { type ReactElement } from 'react';
+import { type ReactNode } from 'react';
 
 import { NumberField } from '@/ui/form/NumberField';
 
 import { type AcuteCardProps, AcuteOrganCard } from './AcuteOrganCard';
 
-export function LiverCard({ control, input, criteria }: AcuteCardProps): ReactElement {
+export function LiverCard({ control, input, criteria }: AcuteCardProps): ReactNode {
   return (
     <AcuteOrganCard organ="liver" title="Liver" input={input} criteria={criteria}>
       <NumberField

@@ -1,5 +1,5 @@
 import { type RashExtentByRegion } from '@graftline/clinical';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/ui/Button';
 import { NumberField } from '@/ui/form/NumberField';
@@ -12,7 +12,7 @@ interface SkinCardProps extends AcuteCardProps {
   onEstimate: (skinBsaPct: number) => void;
 }
 
-export function SkinCard({ control, input, criteria, onEstimate }: SkinCardProps): ReactElement {
+export function SkinCard({ control, input, criteria, onEstimate }: SkinCardProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [extents, setExtents] = useState<RashExtentByRegion>({});
 

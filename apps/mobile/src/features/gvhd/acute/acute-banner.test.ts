@@ -1,7 +1,7 @@
 import { buildLiveAcuteBanner } from './acute-banner';
-import { createBlankAcuteForm } from './acute-form-schema';
+import { getAcuteFormDefaults } from './acute-form-schema';
 
-const BLANK_FORM = createBlankAcuteForm(new Date());
+const BLANK_FORM = getAcuteFormDefaults(new Date());
 
 test('an empty form has no grade', () => {
   expect(buildLiveAcuteBanner(BLANK_FORM, 'seattle')).toMatchObject({ result: 'No grade', severity: null });

@@ -11,7 +11,8 @@ import {
   gradeAcuteGvhd,
 } from '@graftline/clinical';
 
-import { type BannerContent } from '../banner-content';
+import { type BannerContent } from '@/features/gvhd/banner-content';
+
 import { acuteFindingsSchema, type AcuteFormInput, acuteOrganSchemas } from './acute-form-schema';
 
 export function buildAcuteBanner(

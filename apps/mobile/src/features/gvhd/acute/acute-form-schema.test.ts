@@ -1,10 +1,10 @@
-import { acuteFormSchema, type AcuteFormInput, createBlankAcuteForm } from './acute-form-schema';
+import { acuteFormSchema, type AcuteFormInput, getAcuteFormDefaults } from './acute-form-schema';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 9, 23, 59) }));
 afterEach(() => jest.useRealTimers());
 
 function parseForm(changes: Partial<AcuteFormInput>) {
-  return acuteFormSchema.safeParse({ ...createBlankAcuteForm(new Date()), ...changes });
+  return acuteFormSchema.safeParse({ ...getAcuteFormDefaults(new Date()), ...changes });
 }
 
 test('bilirubin typed as 1,6 is 1.6', () => {
@@ -36,7 +36,7 @@ test.each([
 });
 
 test('a form left open past midnight accepts the new day', () => {
-  const input = { ...createBlankAcuteForm(new Date()), date: '2027-01-10' };
+  const input = { ...getAcuteFormDefaults(new Date()), date: '2027-01-10' };
 
   jest.advanceTimersByTime(60_000);
 

@@ -32,7 +32,7 @@ export const acuteFormSchema = acuteFindingsSchema.extend({ date: pastDateSchema
 export type AcuteFormInput = z.input<typeof acuteFormSchema>;
 export type AcuteFormValues = z.output<typeof acuteFormSchema>;
 
-export function createBlankAcuteForm(now: Date): AcuteFormInput {
+export function getAcuteFormDefaults(now: Date): AcuteFormInput {
   return {
     date: toCalendarDate(now),
     skinBsaPct: '',

@@ -9,9 +9,9 @@ import {
   listAcuteFindings,
 } from '@graftline/clinical';
 
+import { type AssessmentView, NOT_ASSESSED_LABEL } from '@/features/gvhd/assessment-view';
 import { type AcuteAssessment } from '@/sync/local-records';
 
-import { type AssessmentView, NOT_ASSESSED_LABEL } from '../assessment-view';
 import { buildAcuteBanner } from './acute-banner';
 
 export const ACUTE_TITLE = 'Acute GVHD';

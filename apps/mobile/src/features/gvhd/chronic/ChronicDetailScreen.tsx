@@ -1,11 +1,11 @@
-import { type ReactElement } from 'react';
+import { type ReactNode } from 'react';
 
+import { AssessmentDetail } from '@/features/gvhd/AssessmentDetail';
 import { ChartLoader } from '@/features/records/ChartLoader';
 
-import { AssessmentDetail } from '../AssessmentDetail';
 import { CHRONIC_TITLE, buildChronicView } from './chronic-view';
 
-export function ChronicDetailScreen(): ReactElement {
+export function ChronicDetailScreen(): ReactNode {
   return (
     <ChartLoader title={CHRONIC_TITLE}>
       {(chart) => (

@@ -5,9 +5,12 @@ import {
   listUnassessedChronicOrgans,
 } from '@graftline/clinical';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { findPreviousAssessment } from '@/features/gvhd/find-previous-assessment';
+import { OrganRow } from '@/features/gvhd/OrganRow';
+import { usePartialConfirmation } from '@/features/gvhd/usePartialConfirmation';
 import { ChartFormLoader } from '@/features/records/ChartFormLoader';
 import { ChartFormScreen } from '@/features/records/ChartFormScreen';
 import { useRecordId } from '@/features/records/useRecordId';
@@ -18,26 +21,23 @@ import { Icon } from '@/ui/Icon';
 import { ListGroup } from '@/ui/ListGroup';
 import { ResultBanner } from '@/ui/ResultBanner';
 
-import { findPreviousAssessment } from '../find-previous-assessment';
-import { OrganRow } from '../OrganRow';
-import { usePartialConfirmation } from '../usePartialConfirmation';
 import { buildChronicFields } from './build-chronic-fields';
 import { buildLiveChronicBanner } from './chronic-banner';
-import { chronicFormSchema, createBlankChronicForm, parseLiveFindings } from './chronic-form-schema';
+import { chronicFormSchema, getChronicFormDefaults, parseLiveFindings } from './chronic-form-schema';
 import { buildChronicOrganView, CHRONIC_TITLE } from './chronic-view';
 import { ChronicOrganCard } from './ChronicOrganCard';
 
-export function ChronicFormScreen(): ReactElement {
+export function ChronicFormScreen(): ReactNode {
   return <ChartFormLoader title={CHRONIC_TITLE}>{(chart) => <ChronicForm chart={chart} />}</ChartFormLoader>;
 }
 
-function ChronicForm({ chart: { patient, chronicAssessments } }: { chart: PatientChart }): ReactElement {
+function ChronicForm({ chart: { patient, chronicAssessments } }: { chart: PatientChart }): ReactNode {
   const recordId = useRecordId();
   const [collapsedOrgans, setCollapsedOrgans] = useState<readonly ChronicOrgan[]>([]);
   const confirmPartial = usePartialConfirmation();
   const form = useForm({
     resolver: zodResolver(chronicFormSchema),
-    defaultValues: createBlankChronicForm(new Date()),
+    defaultValues: getChronicFormDefaults(new Date()),
     mode: 'onChange',
   });
   const input = useWatch({ control: form.control, compute: (values) => values });

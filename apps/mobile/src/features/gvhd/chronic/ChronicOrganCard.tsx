@@ -6,7 +6,7 @@ import {
   getChronicCriteria,
   getFev1Score,
 } from '@graftline/clinical';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 
 import { Button } from '@/ui/Button';
@@ -45,7 +45,7 @@ export function ChronicOrganCard({
   findings,
   previousScore,
   onCollapse,
-}: ChronicOrganCardProps): ReactElement {
+}: ChronicOrganCardProps): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: `scores.${organ}` });
   const { scores, fev1Pct, nonGvhdOrgans } = findings;
   const label = CHRONIC_ORGAN_LABELS[organ];

@@ -7,7 +7,8 @@ import {
   scoreChronicGvhd,
 } from '@graftline/clinical';
 
-import { type BannerContent } from '../banner-content';
+import { type BannerContent } from '@/features/gvhd/banner-content';
+
 import { type LiveChronicFindings } from './chronic-form-schema';
 
 const LABEL = 'Global severity · NIH consensus';

@@ -1,7 +1,7 @@
-import { chronicFormSchema, createBlankChronicForm } from './chronic-form-schema';
+import { chronicFormSchema, getChronicFormDefaults } from './chronic-form-schema';
 
 const BEFORE_MIDNIGHT = new Date(2027, 0, 9, 23, 59);
-const BLANK_FORM = createBlankChronicForm(BEFORE_MIDNIGHT);
+const BLANK_FORM = getChronicFormDefaults(BEFORE_MIDNIGHT);
 
 beforeEach(() => jest.useFakeTimers({ now: BEFORE_MIDNIGHT }));
 afterEach(() => jest.useRealTimers());

@@ -43,7 +43,7 @@ export function parseLiveFindings({ scores, fev1Pct, nonGvhdOrgans }: ChronicFor
   return applyFev1Band({ scores, nonGvhdOrgans, fev1Pct: fev1.data ?? null, isFev1Invalid: !fev1.success });
 }
 
-export function createBlankChronicForm(now: Date): ChronicFormInput {
+export function getChronicFormDefaults(now: Date): ChronicFormInput {
   return {
     date: toCalendarDate(now),
     scores: {

@@ -10,9 +10,9 @@ import {
   isPartialChronicAssessment,
 } from '@graftline/clinical';
 
+import { type AssessmentView, NOT_ASSESSED_LABEL, type OrganView } from '@/features/gvhd/assessment-view';
 import { type ChronicAssessment } from '@/sync/local-records';
 
-import { type AssessmentView, NOT_ASSESSED_LABEL, type OrganView } from '../assessment-view';
 import { buildChronicBanner } from './chronic-banner';
 
 export const CHRONIC_TITLE = 'Chronic GVHD';

@@ -1,11 +1,11 @@
 import { type CalendarDate } from '@graftline/clinical';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { type AssessmentView } from '@/features/gvhd/assessment-view';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 
-import { type AssessmentView } from '../assessment-view';
 import { GridRowLabels } from './GridRowLabels';
 import { VisitColumn } from './VisitColumn';
 
@@ -15,11 +15,11 @@ interface AssessmentGridProps {
   transplantDate: CalendarDate | null;
 }
 
-const MINIMUM_COLUMN_WIDTH = 50;
+const MIN_COLUMN_WIDTH = 50;
 
 /** Organ by visit. The list is inverted, so it opens on the latest visit and renders earlier ones on demand. */
-export function AssessmentGrid({ views, transplantDate }: AssessmentGridProps): ReactElement {
-  const minimumColumnWidth = MINIMUM_COLUMN_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
+export function AssessmentGrid({ views, transplantDate }: AssessmentGridProps): ReactNode {
+  const minimumColumnWidth = MIN_COLUMN_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
   const [listWidth, setListWidth] = useState<number | null>(null);
   const visibleCount =
     listWidth === null ? views.length : Math.max(Math.floor(listWidth / minimumColumnWidth), 1);

@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Severity, useSeverityColors } from '@/ui/severity';
@@ -13,7 +13,7 @@ interface GridCellProps {
   variant: 'control' | 'number';
 }
 
-export function GridCell({ label, accessibleName, severity, height, variant }: GridCellProps): ReactElement {
+export function GridCell({ label, accessibleName, severity, height, variant }: GridCellProps): ReactNode {
   const { fill, text } = useSeverityColors(severity);
   return (
     <View role="img" aria-label={accessibleName} style={[styles.cell, { height, backgroundColor: fill }]}>

@@ -1,10 +1,10 @@
-import { type ReactElement } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { type OrganView } from '@/features/gvhd/assessment-view';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
-import { type OrganView } from '../assessment-view';
 import { GRID_GAP, useGridRowHeights } from './useGridRowHeights';
 
 interface GridRowLabelsProps {
@@ -13,7 +13,7 @@ interface GridRowLabelsProps {
 }
 
 /** Hidden from screen readers, because each visit's own label names its organs. */
-export function GridRowLabels({ heading, organs }: GridRowLabelsProps): ReactElement {
+export function GridRowLabels({ heading, organs }: GridRowLabelsProps): ReactNode {
   const heights = useGridRowHeights();
   return (
     <View aria-hidden style={{ gap: GRID_GAP, paddingRight: spacing.sm }}>

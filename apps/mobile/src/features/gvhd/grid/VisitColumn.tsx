@@ -5,14 +5,14 @@ import {
   formatSignedDay,
   getTransplantDay,
 } from '@graftline/clinical';
-import { type ReactElement } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { type AssessmentView, describeResult, getOrganTile } from '@/features/gvhd/assessment-view';
+import { openAssessment } from '@/features/gvhd/open-assessment';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
 
-import { type AssessmentView, describeResult, getOrganTile } from '../assessment-view';
-import { openAssessment } from '../open-assessment';
 import { GridCell } from './GridCell';
 import { GRID_GAP, useGridRowHeights } from './useGridRowHeights';
 
@@ -22,7 +22,7 @@ interface VisitColumnProps {
   width: number;
 }
 
-export function VisitColumn({ view, transplantDate, width }: VisitColumnProps): ReactElement {
+export function VisitColumn({ view, transplantDate, width }: VisitColumnProps): ReactNode {
   const heights = useGridRowHeights();
   const { date } = view.record;
   const year = date.slice(0, 4);

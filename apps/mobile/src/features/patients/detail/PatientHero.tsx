@@ -2,14 +2,13 @@ import { formatDate, formatSignedDay, getTransplantDay, isActive, toCalendarDate
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatStudyLabel } from '@/features/patients/study-label';
 import { formatPatientLabel } from '@/features/records/patient-label';
 import { useStudy } from '@/features/records/useStudy';
 import type { Patient } from '@/sync/local-records';
 import { HeroCard } from '@/ui/HeroCard';
 import { Text } from '@/ui/Text';
 import { useNow } from '@/ui/useNow';
-
-import { formatStudyLabel } from '../study-label';
 
 // A longer label would wrap in the large type, and the card does not scroll away.
 const LARGE_LABEL_MAX_LENGTH = 14;

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
+import { IdentifierPanel } from '@/features/patients/IdentifierPanel';
+import { hasIdentifiers, type Identifiers } from '@/features/patients/identifiers';
 import { formatPatientLabel } from '@/features/records/patient-label';
 import { getAuditHref } from '@/features/records/record-routes';
 import { getStrikeLabel } from '@/features/records/strike-target';
@@ -11,9 +13,6 @@ import { useCurrentMember } from '@/session/useCurrentMember';
 import { useIdentifierCipher } from '@/session/useIdentifierCipher';
 import type { Patient } from '@/sync/local-records';
 import { MenuSheet, type MenuItem } from '@/ui/MenuSheet';
-
-import { IdentifierPanel } from '../IdentifierPanel';
-import { hasIdentifiers, type Identifiers } from '../identifiers';
 
 export type PatientSheetName = 'offStudy' | 'backOnStudy' | 'strike';
 

@@ -6,19 +6,19 @@ import type { Patient } from '@/sync/local-records';
 import { Notice } from '@/ui/Notice';
 
 // The notice does not scroll away. The audit trail has the whole reason.
-const MAXIMUM_LINE_COUNT = 3;
+const MAX_LINE_COUNT = 3;
 
 /** Says why a patient is struck or off study. */
 export function PatientStatusNotice({ patient }: { patient: Patient }): ReactNode {
   const describeStrike = useStrikeDescription();
   if (!isActive(patient))
-    return <Notice icon="strike" message={describeStrike(patient)} numberOfLines={MAXIMUM_LINE_COUNT} />;
+    return <Notice icon="strike" message={describeStrike(patient)} numberOfLines={MAX_LINE_COUNT} />;
   if (patient.offStudyDate === null) return null;
   return (
     <Notice
       icon="personOff"
       message={`Off study since ${formatDate(patient.offStudyDate)}: ${patient.offStudyReason}`}
-      numberOfLines={MAXIMUM_LINE_COUNT}
+      numberOfLines={MAX_LINE_COUNT}
     />
   );
 }

@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
+import { IdentifierPanel } from '@/features/patients/IdentifierPanel';
+import type { Identifiers } from '@/features/patients/identifiers';
 import { useIdentifierCipher } from '@/session/useIdentifierCipher';
 import type { Patient } from '@/sync/local-records';
 import { CardHeader } from '@/ui/CardHeader';
@@ -11,13 +13,11 @@ import { TextField } from '@/ui/form/TextField';
 import { Icon } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
 
-import { IdentifierPanel } from '../IdentifierPanel';
-import type { Identifiers } from '../identifiers';
-import type { PatientFormValues, PatientInput } from './patient-schema';
+import type { PatientFormInput, PatientFormValues } from './patient-schema';
 import { PRIVATE_INPUT_PROPS } from './private-input-props';
 
 interface IdentifierFieldsProps {
-  form: UseFormReturn<PatientFormValues, unknown, PatientInput>;
+  form: UseFormReturn<PatientFormInput, unknown, PatientFormValues>;
   shownPatient: Patient | null;
   /** Null until the user reveals the patient's stored identifiers. */
   shownIdentifiers: Identifiers | null;

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { hasIdentifiers, NO_IDENTIFIERS } from '@/features/patients/identifiers';
 import { formatPatientLabel } from '@/features/records/patient-label';
 import { getPatientHref } from '@/features/records/record-routes';
 import { useMrnCheck } from '@/features/records/useMrnCheck';
@@ -17,10 +18,9 @@ import { FieldGroup } from '@/ui/form/FieldGroup';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { TextField } from '@/ui/form/TextField';
 
-import { hasIdentifiers, NO_IDENTIFIERS } from '../identifiers';
 import { buildPatientEdits } from './build-patient-edits';
 import { IdentifierFields } from './IdentifierFields';
-import { createPatientSchema, type PatientInput } from './patient-schema';
+import { createPatientSchema, type PatientFormValues } from './patient-schema';
 import { PRIVATE_INPUT_PROPS } from './private-input-props';
 import { useRepeatedMrnConfirmation } from './useRepeatedMrnConfirmation';
 
@@ -64,7 +64,8 @@ export function PatientForm({
     },
   });
   const submission = useSubmitEdits(
-    (input: PatientInput) => buildPatientEdits({ patientId, shownPatient, shownIdentifiers, cipher }, input),
+    (input: PatientFormValues) =>
+      buildPatientEdits({ patientId, shownPatient, shownIdentifiers, cipher }, input),
     async ({ mrn }) => mrn === null || mrn === shownIdentifiers?.mrn || confirmRepeatedMrn(mrn),
   );
 

@@ -1,12 +1,12 @@
 import { expoCryptoPrimitives } from '@/crypto/expo-crypto-primitives';
 import { createIdentifierCipher, type IdentifierCipher } from '@/crypto/identifier-cipher';
+import { decryptIdentifiers, NO_IDENTIFIERS, type Identifiers } from '@/features/patients/identifiers';
 import type { Patient } from '@/sync/local-records';
 
 import { SITE, SITE_KEY, STUDY } from '../../../../../../dev/in-memory-server/fixed-site';
 import { buildPatient } from '../../../../../../dev/testing/patient-fixtures';
-import { decryptIdentifiers, NO_IDENTIFIERS, type Identifiers } from '../identifiers';
 import { buildPatientEdits } from './build-patient-edits';
-import type { PatientInput } from './patient-schema';
+import type { PatientFormValues } from './patient-schema';
 
 const IDENTIFIERS = { mrn: '001017', birthDate: '1968-04-23' };
 const INPUT = {
@@ -22,14 +22,14 @@ const patientId = buildPatient().id;
 let cipher: IdentifierCipher;
 let storedPatient: Patient;
 
-async function enrollPatient(input: Partial<PatientInput>) {
+async function enrollPatient(input: Partial<PatientFormValues>) {
   const formState = { patientId, shownPatient: null, shownIdentifiers: NO_IDENTIFIERS, cipher };
   const [edit] = await buildPatientEdits(formState, { ...INPUT, ...input });
   return buildPatient(edit!.payload);
 }
 
 async function listCorrections(
-  input: Partial<PatientInput>,
+  input: Partial<PatientFormValues>,
   shownIdentifiers: Identifiers | null,
   formCipher: IdentifierCipher | null = cipher,
 ) {

@@ -1,9 +1,9 @@
 import type { IdentifierCipher } from '@/crypto/identifier-cipher';
+import { encryptChangedIdentifiers, type Identifiers } from '@/features/patients/identifiers';
 import { buildCreateEdit, buildUpdateEdits, type Edit } from '@/sync/edits';
 import type { Patient } from '@/sync/local-records';
 
-import { encryptChangedIdentifiers, type Identifiers } from '../identifiers';
-import type { PatientInput } from './patient-schema';
+import type { PatientFormValues } from './patient-schema';
 
 interface PatientFormState {
   patientId: string;
@@ -24,7 +24,7 @@ const NEW_PATIENT_DEFAULTS = {
 
 export async function buildPatientEdits(
   { patientId, shownPatient, shownIdentifiers, cipher }: PatientFormState,
-  { mrn, birthDate, reason, ...plainFields }: PatientInput,
+  { mrn, birthDate, reason, ...plainFields }: PatientFormValues,
 ): Promise<Edit[]> {
   const encryptedFields =
     cipher === null || shownIdentifiers === null

@@ -4,7 +4,7 @@ import type { Patient } from '@/sync/local-records';
 import { STUDY } from '../../../../../../dev/in-memory-server/fixed-site';
 import { buildPatientListEntry } from '../../../../../../dev/testing/patient-fixtures';
 import { listEnrolledPatients } from './enrolled-patients';
-import { createPatientSchema, type PatientFormValues } from './patient-schema';
+import { createPatientSchema, type PatientFormInput } from './patient-schema';
 
 const STORED_MRN = '8820416';
 const MINIMAL_VALUES = {
@@ -17,13 +17,13 @@ const MINIMAL_VALUES = {
   reason: '',
 };
 
-function parseForm(values: Partial<PatientFormValues>, otherPatient?: Partial<Patient>) {
+function parseForm(values: Partial<PatientFormInput>, otherPatient?: Partial<Patient>) {
   const otherPatients = listEnrolledPatients(otherPatient ? [buildPatientListEntry(otherPatient)] : []);
   const schema = createPatientSchema(otherPatients, async (text) => containsMrn(text, STORED_MRN));
   return schema.safeParseAsync({ ...MINIMAL_VALUES, ...values });
 }
 
-async function listInvalidFields(values: Partial<PatientFormValues>, otherPatient?: Partial<Patient>) {
+async function listInvalidFields(values: Partial<PatientFormInput>, otherPatient?: Partial<Patient>) {
   return (await parseForm(values, otherPatient)).error?.issues.flatMap(({ path }) => path) ?? [];
 }
 

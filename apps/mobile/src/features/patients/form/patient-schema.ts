@@ -2,6 +2,7 @@ import { parseBirthDate, toCalendarDate, type CalendarDate } from '@graftline/cl
 import { z } from 'zod';
 
 import { containsMrn, MRN_MAX_LENGTH, normalizeMrn } from '@/crypto/mrn';
+import type { Identifiers } from '@/features/patients/identifiers';
 import {
   createFreeTextSchema,
   createRequiredTextSchema,
@@ -13,9 +14,7 @@ import { createParsedTextSchema } from '@/features/records/parsed-text-schema';
 import { formatPatientLabel } from '@/features/records/patient-label';
 import type { Patient } from '@/sync/local-records';
 
-import type { Identifiers } from '../identifiers';
-
-export interface PatientFormValues {
+export interface PatientFormInput {
   subjectId: string;
   initials: string;
   studyId: string;
@@ -25,7 +24,7 @@ export interface PatientFormValues {
   reason: string;
 }
 
-export interface PatientInput
+export interface PatientFormValues
   extends Identifiers, Pick<Patient, 'subjectId' | 'initials' | 'studyId' | 'transplantDate'> {
   reason: string | null;
 }
@@ -61,7 +60,7 @@ const mrnSchema = z
 export function createPatientSchema(
   otherPatients: readonly Patient[],
   storedMrnCheck: MrnCheck,
-): z.ZodType<PatientInput, PatientFormValues> {
+): z.ZodType<PatientFormValues, PatientFormInput> {
   return z
     .object({
       subjectId: z
@@ -76,7 +75,7 @@ export function createPatientSchema(
       reason: createFreeTextSchema(REASON_MAX_LENGTH, storedMrnCheck),
     })
     .superRefine((input, context) => {
-      const addError = (field: keyof PatientInput, message: string): void =>
+      const addError = (field: keyof PatientFormValues, message: string): void =>
         context.addIssue({ code: 'custom', path: [field], message });
       const { subjectId, studyId, mrn, birthDate, transplantDate } = input;
 

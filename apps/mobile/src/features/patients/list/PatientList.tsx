@@ -2,6 +2,7 @@ import { isActive } from '@graftline/clinical';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
+import { formatStudyLabel } from '@/features/patients/study-label';
 import type { PatientListEntry } from '@/sync/local-records';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { useSyncEngine } from '@/sync/useSyncEngine';
@@ -10,7 +11,6 @@ import { SectionHeader } from '@/ui/SectionHeader';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { useNow } from '@/ui/useNow';
 
-import { formatStudyLabel } from '../study-label';
 import { buildListItems, isSectionItem, type PatientListItem } from './list-items';
 import { NoMatchState } from './NoMatchState';
 import { buildRoster } from './patient-roster';

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { formatStudyLabel } from '@/features/patients/study-label';
 import type { Study } from '@/sync/local-records';
 import { ChoiceChips } from '@/ui/ChoiceChips';
-
-import { formatStudyLabel } from '../study-label';
 
 interface StudyFilterProps {
   studies: Study[];

@@ -1,4 +1,5 @@
 import { createApiClient } from '@/api/api-client';
+import { UNCANCELLED_TASK } from '@/features/reports/report.fixtures';
 import { buildStrikeEdit } from '@/sync/edits';
 
 import { STUDY, USERS } from '../../../../../../dev/in-memory-server/fixed-site';
@@ -10,7 +11,6 @@ import {
   buildToxicityEdit,
 } from '../../../../../../dev/testing/sync/sample-edits';
 import { createSyncedSite, type TestPhone } from '../../../../../../dev/testing/sync/test-phone';
-import { UNCANCELLED_TASK } from '../report.fixtures';
 import { buildCsvFileName, type CsvKind, generateStudyCsv } from './generate-study-csv';
 
 /** Exports with an unreachable API, and returns the named columns of each row. No test value has a comma. */
