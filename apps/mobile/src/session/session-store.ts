@@ -4,6 +4,7 @@ import type { Schemas, Session } from '@/api/api-types';
 import { type AuthorizedClient, createAuthorizedClient } from '@/api/authorized-client';
 import { parseSessionReply } from '@/api/session-schema';
 import { storeSiteKey } from '@/crypto/site-key';
+import { Mutex } from '@/sync/storage/mutex';
 
 import type { SessionDependencies, SessionEndReason, SessionState, SignedInState } from './session-state';
 import {
@@ -27,8 +28,9 @@ export class SessionStore {
   private readonly dependencies: SessionDependencies;
   private readonly stateListeners = new Set<() => void>();
   private readonly endListeners = new Set<EndListener>();
+  /** Keeps a slow write from undoing a later sign-out or sign-in. */
+  private readonly transitionMutex = new Mutex();
   private state: SessionState = { status: 'loading' };
-  private lastTransition: Promise<unknown> = Promise.resolve();
 
   constructor(dependencies: SessionDependencies) {
     this.dependencies = dependencies;
@@ -50,7 +52,7 @@ export class SessionStore {
 
   /** Resumes the stored session without a request, so that the app opens offline. */
   restoreSession(): Promise<void> {
-    return this.enqueueTransition(async () => {
+    return this.transitionMutex.runExclusive(async () => {
       const session = await readSession(this.dependencies.secureStorage);
       if (session === null) this.setState({ status: 'signedOut', endedSession: null });
       else await this.activateSession(session);
@@ -75,7 +77,7 @@ export class SessionStore {
     if (this.state.status === 'signedIn' && this.state.session.user.id === session.user.id) {
       this.state.api.replaceSession(session);
     }
-    await this.enqueueTransition(() => this.saveSession(session));
+    await this.transitionMutex.runExclusive(() => this.saveSession(session));
   }
 
   signOut(): Promise<void> {
@@ -102,7 +104,7 @@ export class SessionStore {
   }
 
   confirmRecoveryCode(): Promise<void> {
-    return this.enqueueTransition(async () => {
+    return this.transitionMutex.runExclusive(async () => {
       const state = this.requireSignedInState();
       await removeSiteDraft(this.dependencies.secureStorage, state.session.user.id);
       this.setState({ ...state, unconfirmedRecoveryCode: null });
@@ -114,7 +116,7 @@ export class SessionStore {
     const { api } = this.requireSignedInState();
     const siteKey = await downloadSiteKey(api, cryptoPrimitives, code);
 
-    await this.enqueueTransition(async () => {
+    await this.transitionMutex.runExclusive(async () => {
       // A deactivation or a new role during the download has already removed the key, and must not be undone.
       const state = this.requireSignedInState();
       const { id: userId, siteId, role } = state.session.user;
@@ -141,13 +143,6 @@ export class SessionStore {
       if (!hasErrorCode(error, 'already_member')) throw error;
       await this.requireSignedInState().api.refreshSession();
     }
-  }
-
-  /** Runs transitions one at a time, so that a slow write cannot undo a later sign-out or sign-in. */
-  private enqueueTransition(transition: () => Promise<void>): Promise<void> {
-    const result = this.lastTransition.then(transition);
-    this.lastTransition = result.catch(() => undefined);
-    return result;
   }
 
   private async saveSession(session: Session): Promise<void> {
@@ -177,7 +172,8 @@ export class SessionStore {
 
   private createClient(session: Session): AuthorizedClient {
     return createAuthorizedClient(this.dependencies.connection, session, {
-      onRefresh: (refreshedSession) => this.enqueueTransition(() => this.saveSession(refreshedSession)),
+      onRefresh: (refreshedSession) =>
+        this.transitionMutex.runExclusive(() => this.saveSession(refreshedSession)),
       onRefusal: (code) => this.endSession(code === 'account_deactivated' ? 'deactivated' : 'expired'),
     });
   }
@@ -186,7 +182,7 @@ export class SessionStore {
     const { api, session } = this.requireSignedInState();
     const { user } = session;
     api.close();
-    return this.enqueueTransition(async () => {
+    return this.transitionMutex.runExclusive(async () => {
       try {
         await Promise.all([...this.endListeners].map((listener) => listener(reason)));
         // The session goes last: if the app is killed first, the next launch learns of a deactivation again.

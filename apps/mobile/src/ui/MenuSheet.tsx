@@ -1,7 +1,7 @@
-import { Fragment, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 import { Column } from './Column';
-import { Divider } from './Divider';
+import { DividedRows } from './DividedRows';
 import type { IconName } from './icons';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -30,12 +30,17 @@ export function MenuSheet({ items, children, ...sheetProps }: MenuSheetProps): R
         <>
           {children}
           <Column>
-            {items.map(({ label, onPress, ...rowProps }, index) => (
-              <Fragment key={label}>
-                {index > 0 && <Divider />}
-                <ListRow {...rowProps} title={label} hasChevron={false} onPress={() => closeSheet(onPress)} />
-              </Fragment>
-            ))}
+            <DividedRows>
+              {items.map(({ label, onPress, ...rowProps }) => (
+                <ListRow
+                  key={label}
+                  {...rowProps}
+                  title={label}
+                  hasChevron={false}
+                  onPress={() => closeSheet(onPress)}
+                />
+              ))}
+            </DividedRows>
           </Column>
         </>
       )}

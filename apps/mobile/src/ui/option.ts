@@ -3,3 +3,10 @@ export interface Option<Value> {
   label: string;
   isDisabled?: boolean;
 }
+
+export function buildOptions<Value extends string>(
+  values: readonly Value[],
+  labels: Record<Value, string>,
+): Option<Value>[] {
+  return values.map((value) => ({ value, label: labels[value] }));
+}

@@ -1,5 +1,5 @@
 import { findCtcaeTerm } from '../ctcae';
-import { type CalendarDate, isActive, type OrderedEntry } from '../values';
+import { type CalendarDate, groupBy, isActive, type OrderedEntry } from '../values';
 import { type Outcome } from './vocabulary';
 
 export interface ToxicityState extends Pick<OrderedEntry, 'status'> {
@@ -38,11 +38,5 @@ export function getDisplayTerm(toxicity: ToxicityTerm, ctcaeVersion: string): st
 export function groupByToxicity<Child extends { toxicityId: string }>(
   children: readonly Child[],
 ): Map<string, Child[]> {
-  const groups = new Map<string, Child[]>();
-  for (const child of children) {
-    const group = groups.get(child.toxicityId) ?? [];
-    group.push(child);
-    groups.set(child.toxicityId, group);
-  }
-  return groups;
+  return groupBy(children, (child) => child.toxicityId);
 }

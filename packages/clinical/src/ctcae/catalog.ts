@@ -1,3 +1,4 @@
+import { groupBy } from '../values';
 import catalog from './ctcae-5.0.json';
 
 export type CtcaeGrade = 1 | 2 | 3 | 4 | 5;
@@ -61,9 +62,8 @@ export function getCtcaeDefinitionSource(): 'summary' | 'nci' {
 
 /** Lists the organ classes in catalog (alphabetical) order, each with its "Other, specify" term last. */
 export function listCtcaeOrganClasses(): readonly CtcaeOrganClass[] {
-  const names = new Set(catalog.terms.map((term) => term.socClass));
-  return [...names].map((name) => {
-    const terms = catalog.terms.filter((term) => term.socClass === name);
+  const termsByOrganClass = groupBy(catalog.terms, (term) => term.socClass);
+  return [...termsByOrganClass].map(([name, terms]) => {
     const specificTerms = terms.filter((term) => !requiresVerbatimTerm(term));
     return { name, terms: [...specificTerms, ...terms.filter(requiresVerbatimTerm)] };
   });

@@ -1,4 +1,4 @@
-import { type CalendarDate, formatDate, formatDayAndMonth, formatNumber } from '../values';
+import { formatDate, formatDateRange, formatNumber } from '../values';
 import { type Dose, type DosePeriod, type Regimen } from './courses';
 import { DOSE_UNIT_LABELS } from './vocabulary';
 
@@ -10,14 +10,6 @@ export function formatDose({ dose, unit }: Dose): string {
 /** `1.5 mg · Oral · Twice daily` */
 export function formatRegimen(regimen: Regimen): string {
   return `${formatDose(regimen)} · ${regimen.route} · ${regimen.frequency}`;
-}
-
-/** `05 Dec – 27 Dec 2026`, `05 Dec 2026` for one day, or `From 05 Dec 2026` when `endDate` is null. */
-export function formatDateRange(startDate: CalendarDate, endDate: CalendarDate | null): string {
-  if (endDate === null) return `From ${formatDate(startDate)}`;
-  if (endDate === startDate) return formatDate(startDate);
-  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-  return `${isSameYear ? formatDayAndMonth(startDate) : formatDate(startDate)} – ${formatDate(endDate)}`;
 }
 
 /** The dates of a dose, with its state where the dates alone would mislead. */

@@ -51,6 +51,11 @@ export function formatAcuteGrade(overallGrade: number): string {
   return numeral;
 }
 
+/** `Grade III` */
+export function formatAcuteGradeLabel(overallGrade: number): string {
+  return `Grade ${formatAcuteGrade(overallGrade)}`;
+}
+
 /** Lists what was entered for `organ`, such as `Rash 30%`. */
 export function listAcuteFindings(inputs: Omit<AcuteInputs, 'criteria'>, organ: AcuteOrgan): string[] {
   const { skinBsaPct, bilirubinMgDl, stoolMlDay, pediatricWeightKg } = inputs;

@@ -1,5 +1,5 @@
 import { type CalendarDate, isActive, type OrderedEntry, sortOldestFirst } from '../values';
-import { CHRONIC_SEVERITIES, type ChronicSeverity } from './chronic-severity';
+import { type ChronicSeverity, getChronicSeverityLevel } from './chronic-severity';
 
 export interface DatedAssessment extends OrderedEntry {
   date: CalendarDate;
@@ -23,7 +23,7 @@ export function summarizeAcuteGvhd<Assessment extends DatedAssessment & { overal
 export function summarizeChronicGvhd<Assessment extends DatedAssessment & { severity: ChronicSeverity }>(
   assessments: readonly Assessment[],
 ): AssessmentSummary<Assessment> | null {
-  return summarizeAssessments(assessments, ({ severity }) => CHRONIC_SEVERITIES.indexOf(severity));
+  return summarizeAssessments(assessments, ({ severity }) => getChronicSeverityLevel(severity));
 }
 
 function summarizeAssessments<Assessment extends DatedAssessment>(

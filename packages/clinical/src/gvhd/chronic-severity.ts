@@ -60,6 +60,11 @@ export function scoreChronicGvhd({
   return buildResult('none', []);
 }
 
+/** From 0 for none to 3 for severe. */
+export function getChronicSeverityLevel(severity: ChronicSeverity): number {
+  return CHRONIC_SEVERITIES.indexOf(severity);
+}
+
 export function getFev1Score(fev1Pct: number): number {
   assertWithinBounds('fev1Pct', fev1Pct);
   if (fev1Pct < 40) return 3;

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 
 import { type AcuteInputs, gradeAcuteGvhd } from './acute-grade';
-import { CHRONIC_ORGANS, CHRONIC_SEVERITIES, type ChronicInputs, scoreChronicGvhd } from './chronic-severity';
+import {
+  CHRONIC_ORGANS,
+  type ChronicInputs,
+  getChronicSeverityLevel,
+  scoreChronicGvhd,
+} from './chronic-severity';
 
 const RUN_PARAMETERS = { seed: 20270109, numRuns: 1000 };
 const BLANK_RANK = -1;
@@ -71,7 +76,7 @@ describe('chronic GVHD', () => {
 
   function getSeverityRank(inputs: ChronicInputs) {
     const { severity } = scoreChronicGvhd(inputs);
-    return severity === null ? BLANK_RANK : CHRONIC_SEVERITIES.indexOf(severity);
+    return severity === null ? BLANK_RANK : getChronicSeverityLevel(severity);
   }
 
   test.each(CHRONIC_ORGANS)('raising the %s score never lowers the severity', (organ) => {

@@ -1,5 +1,5 @@
 import { getHighestGrade } from '../adverse-events';
-import { CHRONIC_SEVERITIES } from '../gvhd';
+import { getChronicSeverityLevel } from '../gvhd';
 import { type PatientSummary } from './patient-summary';
 
 const MIN_AE_GRADE = 3;
@@ -20,7 +20,7 @@ export function needsAttention(summary: PatientSummary): boolean {
  */
 export function getPatientSeverity(summary: PatientSummary): number | null {
   const { highestOpenGrade, latestAcute, chronicSeverity } = summary;
-  const chronicLevel = chronicSeverity === null ? null : CHRONIC_SEVERITIES.indexOf(chronicSeverity);
+  const chronicLevel = chronicSeverity === null ? null : getChronicSeverityLevel(chronicSeverity);
   return getHighestGrade([highestOpenGrade, latestAcute?.grade ?? null, chronicLevel]);
 }
 

@@ -4,6 +4,7 @@ import {
   type AcuteCriteria,
   CHRONIC_SEVERITIES,
   CHRONIC_SEVERITY_LABELS,
+  getChronicSeverityLevel,
 } from '../gvhd';
 import { formatList } from '../values';
 import { type ReportPatient } from './report-patient';
@@ -50,9 +51,7 @@ export function tallyChronicGvhd(patients: readonly ReportPatient[]): GvhdTable 
     title: 'Chronic GVHD, maximum severity',
     criteriaName: CHRONIC_CRITERIA_NAME,
     rows: countSeverities(
-      patients.map(
-        ({ maximumChronicSeverity: severity }) => severity && CHRONIC_SEVERITIES.indexOf(severity),
-      ),
+      patients.map(({ maximumChronicSeverity: severity }) => severity && getChronicSeverityLevel(severity)),
       CHRONIC_SEVERITIES.map((severity) => CHRONIC_SEVERITY_LABELS[severity]),
     ),
   };

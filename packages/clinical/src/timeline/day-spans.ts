@@ -1,4 +1,4 @@
-import { type CalendarDate, countDaysBetween } from '../values';
+import { type CalendarDate, countDaysBetween, groupBy } from '../values';
 
 export interface DatedPeriod {
   startDate: CalendarDate;
@@ -22,10 +22,7 @@ export function listDaySpans<Period extends DatedPeriod>(
   originDate: CalendarDate,
   lastDate: CalendarDate,
 ): DaySpan<Period>[] {
-  const sameDayGroups = new Map<CalendarDate, Period[]>();
-  for (const period of periods) {
-    sameDayGroups.set(period.startDate, [...(sameDayGroups.get(period.startDate) ?? []), period]);
-  }
+  const sameDayGroups = groupBy(periods, (period) => period.startDate);
   const starts = [...sameDayGroups].flatMap(([startDate, group]) => {
     const day = countDaysBetween(originDate, startDate);
     return group.map((period, index) => ({ period, startDay: day + index / group.length }));

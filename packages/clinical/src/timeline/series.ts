@@ -11,13 +11,14 @@ import {
 import { DOSE_UNIT_LABELS, type DoseEntry, formatDose, listCourses, takesEffect } from '../drugs';
 import {
   type AcuteStages,
-  CHRONIC_SEVERITIES,
   CHRONIC_SEVERITY_LABELS,
   CHRONIC_SEVERITY_SHORT_LABELS,
   type ChronicScores,
   type ChronicSeverity,
   type DatedAssessment,
   formatAcuteGrade,
+  formatAcuteGradeLabel,
+  getChronicSeverityLevel,
   isPartialAcuteAssessment,
   isPartialChronicAssessment,
 } from '../gvhd';
@@ -71,7 +72,7 @@ export function listGvhdSeries(chart: TimelineChart, followUpEndDate: CalendarDa
     table: 'acuteAssessments',
     recordId: assessment.id,
     label: formatAcuteGrade(assessment.overallGrade),
-    title: `Grade ${formatAcuteGrade(assessment.overallGrade)}`,
+    title: formatAcuteGradeLabel(assessment.overallGrade),
     severity: assessment.overallGrade,
     isPartial: isPartialAcuteAssessment(assessment),
     ...getResultDates(assessment.date, ACUTE_RESULT_DAY_COUNT),
@@ -82,7 +83,7 @@ export function listGvhdSeries(chart: TimelineChart, followUpEndDate: CalendarDa
       recordId: assessment.id,
       label: CHRONIC_SEVERITY_SHORT_LABELS[assessment.severity],
       title: CHRONIC_SEVERITY_LABELS[assessment.severity],
-      severity: CHRONIC_SEVERITIES.indexOf(assessment.severity),
+      severity: getChronicSeverityLevel(assessment.severity),
       isPartial: isPartialChronicAssessment(assessment),
       ...getResultDates(assessment.date, CHRONIC_RESULT_DAY_COUNT),
     }),

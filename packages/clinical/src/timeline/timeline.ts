@@ -1,5 +1,4 @@
-import { formatDateRange } from '../drugs';
-import { type CalendarDate, countDaysBetween, formatDate } from '../values';
+import { type CalendarDate, countDaysBetween, formatDate, formatDateRange } from '../values';
 import { buildAxis, getRecordInterval, type TimelineAxis, type TimelineRange } from './axis';
 import { listDaySpans } from './day-spans';
 import {

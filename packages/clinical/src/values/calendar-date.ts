@@ -53,3 +53,11 @@ export function formatDayAndMonth(date: CalendarDate): string {
 export function formatDate(date: CalendarDate): string {
   return `${formatDayAndMonth(date)} ${date.slice(0, 4)}`;
 }
+
+/** `05 Dec – 27 Dec 2026`, `05 Dec 2026` for one day, or `From 05 Dec 2026` when `endDate` is null. */
+export function formatDateRange(startDate: CalendarDate, endDate: CalendarDate | null): string {
+  if (endDate === null) return `From ${formatDate(startDate)}`;
+  if (endDate === startDate) return formatDate(startDate);
+  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  return `${isSameYear ? formatDayAndMonth(startDate) : formatDate(startDate)} – ${formatDate(endDate)}`;
+}

@@ -2,6 +2,7 @@ export * from './birth-date';
 export * from './calendar-date';
 export * from './entry-order';
 export * from './format-number';
+export * from './group-by';
 export * from './parse-number';
 export { type ParseResult } from './parse-result';
 export * from './text';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { ShowStruckSwitch } from '@/features/records/ShowStruckSwitch';
 import { useCanEdit } from '@/features/records/useCanEdit';
 import { type PatientChart } from '@/sync/local-records';
 import { useSyncEngine } from '@/sync/useSyncEngine';
@@ -8,7 +9,6 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ScreenList } from '@/ui/ScreenList';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { SwitchRow } from '@/ui/SwitchRow';
 import { useNow } from '@/ui/useNow';
 
 import { AdverseEventRow } from './AdverseEventRow';
@@ -37,7 +37,7 @@ export function AdverseEventSegment({ chart }: { chart: PatientChart }): ReactNo
   const sectionActions: Record<EventSection, ReactNode> = {
     Open: canEdit && <Button label="Add AE" icon="add" variant="tonal" isCompact onPress={openForm} />,
     Resolved: null,
-    Struck: <SwitchRow label="Show struck" isOn={showsStruck} onChange={setShowsStruck} isCompact />,
+    Struck: <ShowStruckSwitch isOn={showsStruck} onChange={setShowsStruck} />,
   };
 
   function renderItem({ item }: { item: EventListItem }): ReactElement {

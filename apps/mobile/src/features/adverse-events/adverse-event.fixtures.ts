@@ -1,23 +1,10 @@
+import { SYNCED_RECORD_FIELDS } from '@/features/records/record.fixtures';
 import type { ScoreEntry, Toxicity } from '@/sync/local-records';
-
-const RECORD = {
-  siteId: 'site',
-  patientId: 'patient',
-  version: 1,
-  sequence: 1,
-  createdSequence: 1,
-  status: 'active',
-  struckReason: null,
-  struckBy: null,
-  createdAt: '2026-12-13T09:00:00Z',
-  syncState: 'synced',
-} as const;
 
 export function buildToxicity(fields: Partial<Toxicity> = {}): Toxicity {
   return {
-    ...RECORD,
+    ...SYNCED_RECORD_FIELDS,
     id: 'toxicity',
-    createdBy: 'coordinator',
     termCode: '10012727',
     verbatimTerm: null,
     attribution: 'possible',
@@ -38,10 +25,9 @@ export function buildToxicity(fields: Partial<Toxicity> = {}): Toxicity {
 
 export function buildScoreEntry(grade: number, assessedOn: string): ScoreEntry {
   return {
-    ...RECORD,
+    ...SYNCED_RECORD_FIELDS,
     id: `score of ${assessedOn}`,
     toxicityId: 'toxicity',
-    createdBy: 'coordinator',
     grade,
     assessedOn,
   };

@@ -1,12 +1,12 @@
-import { CTCAE_VERSION } from '@graftline/clinical';
 import { useMemo } from 'react';
 
-import { useStudy } from '@/features/records/useStudy';
+import { getCtcaeVersion } from '@/features/records/find-record';
 import { type PatientChart } from '@/sync/local-records';
+import { useSiteDirectory } from '@/sync/useSiteDirectory';
 
 import { type AdverseEvent, listAdverseEvents } from './adverse-event';
 
 export function useAdverseEvents(chart: PatientChart): AdverseEvent[] {
-  const ctcaeVersion = useStudy(chart.patient)?.ctcaeVersion ?? CTCAE_VERSION;
+  const ctcaeVersion = getCtcaeVersion(chart, useSiteDirectory());
   return useMemo(() => listAdverseEvents(chart, ctcaeVersion), [chart, ctcaeVersion]);
 }

@@ -2,13 +2,12 @@ import { formatDose } from '@graftline/clinical';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NO_BREAK_SPACE } from '@/ui/no-break-space';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
 import { describeDoseLine } from './course-text';
 import { type LocalCourse } from './useCourses';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export function DoseLines({
   periods,

@@ -2,6 +2,7 @@ import { capitalizeFirstLetter, type CourseState } from '@graftline/clinical';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { ShowStruckSwitch } from '@/features/records/ShowStruckSwitch';
 import { useCanEdit } from '@/features/records/useCanEdit';
 import { type PatientChart } from '@/sync/local-records';
 import { useSyncEngine } from '@/sync/useSyncEngine';
@@ -10,7 +11,6 @@ import { EmptyState } from '@/ui/EmptyState';
 import { ScreenList } from '@/ui/ScreenList';
 import { ScreenScroll } from '@/ui/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { SwitchRow } from '@/ui/SwitchRow';
 
 import { buildCourseListItems, type CourseListItem } from './course-list-items';
 import { CourseCard } from './CourseCard';
@@ -33,7 +33,7 @@ export function DrugSegment({ chart }: { chart: PatientChart }): ReactNode {
   };
   const sectionActions: Partial<Record<CourseState, ReactNode>> = {
     current: canEdit && <Button {...addAction} variant="tonal" isCompact />,
-    struck: <SwitchRow label="Show struck" isOn={showsStruck} onChange={setShowsStruck} isCompact />,
+    struck: <ShowStruckSwitch isOn={showsStruck} onChange={setShowsStruck} />,
   };
 
   function renderItem({ item }: { item: CourseListItem }): ReactElement {

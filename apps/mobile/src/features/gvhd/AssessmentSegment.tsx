@@ -2,6 +2,7 @@ import { type AssessmentSummary, isActive, sortLatestFirst } from '@graftline/cl
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
+import { ShowStruckSwitch } from '@/features/records/ShowStruckSwitch';
 import { useCanEdit } from '@/features/records/useCanEdit';
 import { type Patient } from '@/sync/local-records';
 import { useSyncEngine } from '@/sync/useSyncEngine';
@@ -11,7 +12,6 @@ import { EmptyState } from '@/ui/EmptyState';
 import { ScreenList } from '@/ui/ScreenList';
 import { ScreenScroll } from '@/ui/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { SwitchRow } from '@/ui/SwitchRow';
 import { spacing } from '@/ui/tokens';
 
 import { type AssessmentView, describeResult } from './assessment-view';
@@ -83,7 +83,7 @@ export function AssessmentSegment<Assessment extends AssessmentView['record']>({
           <SectionHeader
             title="Struck"
             count={struckViews.length}
-            action={<SwitchRow label="Show struck" isOn={showsStruck} onChange={setShowsStruck} isCompact />}
+            action={<ShowStruckSwitch isOn={showsStruck} onChange={setShowsStruck} />}
           />
         ) : (
           <AssessmentCard view={item} transplantDate={patient.transplantDate} />

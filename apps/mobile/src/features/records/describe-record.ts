@@ -1,6 +1,6 @@
 import {
   CHRONIC_SEVERITY_LABELS,
-  formatAcuteGrade,
+  formatAcuteGradeLabel,
   formatDate,
   formatDateTime,
   formatDose,
@@ -26,7 +26,7 @@ const DESCRIBERS: {
   scoreEntries: ({ grade, assessedOn }) => `Grade ${grade}, assessed ${formatDate(assessedOn)}`,
   comments: ({ text }) => text,
   acuteAssessments: ({ overallGrade, date }) =>
-    `Grade ${formatAcuteGrade(overallGrade)}, assessed ${formatDate(date)}`,
+    `${formatAcuteGradeLabel(overallGrade)}, assessed ${formatDate(date)}`,
   chronicAssessments: ({ severity, date }) =>
     `${CHRONIC_SEVERITY_LABELS[severity]}, assessed ${formatDate(date)}`,
   drugCourses: ({ drug, dose, unit, startDate }) =>

@@ -34,3 +34,7 @@ export function createRequiredTextSchema(
 ): z.ZodType<string, string> {
   return createFreeTextSchema(maxLength, mrnCheck).pipe(z.string(blankMessage));
 }
+
+export function createOptionalReasonSchema(mrnCheck: MrnCheck): z.ZodType<string | null, string> {
+  return createFreeTextSchema(REASON_MAX_LENGTH, mrnCheck);
+}

@@ -1,18 +1,9 @@
-import { formatCount, isActive } from '@graftline/clinical';
+import { formatCount } from '@graftline/clinical';
 
-import type { LocalRecord, Patient, PatientChart, PatientListEntry } from '@/sync/local-records';
+import { isEnrolled, isStudyData } from '@/features/records/study-data';
+import type { PatientChart, PatientListEntry } from '@/sync/local-records';
 import { isRejected, isUnsent } from '@/sync/outbox-item';
 import type { SyncEngine } from '@/sync/sync-engine';
-
-/** A record whose creation the server rejected, such as a patient enrolled twice, is not study data. */
-function isStudyData({ createdSequence, syncState }: LocalRecord): boolean {
-  return createdSequence !== null || syncState !== 'rejected';
-}
-
-/** A patient who has gone off study remains enrolled. */
-export function isEnrolled(patient: Patient): boolean {
-  return isActive(patient) && isStudyData(patient);
-}
 
 /** Lists the study's patients by subject ID, struck and rejected ones included. */
 export function listStudyPatients(engine: SyncEngine, studyId: string): PatientListEntry[] {

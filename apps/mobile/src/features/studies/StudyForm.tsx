@@ -13,14 +13,12 @@ import { FormScreen } from '@/ui/form/FormScreen';
 import { TextField } from '@/ui/form/TextField';
 import { throwFieldError } from '@/ui/form/throw-field-error';
 import { Notice } from '@/ui/Notice';
+import { buildOptions } from '@/ui/option';
 
 import { ACUTE_CRITERIA_DESCRIPTIONS } from './acute-criteria';
 import { acuteCriteriaSchema, buildStudyUpdate, studySchema, type StudyValues } from './study-schema';
 
-const CRITERIA_OPTIONS = acuteCriteriaSchema.options.map((value) => ({
-  value,
-  label: ACUTE_CRITERIA_LABELS[value],
-}));
+const CRITERIA_OPTIONS = buildOptions(acuteCriteriaSchema.options, ACUTE_CRITERIA_LABELS);
 
 /** Edits `study`, or adds one without it. */
 export function StudyForm({ study }: { study?: Study }): ReactNode {

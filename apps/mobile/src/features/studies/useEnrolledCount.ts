@@ -1,4 +1,4 @@
-import { isEnrolled } from '@/features/reports/study-patients';
+import { isEnrolled } from '@/features/records/study-data';
 import { usePatientList } from '@/sync/usePatientList';
 
 /** Returns undefined until the patient list has been read. */

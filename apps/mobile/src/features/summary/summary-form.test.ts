@@ -1,4 +1,4 @@
-import { checkMrn, collectErrors, MRN } from '@/features/drugs/course.fixtures';
+import { checkMrn, collectErrors, MRN } from '@/features/records/form.fixtures';
 import { MRN_IN_TEXT_MESSAGE } from '@/features/records/free-text-schema';
 
 import { buildPatient } from '../../../../../dev/testing/patient-fixtures';

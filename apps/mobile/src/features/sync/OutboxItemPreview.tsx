@@ -1,9 +1,9 @@
 import { formatCount } from '@graftline/clinical';
-import { Fragment, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 import type { OutboxItem } from '@/sync/outbox-item';
 import { Column } from '@/ui/Column';
-import { Divider } from '@/ui/Divider';
+import { DividedRows } from '@/ui/DividedRows';
 import { Text } from '@/ui/Text';
 
 import { OutboxItemRow } from './OutboxItemRow';
@@ -16,12 +16,11 @@ export function OutboxItemPreview({ items }: { items: OutboxItem[] }): ReactNode
   const unlistedCount = items.length - MAX_LISTED_ITEM_COUNT;
   return (
     <Column>
-      {items.slice(0, MAX_LISTED_ITEM_COUNT).map((item, index) => (
-        <Fragment key={item.id}>
-          {index > 0 && <Divider />}
-          <OutboxItemRow item={item} />
-        </Fragment>
-      ))}
+      <DividedRows>
+        {items.slice(0, MAX_LISTED_ITEM_COUNT).map((item) => (
+          <OutboxItemRow key={item.id} item={item} />
+        ))}
+      </DividedRows>
       {unlistedCount > 0 && <Text variant="meta">And {formatCount(unlistedCount, 'more change')}</Text>}
     </Column>
   );

@@ -1,5 +1,6 @@
 import type { Role } from '@/api/api-types';
 import { roleSchema } from '@/api/session-schema';
+import { buildOptions } from '@/ui/option';
 
 export const ROLE_LABELS: Record<Role, string> = {
   coordinator: 'Coordinator',
@@ -15,4 +16,4 @@ export const ROLE_DESCRIPTIONS: Record<Role, string> = {
   monitor: 'Reads records and the audit trail. Changes nothing, and sees no MRN or birth date.',
 };
 
-export const ROLE_OPTIONS = roleSchema.options.map((role) => ({ value: role, label: ROLE_LABELS[role] }));
+export const ROLE_OPTIONS = buildOptions(roleSchema.options, ROLE_LABELS);

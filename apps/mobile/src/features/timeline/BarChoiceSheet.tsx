@@ -1,9 +1,9 @@
 import { describeBarDates, type TimelineBar, type TimelineRow } from '@graftline/clinical';
-import { Fragment, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 import { Badge } from '@/ui/Badge';
 import { Column } from '@/ui/Column';
-import { Divider } from '@/ui/Divider';
+import { DividedRows } from '@/ui/DividedRows';
 import { ListRow } from '@/ui/ListRow';
 import { SeverityBadge } from '@/ui/SeverityBadge';
 import { Sheet } from '@/ui/Sheet';
@@ -19,16 +19,16 @@ export function BarChoiceSheet({ label, bars, onChoose, onClose }: BarChoiceShee
     <Sheet title={label} message="Choose the record to open." onClose={onClose}>
       {(closeSheet) => (
         <Column>
-          {bars.map((bar, index) => (
-            <Fragment key={bar.start}>
-              {index > 0 && <Divider />}
+          <DividedRows>
+            {bars.map((bar) => (
               <ListRow
+                key={bar.start}
                 title={describeBarDates(bar)}
                 trailing={<BarBadge bar={bar} />}
                 onPress={() => closeSheet(() => onChoose(bar))}
               />
-            </Fragment>
-          ))}
+            ))}
+          </DividedRows>
         </Column>
       )}
     </Sheet>

@@ -1,10 +1,11 @@
-import { buildTimeline, CTCAE_VERSION, type TimelineRange, toCalendarDate } from '@graftline/clinical';
+import { buildTimeline, type TimelineRange, toCalendarDate } from '@graftline/clinical';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { ChartLoader } from '@/features/records/ChartLoader';
+import { getCtcaeVersion } from '@/features/records/find-record';
 import { formatPatientSubtitle } from '@/features/records/patient-label';
-import { useStudy } from '@/features/records/useStudy';
 import { type PatientChart } from '@/sync/local-records';
+import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { useSyncEngine } from '@/sync/useSyncEngine';
 import { ChoiceChips } from '@/ui/ChoiceChips';
 import { Column } from '@/ui/Column';
@@ -43,7 +44,7 @@ function PatientTimeline({ chart }: { chart: PatientChart }): ReactNode {
   const engine = useSyncEngine();
   const now = useNow();
   const today = toCalendarDate(now);
-  const ctcaeVersion = useStudy(patient)?.ctcaeVersion ?? CTCAE_VERSION;
+  const ctcaeVersion = getCtcaeVersion(chart, useSiteDirectory());
   const [range, setRange] = useState<TimelineRange>('all');
   const [pageIndex, setPageIndex] = useState(0);
   const timeline = useMemo(

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { ChartFormSheet } from '@/features/records/ChartFormSheet';
-import { createFreeTextSchema, REASON_MAX_LENGTH } from '@/features/records/free-text-schema';
+import { createOptionalReasonSchema } from '@/features/records/free-text-schema';
 import { useMrnCheck } from '@/features/records/useMrnCheck';
 import { buildUpdateEdits } from '@/sync/edits';
 import { TextField } from '@/ui/form/TextField';
@@ -18,7 +18,7 @@ export function ReopenSheet({ patient, event, onClose }: EventSheetProps): React
   const [shownToxicity] = useState(event.toxicity);
   const mrnCheck = useMrnCheck(patient);
   const form = useForm({
-    resolver: zodResolver(z.object({ reason: createFreeTextSchema(REASON_MAX_LENGTH, mrnCheck) })),
+    resolver: zodResolver(z.object({ reason: createOptionalReasonSchema(mrnCheck) })),
     defaultValues: { reason: '' },
   });
   const clearsOutcome = isRecoveredOutcome(shownToxicity.outcome);

@@ -3,11 +3,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { buildOptions } from '@/features/adverse-events/forms/options';
 import { ChartFormSheet } from '@/features/records/ChartFormSheet';
 import { buildUpdateEdits } from '@/sync/edits';
 import { ChoiceField } from '@/ui/form/ChoiceField';
 import { DateField } from '@/ui/form/DateField';
+import { buildOptions } from '@/ui/option';
 
 import { formatEventLabel } from './event-facts';
 import { type EventSheetProps } from './event-props';

@@ -8,11 +8,8 @@ import {
 import { z } from 'zod';
 
 import { type AdverseEvent } from '@/features/adverse-events/adverse-event';
-import {
-  addFieldErrors,
-  findReportTimeError,
-  findResolvedDateError,
-} from '@/features/adverse-events/forms/toxicity-rules';
+import { findReportTimeError, findResolvedDateError } from '@/features/adverse-events/forms/toxicity-rules';
+import { addFieldErrors } from '@/features/records/add-field-errors';
 import { pastDateSchema, pastTimeSchema } from '@/features/records/date-schema';
 import { type Toxicity } from '@/sync/local-records';
 

@@ -5,9 +5,9 @@ import { useFormContext } from 'react-hook-form';
 import { Card } from '@/ui/Card';
 import { CardHeader } from '@/ui/CardHeader';
 import { ChoiceField } from '@/ui/form/ChoiceField';
+import { buildOptions } from '@/ui/option';
 import { Text } from '@/ui/Text';
 
-import { buildOptions } from './options';
 import { type ToxicityInput } from './toxicity-fields';
 
 interface AttributionCardProps {

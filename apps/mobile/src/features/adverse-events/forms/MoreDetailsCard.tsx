@@ -14,10 +14,10 @@ import { ChoiceField } from '@/ui/form/ChoiceField';
 import { Icon } from '@/ui/Icon';
 import { LabelledValue } from '@/ui/LabelledValue';
 import { ListRow } from '@/ui/ListRow';
+import { buildOptions } from '@/ui/option';
 import { Pressable } from '@/ui/Pressable';
 
 import { ExpandableCard } from './ExpandableCard';
-import { buildOptions } from './options';
 import { type ToxicityInput } from './toxicity-fields';
 
 export function MoreDetailsCard({ isFatal }: { isFatal: boolean }): ReactNode {

@@ -6,9 +6,9 @@ import { CheckboxGroupField } from '@/ui/form/CheckboxGroupField';
 import { DateTimeField } from '@/ui/form/DateTimeField';
 import { SwitchField } from '@/ui/form/SwitchField';
 import { ListRow } from '@/ui/ListRow';
+import { buildOptions } from '@/ui/option';
 
 import { ExpandableCard } from './ExpandableCard';
-import { buildOptions } from './options';
 import { type ToxicityInput } from './toxicity-fields';
 
 export function SeriousnessCard({ isFatal }: { isFatal: boolean }): ReactNode {

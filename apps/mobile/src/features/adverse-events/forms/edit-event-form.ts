@@ -1,7 +1,8 @@
 import { isActive } from '@graftline/clinical';
 import { type z } from 'zod';
 
-import { createFreeTextSchema, type MrnCheck, REASON_MAX_LENGTH } from '@/features/records/free-text-schema';
+import { addFieldErrors } from '@/features/records/add-field-errors';
+import { createOptionalReasonSchema, type MrnCheck } from '@/features/records/free-text-schema';
 import { buildCreateEdit, buildStrikeEdit, buildUpdateEdits, type Edit } from '@/sync/edits';
 import { type ScoreEntry, type Toxicity } from '@/sync/local-records';
 
@@ -13,7 +14,6 @@ import {
   type ToxicityInput,
 } from './toxicity-fields';
 import {
-  addFieldErrors,
   findDeathErrors,
   findOnsetDateError,
   findReportTimeError,
@@ -59,7 +59,7 @@ export function createEditEventSchema(
   mrnCheck: MrnCheck,
 ): z.ZodType<EditEventValues, EditEventInput> {
   return toxicityFieldsSchema
-    .extend({ reason: createFreeTextSchema(REASON_MAX_LENGTH, mrnCheck) })
+    .extend({ reason: createOptionalReasonSchema(mrnCheck) })
     .superRefine((values, context) => {
       const fields = normalizeToxicityFields(values, event.isFatal);
       const movedScore = findMovedScore(event, fields.onsetDate);

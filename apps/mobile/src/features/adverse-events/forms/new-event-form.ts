@@ -1,6 +1,7 @@
 import { type CalendarDate, type CtcaeTerm, FATAL_GRADE, requiresVerbatimTerm } from '@graftline/clinical';
 import { z } from 'zod';
 
+import { addFieldErrors } from '@/features/records/add-field-errors';
 import { optionalPastDateSchema } from '@/features/records/date-schema';
 import {
   createFreeTextSchema,
@@ -18,7 +19,6 @@ import {
   type ToxicityInput,
 } from './toxicity-fields';
 import {
-  addFieldErrors,
   findDeathErrors,
   findReportTimeError,
   findResolvedDateError,

@@ -2,6 +2,7 @@ import { FATAL_GRADE } from '@graftline/clinical';
 import { z } from 'zod';
 
 import { type AdverseEvent } from '@/features/adverse-events/adverse-event';
+import { addFieldErrors } from '@/features/records/add-field-errors';
 import { assertNotStruck } from '@/features/records/assert-not-struck';
 import { pastDateSchema } from '@/features/records/date-schema';
 import { createFreeTextSchema, type MrnCheck } from '@/features/records/free-text-schema';
@@ -16,7 +17,7 @@ import {
   gradeSchema,
 } from './child-entries';
 import { getFatalFields } from './toxicity-fields';
-import { addFieldErrors, findFatalOrderError, findScoreDateError } from './toxicity-rules';
+import { findFatalOrderError, findScoreDateError } from './toxicity-rules';
 
 interface NewGradeInput {
   grade: number | null;

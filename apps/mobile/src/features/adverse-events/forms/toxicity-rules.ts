@@ -9,7 +9,6 @@ import {
   isRecoveredOutcome,
 } from '@graftline/clinical';
 import { startOfMinute } from 'date-fns/startOfMinute';
-import { type z } from 'zod';
 
 import { type ToxicityFields } from './toxicity-fields';
 
@@ -72,13 +71,6 @@ export function findReportTimeError({
 }: Pick<ToxicityFields, 'awareAt' | 'reportedAt'>): string | null {
   if (awareAt === null || reportedAt === null || new Date(reportedAt) >= startOfMinute(awareAt)) return null;
   return `The site became aware on ${formatDateTime(awareAt)}. Choose that time or a later one.`;
-}
-
-/** Adds each message of `errors` that is not null as an issue of the field that its key names. */
-export function addFieldErrors(context: z.RefinementCtx, errors: Record<string, string | null>): void {
-  for (const [fieldName, message] of Object.entries(errors)) {
-    if (message !== null) context.addIssue({ code: 'custom', path: [fieldName], message });
-  }
 }
 
 function findLaterScoreError(endDate: string, scores: GradedScore[]): string | null {

@@ -4,6 +4,7 @@ import { type ReactNode } from 'react';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
 import { Icon } from '@/ui/Icon';
+import { preventWrapping } from '@/ui/no-break-space';
 import { Row } from '@/ui/Row';
 import { Span } from '@/ui/Span';
 import { Text } from '@/ui/Text';
@@ -11,7 +12,6 @@ import { spacing } from '@/ui/tokens';
 
 import { formatDefinedGrades } from './term-list-items';
 
-const NO_BREAK_SPACE = '\u00a0';
 const SYNONYM_PREFIXES = { equivalent: 'Also called', related: 'Suggested for' };
 
 export function TermRow({ match, onPress }: { match: CtcaeMatch; onPress: () => void }): ReactNode {
@@ -28,7 +28,7 @@ export function TermRow({ match, onPress }: { match: CtcaeMatch; onPress: () => 
                 {' · '}
               </>
             )}
-            {formatDefinedGrades(term).replaceAll(' ', NO_BREAK_SPACE)}
+            {preventWrapping(formatDefinedGrades(term))}
           </Text>
         </Column>
         <Icon name="chevronRight" size={18} />

@@ -1,15 +1,13 @@
-import { type CtcaeMatch, type CtcaeTerm, formatList, getDefinedGrades } from '@graftline/clinical';
+import { type CtcaeMatch, type CtcaeTerm, formatList, getDefinedGrades, groupBy } from '@graftline/clinical';
 
 export type TermListItem = { type: 'header'; key: string } | { type: 'term'; key: string; match: CtcaeMatch };
 
 /** Groups ranked matches by organ class. The classes are ordered by their best match. */
 export function buildTermListItems(matches: CtcaeMatch[]): TermListItem[] {
-  const organClasses = new Set(matches.map((match) => match.term.socClass));
-  return [...organClasses].flatMap((organClass): TermListItem[] => [
+  const matchesByOrganClass = groupBy(matches, (match) => match.term.socClass);
+  return [...matchesByOrganClass].flatMap(([organClass, classMatches]): TermListItem[] => [
     { type: 'header', key: organClass },
-    ...matches
-      .filter((match) => match.term.socClass === organClass)
-      .map((match): TermListItem => ({ type: 'term', key: match.term.code, match })),
+    ...classMatches.map((match): TermListItem => ({ type: 'term', key: match.term.code, match })),
   ]);
 }
 

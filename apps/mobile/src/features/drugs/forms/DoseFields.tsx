@@ -6,11 +6,12 @@ import { View } from 'react-native';
 import { Column } from '@/ui/Column';
 import { DropdownField } from '@/ui/form/DropdownField';
 import { TextField } from '@/ui/form/TextField';
+import { buildOptions } from '@/ui/option';
 import { spacing } from '@/ui/tokens';
 
 import { type DoseInput, OTHER_FREQUENCY } from './dose-fields';
 
-const UNIT_OPTIONS = DOSE_UNITS.map((value) => ({ value, label: DOSE_UNIT_LABELS[value] }));
+const UNIT_OPTIONS = buildOptions(DOSE_UNITS, DOSE_UNIT_LABELS);
 const ROUTE_OPTIONS = DRUG_ROUTES.map((value) => ({ value, label: value }));
 const FREQUENCY_OPTIONS = [...DRUG_FREQUENCIES, OTHER_FREQUENCY].map((value) => ({ value, label: value }));
 

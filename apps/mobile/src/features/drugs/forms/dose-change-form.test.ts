@@ -1,5 +1,6 @@
-import { buildCourse, buildEntry, checkMrn, collectErrors, TODAY } from '@/features/drugs/course.fixtures';
+import { buildCourse, buildEntry, TODAY } from '@/features/drugs/course.fixtures';
 import { type LocalCourse } from '@/features/drugs/useCourses';
+import { checkMrn, collectErrors } from '@/features/records/form.fixtures';
 
 import {
   buildDoseChangeEdits,

@@ -3,7 +3,8 @@ import { z } from 'zod';
 
 import { getLatestEntry } from '@/features/drugs/course-entries';
 import { type LocalCourse } from '@/features/drugs/useCourses';
-import { createFreeTextSchema, type MrnCheck, REASON_MAX_LENGTH } from '@/features/records/free-text-schema';
+import { addFieldErrors } from '@/features/records/add-field-errors';
+import { createOptionalReasonSchema, type MrnCheck } from '@/features/records/free-text-schema';
 import { buildDoseChangeEdit, type Edit } from '@/sync/edits';
 import { type DrugCourse } from '@/sync/local-records';
 
@@ -36,21 +37,17 @@ export function createDoseChangeSchema(
   mrnCheck: MrnCheck,
 ): z.ZodType<DoseChangeValues, DoseChangeInput> {
   return z
-    .object({ ...createDoseShape(mrnCheck), reason: createFreeTextSchema(REASON_MAX_LENGTH, mrnCheck) })
+    .object({ ...createDoseShape(mrnCheck), reason: createOptionalReasonSchema(mrnCheck) })
     .superRefine((values, context) => {
       if (course.state === 'struck') {
         // The server accepts an entry for a struck course, which would then be active again.
         const message = 'This course has been struck. If the patient takes this drug, add it again.';
-        context.addIssue({ code: 'custom', path: ['dose'], message });
+        addFieldErrors(context, { dose: message });
       } else if (course.stopDate !== null && values.startDate > course.stopDate) {
         const message = `Choose a date up to the stop date, ${formatDate(course.stopDate)}. To restart the drug, add it again.`;
-        context.addIssue({ code: 'custom', path: ['startDate'], message });
+        addFieldErrors(context, { startDate: message });
       } else if (repeatsDoseInEffect(course, values)) {
-        context.addIssue({
-          code: 'custom',
-          path: ['dose'],
-          message: 'This is already the dose on that date.',
-        });
+        addFieldErrors(context, { dose: 'This is already the dose on that date.' });
       }
     });
 }

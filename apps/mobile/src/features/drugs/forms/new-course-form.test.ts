@@ -1,11 +1,5 @@
-import {
-  buildCourse,
-  buildEntry,
-  checkMrn,
-  collectErrors,
-  MRN,
-  TODAY,
-} from '@/features/drugs/course.fixtures';
+import { buildCourse, buildEntry, TODAY } from '@/features/drugs/course.fixtures';
+import { checkMrn, collectErrors, MRN } from '@/features/records/form.fixtures';
 import { MRN_IN_TEXT_MESSAGE } from '@/features/records/free-text-schema';
 
 import {

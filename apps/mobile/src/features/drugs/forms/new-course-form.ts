@@ -2,6 +2,7 @@ import { type CalendarDate, isSameDrugName, SINGLE_DOSE_FREQUENCY } from '@graft
 import { z } from 'zod';
 
 import { type LocalCourse } from '@/features/drugs/useCourses';
+import { addFieldErrors } from '@/features/records/add-field-errors';
 import { createRequiredTextSchema, type MrnCheck } from '@/features/records/free-text-schema';
 import { buildCreateEdit, type Edit } from '@/sync/edits';
 
@@ -41,7 +42,7 @@ export function createNewCourseSchema(mrnCheck: MrnCheck): z.ZodType<NewCourseVa
     })
     .superRefine(({ startDate, stopDate }, context) => {
       if (stopDate === null || stopDate >= startDate) return;
-      context.addIssue({ code: 'custom', path: ['stopDate'], message: describeEarlyStop(startDate) });
+      addFieldErrors(context, { stopDate: describeEarlyStop(startDate) });
     })
     .transform((values) => {
       const impliedStopDate = values.frequency === SINGLE_DOSE_FREQUENCY ? values.startDate : null;

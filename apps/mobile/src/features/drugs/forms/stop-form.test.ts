@@ -1,4 +1,5 @@
-import { buildCourse, buildEntry, checkMrn, collectErrors, TODAY } from '@/features/drugs/course.fixtures';
+import { buildCourse, buildEntry, TODAY } from '@/features/drugs/course.fixtures';
+import { checkMrn, collectErrors } from '@/features/records/form.fixtures';
 
 import { buildStopEdits, createStopSchema } from './stop-form';
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { getLatestEntry } from '@/features/drugs/course-entries';
 import { type LocalCourse } from '@/features/drugs/useCourses';
-import { createFreeTextSchema, type MrnCheck, REASON_MAX_LENGTH } from '@/features/records/free-text-schema';
+import { createOptionalReasonSchema, type MrnCheck } from '@/features/records/free-text-schema';
 import { buildUpdateEdits, type Edit } from '@/sync/edits';
 
 import { createChoiceSchema } from './dose-fields';
@@ -31,7 +31,7 @@ export function createStopSchema(
       (stopDate) => stopDate >= startDate,
       describeEarlyStop(startDate),
     ),
-    reason: createFreeTextSchema(REASON_MAX_LENGTH, mrnCheck),
+    reason: createOptionalReasonSchema(mrnCheck),
   });
 }
 

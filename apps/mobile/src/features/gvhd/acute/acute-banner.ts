@@ -6,7 +6,7 @@ import {
   type AcuteInputs,
   type AcuteStages,
   explainAcuteGrade,
-  formatAcuteGrade,
+  formatAcuteGradeLabel,
   formatAcuteOrgans,
   gradeAcuteGvhd,
 } from '@graftline/clinical';
@@ -20,7 +20,7 @@ export function buildAcuteBanner(
 ): BannerContent {
   return {
     ...describeCriteria(assessment.criteria),
-    result: `Grade ${formatAcuteGrade(assessment.overallGrade)}`,
+    result: formatAcuteGradeLabel(assessment.overallGrade),
     explanation: explainAcuteGrade(assessment),
     severity: assessment.overallGrade,
   };

@@ -4,6 +4,7 @@ import {
   type ChronicInputs,
   type ChronicSeverity,
   explainChronicSeverity,
+  getChronicSeverityLevel,
   scoreChronicGvhd,
 } from '@graftline/clinical';
 
@@ -20,7 +21,7 @@ export function buildChronicBanner(assessment: ChronicInputs & { severity: Chron
     scale: SCALE,
     result: CHRONIC_SEVERITY_LABELS[assessment.severity],
     explanation: explainChronicSeverity(assessment),
-    severity: CHRONIC_SEVERITIES.indexOf(assessment.severity),
+    severity: getChronicSeverityLevel(assessment.severity),
   };
 }
 

@@ -7,13 +7,12 @@ import { formatPatientLabel } from '@/features/records/patient-label';
 import { useStudy } from '@/features/records/useStudy';
 import type { Patient } from '@/sync/local-records';
 import { HeroCard } from '@/ui/HeroCard';
+import { preventWrapping } from '@/ui/no-break-space';
 import { Text } from '@/ui/Text';
 import { useNow } from '@/ui/useNow';
 
 // A longer label would wrap in the large type, and the card does not scroll away.
 const LARGE_LABEL_MAX_LENGTH = 14;
-
-const preventWrapping = (text: string): string => text.replaceAll(' ', '\u00A0');
 
 export function PatientHero({ patient }: { patient: Patient }): ReactNode {
   const study = useStudy(patient);

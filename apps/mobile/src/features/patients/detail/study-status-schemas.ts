@@ -3,9 +3,8 @@ import { z } from 'zod';
 
 import { pastDateSchema } from '@/features/records/date-schema';
 import {
-  createFreeTextSchema,
+  createOptionalReasonSchema,
   createRequiredTextSchema,
-  REASON_MAX_LENGTH,
   type MrnCheck,
 } from '@/features/records/free-text-schema';
 
@@ -30,5 +29,5 @@ export function createOffStudySchema(
 export function createBackOnStudySchema(
   mrnCheck: MrnCheck,
 ): z.ZodType<{ reason: string | null }, { reason: string }> {
-  return z.object({ reason: createFreeTextSchema(REASON_MAX_LENGTH, mrnCheck) });
+  return z.object({ reason: createOptionalReasonSchema(mrnCheck) });
 }

@@ -1,14 +1,9 @@
-import { isActive } from '@graftline/clinical';
-
+import { isEnrolled } from '@/features/records/study-data';
 import type { Patient, PatientListEntry } from '@/sync/local-records';
 
 /** The patients who hold a subject ID: all but the struck ones and those whose enrollment was rejected. */
 export function listEnrolledPatients(entries: readonly PatientListEntry[]): Patient[] {
-  const isRejectedEnrollment = ({ sequence, syncState }: Patient): boolean =>
-    sequence === null && syncState === 'rejected';
-  return entries
-    .map(({ patient }) => patient)
-    .filter((patient) => isActive(patient) && !isRejectedEnrollment(patient));
+  return entries.map(({ patient }) => patient).filter(isEnrolled);
 }
 
 export function findNewestPatient(patients: readonly Patient[]): Patient | undefined {

@@ -3,11 +3,11 @@ import { z } from 'zod';
 
 import { containsMrn, MRN_MAX_LENGTH, normalizeMrn } from '@/crypto/mrn';
 import type { Identifiers } from '@/features/patients/identifiers';
+import { addFieldErrors } from '@/features/records/add-field-errors';
 import {
-  createFreeTextSchema,
+  createOptionalReasonSchema,
   createRequiredTextSchema,
   MRN_IN_TEXT_MESSAGE,
-  REASON_MAX_LENGTH,
   type MrnCheck,
 } from '@/features/records/free-text-schema';
 import { createParsedTextSchema } from '@/features/records/parsed-text-schema';
@@ -72,29 +72,29 @@ export function createPatientSchema(
       transplantDate: z.string().nullable(),
       mrn: mrnSchema,
       birthDate: createParsedTextSchema((text) => parseBirthDate(text, toCalendarDate(new Date()))),
-      reason: createFreeTextSchema(REASON_MAX_LENGTH, storedMrnCheck),
+      reason: createOptionalReasonSchema(storedMrnCheck),
     })
     .superRefine((input, context) => {
-      const addError = (field: keyof PatientFormValues, message: string): void =>
-        context.addIssue({ code: 'custom', path: [field], message });
       const { subjectId, studyId, mrn, birthDate, transplantDate } = input;
 
       for (const field of ['subjectId', 'reason'] as const) {
-        if (mrn !== null && containsMrn(input[field] ?? '', mrn)) addError(field, MRN_IN_TEXT_MESSAGE);
+        if (mrn !== null && containsMrn(input[field] ?? '', mrn)) {
+          addFieldErrors(context, { [field]: MRN_IN_TEXT_MESSAGE });
+        }
       }
 
       const duplicate = otherPatients.find(
         (patient) =>
           patient.studyId === studyId && patient.subjectId.toUpperCase() === subjectId.toUpperCase(),
       );
-      if (duplicate)
-        addError(
-          'subjectId',
-          `${formatPatientLabel(duplicate)} is already in this study. Use another subject ID.`,
-        );
+      if (duplicate) {
+        addFieldErrors(context, {
+          subjectId: `${formatPatientLabel(duplicate)} is already in this study. Use another subject ID.`,
+        });
+      }
 
       if (birthDate !== null && transplantDate !== null && birthDate > transplantDate) {
-        addError('birthDate', 'This is after the transplant date. Check both dates.');
+        addFieldErrors(context, { birthDate: 'This is after the transplant date. Check both dates.' });
       }
     });
 }

@@ -3,12 +3,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { formatStudyLabel } from '@/features/patients/study-label';
+import { ShowStruckSwitch } from '@/features/records/ShowStruckSwitch';
 import type { PatientListEntry } from '@/sync/local-records';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { useSyncEngine } from '@/sync/useSyncEngine';
 import { ScreenList } from '@/ui/ScreenList';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { SwitchRow } from '@/ui/SwitchRow';
 import { useNow } from '@/ui/useNow';
 
 import { buildListItems, isSectionItem, type PatientListItem } from './list-items';
@@ -51,9 +51,7 @@ export function PatientList({ entries, query, studyId, onStudyChange }: PatientL
 
   function renderItem({ item }: { item: PatientListItem }): ReactElement {
     if (isSectionItem(item)) {
-      const struckSwitch = (
-        <SwitchRow isCompact label="Show struck" isOn={showsStruck} onChange={setShowsStruck} />
-      );
+      const struckSwitch = <ShowStruckSwitch isOn={showsStruck} onChange={setShowsStruck} />;
       return (
         <SectionHeader
           title={item.title}

@@ -12,7 +12,8 @@ import {
 } from '@graftline/clinical';
 
 import { type AdverseEvent, listAdverseEvents } from '@/features/adverse-events/adverse-event';
-import type { PatientChart, Study, SyncState } from '@/sync/local-records';
+import { getWorstSyncState } from '@/features/records/worst-sync-state';
+import type { PatientChart, Study } from '@/sync/local-records';
 
 import type { CsvColumns } from './format-csv';
 
@@ -53,7 +54,7 @@ export const ADVERSE_EVENT_COLUMNS: CsvColumns<GradePeriodRow> = {
   EXPECTEDNESS: ({ event }) => event.toxicity.expectedness,
   PRESENT_AT_BASELINE: ({ event }) => event.toxicity.presentAtBaseline,
   SIGNATURE_STATE: ({ signatureState }) => signatureState,
-  SYNC_STATE: ({ event }) => getWorstSyncState(event),
+  SYNC_STATE: ({ event }) => getWorstSyncState([event.toxicity, ...event.scores]),
 };
 
 /** Lists the events in the order of their entry, so that a new event does not renumber the others. */
@@ -85,10 +86,4 @@ function listPeriods({ toxicity, scores }: AdverseEvent): Period[] {
 function meetsCriterion({ toxicity }: AdverseEvent, criterion: SeriousCriterion): boolean | null {
   const { serious, seriousCriteria } = toxicity;
   return serious && seriousCriteria.length > 0 ? seriousCriteria.includes(criterion) : null;
-}
-
-function getWorstSyncState({ toxicity, scores }: AdverseEvent): SyncState {
-  const states = [toxicity, ...scores].map(({ syncState }) => syncState);
-  if (states.includes('rejected')) return 'rejected';
-  return states.includes('pending') ? 'pending' : 'synced';
 }

@@ -1,8 +1,0 @@
-import { type Option } from '@/ui/option';
-
-export function buildOptions<Value extends string>(
-  values: readonly Value[],
-  labels: Record<Value, string>,
-): Option<Value>[] {
-  return values.map((value) => ({ value, label: labels[value] }));
-}
