@@ -1,24 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getSeverityColors, type Severity } from './severity';
 import { createThemedStyles } from './themed-styles';
 import { radius } from './tokens';
-import { useTheme } from './useTheme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
   label: string;
-  /** Undefined fills the bar with the brand color. */
-  severity?: Severity;
 }
 
-export function ProgressBar({ fraction, label, severity }: ProgressBarProps): ReactNode {
+export function ProgressBar({ fraction, label }: ProgressBarProps): ReactNode {
   const styles = useStyles();
-  const theme = useTheme();
   const percentage = Math.round(fraction * 100);
-  const color = severity === undefined ? theme.colors.primary : getSeverityColors(theme, severity).stripe;
 
   return (
     <View
@@ -30,7 +24,7 @@ export function ProgressBar({ fraction, label, severity }: ProgressBarProps): Re
       aria-valuenow={percentage}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: color }]} />
+      <View style={[styles.fill, { width: `${percentage}%` }]} />
     </View>
   );
 }
@@ -43,5 +37,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.border,
   },
-  fill: { flex: 1, borderRadius: radius.round },
+  fill: { flex: 1, borderRadius: radius.round, backgroundColor: colors.primary },
 }));

@@ -15,19 +15,14 @@ interface QueryResult<Data> {
 
 interface QueryViewProps<Data> {
   query: QueryResult<Data>;
-  skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's data, even stale data, or else the reason that there is none. */
-export function QueryView<Data>({
-  query,
-  skeleton = <SkeletonList />,
-  children,
-}: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
   const { data, error, refetch } = query;
   if (data !== undefined) return children(data);
-  if (error === null) return skeleton;
+  if (error === null) return <SkeletonList />;
   if (error instanceof ApiError && error.status === 403) return <NoPermissionState />;
 
   const retryAction = { label: 'Try again', onPress: refetch };

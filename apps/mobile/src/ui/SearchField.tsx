@@ -8,7 +8,6 @@ interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChange: (value: string) => void;
-  autoFocus?: boolean;
 }
 
 const QUERY_MAX_LENGTH = 200;

@@ -11,41 +11,28 @@ import { fonts, radius, sizes, spacing } from './tokens';
 
 interface SwitchRowProps {
   label: string;
-  description?: string;
   icon?: IconName;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   /** Takes only the width that it needs, for a section header. */
   isCompact?: boolean;
-  isDisabled?: boolean;
 }
 
-export function SwitchRow({
-  label,
-  description,
-  icon,
-  isOn,
-  onChange,
-  isCompact,
-  isDisabled,
-}: SwitchRowProps): ReactNode {
+export function SwitchRow({ label, icon, isOn, onChange, isCompact }: SwitchRowProps): ReactNode {
   const styles = useStyles();
   return (
     <Pressable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
-      accessibilityHint={description}
-      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      style={[styles.row, !isCompact && styles.fullRow, isDisabled && styles.disabled]}
+      style={[styles.row, !isCompact && styles.fullRow]}
     >
       {icon && <Icon name={icon} color="primary" />}
       <Column isFlexible={!isCompact}>
         <Text variant={isCompact ? 'meta' : 'row'} style={styles.label}>
           {label}
         </Text>
-        {description !== undefined && <Text variant="meta">{description}</Text>}
       </Column>
       <View style={[styles.track, isOn && styles.activeTrack]}>
         <View style={styles.thumb} />
@@ -61,5 +48,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   track: { width: 50, padding: 2, borderRadius: radius.round, backgroundColor: colors.inputBorder },
   activeTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
   thumb: { width: 26, height: 26, borderRadius: radius.round, backgroundColor: colors.switchThumb },
-  disabled: { opacity: 0.5 },
 }));

@@ -19,6 +19,6 @@ export function ChartFormScreen<Values extends FieldValues, Output>({
   ...formProps
 }: ChartFormScreenProps<Values, Output>): ReactNode {
   const now = useNow();
-  const { onSubmit } = useSubmitEdits(buildEdits, confirmSave);
-  return <FormScreen {...formProps} subtitle={formatPatientSubtitle(patient, now)} onSubmit={onSubmit} />;
+  const submitEdits = useSubmitEdits(buildEdits, confirmSave);
+  return <FormScreen {...formProps} subtitle={formatPatientSubtitle(patient, now)} onSubmit={submitEdits} />;
 }

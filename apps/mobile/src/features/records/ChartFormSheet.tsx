@@ -11,6 +11,6 @@ export function ChartFormSheet<Values extends FieldValues, Output>({
   confirmSave,
   ...formProps
 }: EditSubmission<Output> & Omit<FormSheetProps<Values, Output>, 'onSubmit'>): ReactNode {
-  const { onSubmit } = useSubmitEdits(buildEdits, confirmSave);
-  return <FormSheet {...formProps} onSubmit={onSubmit} />;
+  const submitEdits = useSubmitEdits(buildEdits, confirmSave);
+  return <FormSheet {...formProps} onSubmit={submitEdits} />;
 }

@@ -21,10 +21,9 @@ interface StrikeSheetProps {
   patient: Patient;
   target: StrikeTarget;
   onClose: () => void;
-  onStruck?: () => void;
 }
 
-export function StrikeSheet({ patient, target, onClose, onStruck }: StrikeSheetProps): ReactNode {
+export function StrikeSheet({ patient, target, onClose }: StrikeSheetProps): ReactNode {
   const { label, consequence, suggestedReasons } = getStrikeWording(target);
   const records = [target.record, ...(target.additionalRecords ?? [])];
   const mrnCheck = useMrnCheck(patient);
@@ -45,7 +44,6 @@ export function StrikeSheet({ patient, target, onClose, onStruck }: StrikeSheetP
       successMessage="Struck and kept in the audit trail"
       isDestructive
       onClose={onClose}
-      onSaved={onStruck}
     >
       <InsetPanel>
         {target.tile && <GradeTile {...target.tile} />}

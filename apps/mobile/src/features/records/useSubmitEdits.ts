@@ -8,17 +8,15 @@ export interface EditSubmission<Values> {
   successMessage: string;
 }
 
-/** Returns the form prop that stores a form's edits in one outbox write. The form closes only after it. */
+/** Returns the `onSubmit` that stores a form's edits in one outbox write. The form closes only after it. */
 export function useSubmitEdits<Values>(
   buildEdits: EditSubmission<Values>['buildEdits'],
   confirmSave?: EditSubmission<Values>['confirmSave'],
-): { onSubmit: (values: Values) => Promise<void | 'keepOpen'> } {
+): (values: Values) => Promise<void | 'keepOpen'> {
   const saveEdits = useSaveEdits();
 
-  return {
-    onSubmit: async (values) => {
-      if (confirmSave !== undefined && !(await confirmSave(values))) return 'keepOpen';
-      return saveEdits(await buildEdits(values));
-    },
+  return async (values) => {
+    if (confirmSave !== undefined && !(await confirmSave(values))) return 'keepOpen';
+    return saveEdits(await buildEdits(values));
   };
 }

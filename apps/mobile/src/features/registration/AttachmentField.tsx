@@ -11,7 +11,8 @@ import { IconButton } from '@/ui/IconButton';
 import { InsetPanel } from '@/ui/InsetPanel';
 import { Text } from '@/ui/Text';
 
-import { ATTACHMENT_MAX_MEGABYTES, formatFileSize, type LinkRequestValues } from './link-request-schema';
+import { formatFileSize } from './file-size';
+import { ATTACHMENT_MAX_MEGABYTES, type LinkRequestValues } from './link-request-schema';
 
 export function AttachmentField({ form }: { form: UseFormReturn<LinkRequestValues> }): ReactNode {
   const { documents } = useDeviceServices();

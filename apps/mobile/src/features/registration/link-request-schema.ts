@@ -3,10 +3,10 @@ import { z } from 'zod';
 import type { PickedFile } from '@/device/device-services';
 import { createTextSchema, emailSchema } from '@/features/auth/account-schemas';
 
+import { BYTES_PER_MEGABYTE } from './file-size';
+
 export const MESSAGE_MAX_LENGTH = 4000;
 export const ATTACHMENT_MAX_MEGABYTES = 10;
-const BYTES_PER_KILOBYTE = 1024;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const linkRequestSchema = z.object({
   contactName: createTextSchema().min(1, 'Enter the name of the person to contact.'),
@@ -35,11 +35,4 @@ export function buildLinkRequestBody({ attachment, ...textFields }: LinkRequestV
   for (const [name, text] of Object.entries(textFields)) body.append(name, text);
   if (attachment !== null) body.append('attachment', attachment.content, attachment.name);
   return body;
-}
-
-/** Rounds up, so that a file just over the limit does not appear to be at it. */
-export function formatFileSize(byteCount: number): string {
-  return byteCount < BYTES_PER_MEGABYTE
-    ? `${Math.ceil(byteCount / BYTES_PER_KILOBYTE)} KB`
-    : `${Math.ceil((byteCount / BYTES_PER_MEGABYTE) * 10) / 10} MB`;
 }

@@ -18,7 +18,7 @@ import { useEnrolledCount } from './useEnrolledCount';
 
 function StudyRow({ study }: { study: Study }): ReactNode {
   const enrolledCount = useEnrolledCount(study.id);
-  const details = [study.protocolNo, enrolledCount !== undefined && formatCount(enrolledCount, 'patient')];
+  const details = [study.protocolNo, formatCount(enrolledCount, 'patient')];
   return (
     <ListRow
       leading={<IconCircle icon="study" />}

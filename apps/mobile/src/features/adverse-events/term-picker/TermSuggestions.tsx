@@ -15,7 +15,6 @@ import { ListRow } from '@/ui/ListRow';
 import { Row } from '@/ui/Row';
 import { ScreenScroll } from '@/ui/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { SkeletonList } from '@/ui/SkeletonList';
 
 interface TermSuggestionsProps {
   onSelect: (term: CtcaeTerm) => void;
@@ -23,9 +22,7 @@ interface TermSuggestionsProps {
 }
 
 export function TermSuggestions({ onSelect, onBrowse }: TermSuggestionsProps): ReactNode {
-  const { data: entries = [], isPending } = usePatientList();
-  // Chips that moved when the list arrived could put another term under the user's finger.
-  if (isPending) return <SkeletonList />;
+  const entries = usePatientList().data;
 
   const summaries = entries.filter((entry) => isActive(entry.patient)).map((entry) => entry.summary);
   const hasHistory = summaries.some((summary) => summary.recentTermCodes.length > 0);

@@ -63,7 +63,7 @@ export function PatientForm({
       reason: '',
     },
   });
-  const submission = useSubmitEdits(
+  const submitEdits = useSubmitEdits(
     (input: PatientFormValues) =>
       buildPatientEdits({ patientId, shownPatient, shownIdentifiers, cipher }, input),
     async ({ mrn }) => mrn === null || mrn === shownIdentifiers?.mrn || confirmRepeatedMrn(mrn),
@@ -81,8 +81,8 @@ export function PatientForm({
 
   return (
     <FormScreen
-      {...submission}
       form={form}
+      onSubmit={submitEdits}
       title={title}
       subtitle={shownPatient === null ? undefined : formatPatientLabel(shownPatient)}
       submitLabel="Save patient"

@@ -9,7 +9,6 @@ import { usePatientList } from '@/sync/usePatientList';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { DetailScreen } from '@/ui/DetailScreen';
 import { NoPermissionState } from '@/ui/NoPermissionState';
-import { QueryView } from '@/ui/QueryView';
 
 import { findNewestPatient, listEnrolledPatients } from './enrolled-patients';
 import { PatientForm } from './PatientForm';
@@ -31,14 +30,12 @@ function PatientFormLoader({ title, patient }: { title: string; patient: Patient
   const { studyId } = useLocalSearchParams<{ studyId?: string }>();
   const { canWrite } = useCurrentMember();
   const { studies } = useSiteDirectory();
-  const listQuery = usePatientList();
-
-  const enrolledPatients = listEnrolledPatients(listQuery.data ?? []);
+  const enrolledPatients = listEnrolledPatients(usePatientList().data);
   const preferredStudyId = studyId ?? findNewestPatient(enrolledPatients)?.studyId;
   const preselectedStudy = studies.find(({ id }) => id === preferredStudyId) ?? studies[0];
   const initialStudyId = patient?.studyId ?? preselectedStudy?.id;
 
-  if (canWrite && listQuery.data !== undefined && initialStudyId !== undefined) {
+  if (canWrite && initialStudyId !== undefined) {
     return (
       <PatientForm
         title={title}
@@ -52,7 +49,7 @@ function PatientFormLoader({ title, patient }: { title: string; patient: Patient
   return (
     <DetailScreen title={title} backIcon="close">
       {canWrite ? (
-        <QueryView query={listQuery}>{() => <FirstSyncProgress />}</QueryView>
+        <FirstSyncProgress />
       ) : (
         <NoPermissionState message="Monitors can read records, but not enroll patients." />
       )}

@@ -9,7 +9,6 @@ import { usePatientList } from '@/sync/usePatientList';
 import { useSyncStatus } from '@/sync/useSyncStatus';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
-import { QueryView } from '@/ui/QueryView';
 import { ScreenSection } from '@/ui/ScreenSection';
 import { SearchField } from '@/ui/SearchField';
 import { TabScreen } from '@/ui/TabScreen';
@@ -21,8 +20,8 @@ export function PatientListScreen(): ReactNode {
   const { canWrite } = useCurrentMember();
   const isUnlocked = useIdentifierCipher() !== null;
   const { hasCompletedFirstSync } = useSyncStatus();
-  const listQuery = usePatientList();
-  const hasPatients = Boolean(listQuery.data?.length);
+  const entries = usePatientList().data;
+  const hasPatients = entries.length > 0;
   const [query, setQuery] = useState('');
   const [studyId, setStudyId] = useState<string | null>(null);
 
@@ -52,15 +51,11 @@ export function PatientListScreen(): ReactNode {
           />
         )}
       </ScreenSection>
-      <QueryView query={listQuery}>
-        {(entries) =>
-          hasPatients ? (
-            <PatientList entries={entries} query={query} studyId={studyId} onStudyChange={setStudyId} />
-          ) : (
-            <NoPatientsState onAdd={openPatientForm} />
-          )
-        }
-      </QueryView>
+      {hasPatients ? (
+        <PatientList entries={entries} query={query} studyId={studyId} onStudyChange={setStudyId} />
+      ) : (
+        <NoPatientsState onAdd={openPatientForm} />
+      )}
     </TabScreen>
   );
 }
