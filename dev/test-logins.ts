@@ -9,5 +9,3 @@ export const TEST_LOGINS = [
   { role: 'investigator', email: 'investigator@example.org', displayName: 'Investigator' },
   { role: 'monitor', email: 'monitor@example.org', displayName: 'Monitor' },
 ] as const;
-
-export type TestLogin = (typeof TEST_LOGINS)[number];

@@ -7,7 +7,7 @@ import { normalizeMrn } from './mrn';
 // AES-GCM preserves length, so every identifier is padded to one size. It fits MRN_MAX_LENGTH in UTF-8.
 const PADDED_BYTE_COUNT = 96;
 
-export type IdentifierField = 'mrn' | 'dob';
+type IdentifierField = 'mrn' | 'dob';
 
 export interface IdentifierCipher {
   encryptIdentifier(patientId: string, field: IdentifierField, text: string): Promise<string>;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { CenteredScreen } from '@/ui/CenteredScreen';
-import { EmptyState } from '@/ui/EmptyState';
-import { navigateBack } from '@/ui/navigate-back';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { CenteredScreen } from '@/ui/screens/CenteredScreen';
+import { navigateBack } from '@/ui/screens/navigate-back';
 
 export function NotFoundScreen(): ReactNode {
   return (

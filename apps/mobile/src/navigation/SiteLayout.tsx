@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { SyncProvider } from '@/features/sync/SyncProvider';
 import { MemberProvider } from '@/session/MemberProvider';
-import { ConfirmationProvider } from '@/ui/ConfirmationProvider';
+import { ConfirmationProvider } from '@/ui/sheets/ConfirmationProvider';
 
 import { useMembershipRefresh } from './useMembershipRefresh';
 import { useStackOptions } from './useStackOptions';

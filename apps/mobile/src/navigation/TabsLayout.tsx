@@ -2,8 +2,8 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { OfflineBanner } from '@/features/sync/OfflineBanner';
-import { TabBar } from '@/ui/TabBar';
-import { TabsFrame } from '@/ui/TabsFrame';
+import { TabBar } from '@/ui/screens/TabBar';
+import { TabsFrame } from '@/ui/screens/TabsFrame';
 
 // A link to a shared screen opens in the alphabetically first group, which must be (patients).
 const TABS = {

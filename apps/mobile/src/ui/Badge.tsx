@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { IconName } from '@/ui/theme/icons';
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { fonts, radius, spacing } from '@/ui/theme/tokens';
+
 import { Icon } from './Icon';
-import type { IconName } from './icons';
 import { Text } from './Text';
-import { createThemedStyles } from './themed-styles';
-import { fonts, radius, spacing } from './tokens';
 
 interface BadgeProps {
   label: string;

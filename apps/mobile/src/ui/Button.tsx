@@ -1,14 +1,15 @@
 import { useContext, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import type { IconName } from '@/ui/theme/icons';
+import { SurfaceContext } from '@/ui/theme/SurfaceContext';
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { radius, sizes, spacing, type ColorName } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
+
 import { Icon } from './Icon';
-import type { IconName } from './icons';
 import { Pressable } from './Pressable';
-import { SurfaceContext } from './SurfaceContext';
 import { Text } from './Text';
-import { createThemedStyles } from './themed-styles';
-import { radius, sizes, spacing, type ColorName } from './tokens';
-import { useTheme } from './useTheme';
 
 type ButtonVariant = 'primary' | 'tonal' | 'outline' | 'text' | 'destructive';
 

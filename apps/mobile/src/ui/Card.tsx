@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useSeverityColors, type Severity } from '@/ui/theme/severity';
+import { SurfaceContext } from '@/ui/theme/SurfaceContext';
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { radius, spacing } from '@/ui/theme/tokens';
+
 import { OptionalPressable } from './OptionalPressable';
-import { useSeverityColors, type Severity } from './severity';
-import { SurfaceContext } from './SurfaceContext';
-import { createThemedStyles } from './themed-styles';
-import { radius, spacing } from './tokens';
 
 interface CardProps {
   /** The worst severity inside the card. Undefined draws no stripe, and null a gray one. */

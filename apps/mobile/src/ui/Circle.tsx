@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles } from './themed-styles';
-import { radius } from './tokens';
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { radius } from '@/ui/theme/tokens';
 
 /** The decorative disc behind an avatar's initials or an icon. */
 export function Circle({ size, children }: { size: number; children: ReactNode }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTheme } from './useTheme';
+import { useTheme } from '@/ui/theme/useTheme';
 
 export function Divider(): ReactNode {
   const { colors } = useTheme();

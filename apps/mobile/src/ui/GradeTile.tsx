@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useSeverityColors, type Severity } from './severity';
+import { useSeverityColors, type Severity } from '@/ui/theme/severity';
+
 import { Text } from './Text';
 
 interface GradeTileProps {

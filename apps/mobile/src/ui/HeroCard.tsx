@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { radius, spacing } from '@/ui/theme/tokens';
+
 import { Column } from './Column';
 import { Icon } from './Icon';
 import { OptionalPressable } from './OptionalPressable';
 import { Text } from './Text';
-import { createThemedStyles } from './themed-styles';
-import { radius, spacing } from './tokens';
 
 interface HeroCardProps {
   title: string;

@@ -2,9 +2,9 @@ import { SymbolView } from 'expo-symbols';
 import type { ReactNode } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 
-import { icons, type IconName } from './icons';
-import type { ColorName } from './tokens';
-import { useTheme } from './useTheme';
+import { icons, type IconName } from '@/ui/theme/icons';
+import type { ColorName } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 interface IconProps {
   name: IconName;

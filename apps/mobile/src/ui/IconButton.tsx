@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
+import type { IconName } from '@/ui/theme/icons';
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { radius, sizes, type ColorName } from '@/ui/theme/tokens';
+
 import { Icon } from './Icon';
-import type { IconName } from './icons';
 import { Pressable } from './Pressable';
-import { createThemedStyles } from './themed-styles';
-import { radius, sizes, type ColorName } from './tokens';
 
 interface IconButtonProps {
   icon: IconName;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
+import type { IconName } from '@/ui/theme/icons';
+
 import { Circle } from './Circle';
 import { Icon } from './Icon';
-import type { IconName } from './icons';
 
 export function IconCircle({ icon, size = 40 }: { icon: IconName; size?: number }): ReactNode {
   return (

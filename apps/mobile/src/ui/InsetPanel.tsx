@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles } from './themed-styles';
-import { radius, spacing } from './tokens';
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { radius, spacing } from '@/ui/theme/tokens';
 
 /** A tinted row inside a card or sheet. */
 export function InsetPanel({ children }: PropsWithChildren): ReactNode {

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { SurfaceContext } from '@/ui/theme/SurfaceContext';
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { radius, spacing } from '@/ui/theme/tokens';
+
 import { Divider } from './Divider';
-import { SurfaceContext } from './SurfaceContext';
-import { createThemedStyles } from './themed-styles';
-import { radius, spacing } from './tokens';
 
 interface ListGroupItemProps {
   isFirst: boolean;

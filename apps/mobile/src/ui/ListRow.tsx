@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { IconName } from '@/ui/theme/icons';
+import { fonts, sizes, spacing } from '@/ui/theme/tokens';
+
 import { Icon } from './Icon';
-import type { IconName } from './icons';
 import { OptionalPressable } from './OptionalPressable';
 import { Text } from './Text';
-import { fonts, sizes, spacing } from './tokens';
 
 interface ListRowProps {
   title: ReactNode;

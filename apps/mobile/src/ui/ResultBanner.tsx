@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/ui/feedback/useAnnouncement';
+import { useIsKeyboardVisible } from '@/ui/keyboard/useIsKeyboardVisible';
+import { useSeverityColors, type Severity } from '@/ui/theme/severity';
+import { fonts, radius, spacing } from '@/ui/theme/tokens';
+
 import { ResultScale } from './ResultScale';
-import { useSeverityColors, type Severity } from './severity';
 import { Text } from './Text';
-import { fonts, radius, spacing } from './tokens';
-import { useAnnouncement } from './useAnnouncement';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface ResultBannerProps {
   label: string;

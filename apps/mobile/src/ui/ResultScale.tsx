@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { fonts, radius, spacing } from '@/ui/theme/tokens';
+
 import { Text } from './Text';
-import { fonts, radius, spacing } from './tokens';
 
 interface ResultScaleProps {
   labels: readonly string[];

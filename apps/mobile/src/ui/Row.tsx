@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { spacing } from './tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 interface RowProps {
   gap?: number;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/ui/theme/tokens';
+
 import { Text } from './Text';
-import { spacing } from './tokens';
 
 interface SectionHeaderProps {
   title: string;

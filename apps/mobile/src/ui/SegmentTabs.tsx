@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { sizes, spacing } from '@/ui/theme/tokens';
+
 import { describeTabPosition } from './describe-tab-position';
 import type { Option } from './option';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
-import { createThemedStyles } from './themed-styles';
-import { sizes, spacing } from './tokens';
 
 interface SegmentTabsProps<Value> {
   options: readonly Option<Value>[];

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSeverityColors, type Severity } from './severity';
+import { useSeverityColors, type Severity } from '@/ui/theme/severity';
+import { fonts, radius, spacing } from '@/ui/theme/tokens';
+
 import { Text } from './Text';
-import { fonts, radius, spacing } from './tokens';
 
 interface SeverityBadgeProps {
   label: string;

@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, type ViewProps } from 'react-native';
 
-import { TRANSITION_DURATION_MS } from './tokens';
+import { TRANSITION_DURATION_MS } from '@/ui/theme/tokens';
+
 import { useIsReduceMotionEnabled } from './useIsReduceMotionEnabled';
 
 /** A view that rises by `distance` points when it mounts. */

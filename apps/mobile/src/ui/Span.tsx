@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
-import { fonts, type ColorName } from './tokens';
-import { useTheme } from './useTheme';
+import { fonts, type ColorName } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 interface SpanProps {
   isBold?: boolean;

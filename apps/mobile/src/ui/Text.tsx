@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { typography, type ColorName } from './tokens';
-import { useTheme } from './useTheme';
+import { typography, type ColorName } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 type TextVariant = keyof typeof typography;
 

@@ -4,12 +4,13 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
-import { ConfirmationProvider } from './ConfirmationProvider';
-import { fontSources } from './font-sources';
+import { ToastProvider } from '@/ui/feedback/ToastProvider';
+import { ConfirmationProvider } from '@/ui/sheets/ConfirmationProvider';
+import { fontSources } from '@/ui/theme/font-sources';
+import { darkTheme, lightTheme, type Theme } from '@/ui/theme/tokens';
+import { ThemeContext } from '@/ui/theme/useTheme';
+
 import { ReduceMotionProvider } from './ReduceMotionProvider';
-import { ToastProvider } from './ToastProvider';
-import { darkTheme, lightTheme, type Theme } from './tokens';
-import { ThemeContext } from './useTheme';
 
 function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   const { primary, background, surface, text, border, error } = colors;

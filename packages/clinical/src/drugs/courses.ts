@@ -23,7 +23,7 @@ export interface DoseEntry extends Regimen, OrderedEntry {
 export type CourseState = 'current' | 'planned' | 'past' | 'struck';
 
 /** `replaced`: a later entry starts on the same day. `cancelled`: it starts after the course's stop date. */
-export type DoseState = CourseState | 'replaced' | 'cancelled';
+type DoseState = CourseState | 'replaced' | 'cancelled';
 
 export interface DosePeriod<Entry extends DoseEntry = DoseEntry> {
   entry: Entry;

@@ -11,7 +11,7 @@ import { type ReportPatient } from './report-patient';
 
 export const CHRONIC_CRITERIA_NAME = 'NIH 2014 consensus criteria';
 
-export interface GvhdTallyRow {
+interface GvhdTallyRow {
   label: string;
   /** Null for the patients who were never assessed. */
   severity: number | null;

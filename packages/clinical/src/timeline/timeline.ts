@@ -32,7 +32,7 @@ export interface TimelineRow {
   bars: TimelineBar[];
 }
 
-export interface TimelineSection {
+interface TimelineSection {
   title: string;
   rows: TimelineRow[];
 }

@@ -1,8 +1,8 @@
 import { formatNumber, isActive } from '@graftline/clinical';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { SeriousEventList } from '@/features/review/serious/SeriousEventList';
 import { countUnreportedEvents } from '@/features/review/serious/serious-rows';
+import { SeriousEventList } from '@/features/review/serious/SeriousEventList';
 import { countUnsignedEvents } from '@/features/review/to-sign/unsigned-patients';
 import { UnsignedEventList } from '@/features/review/to-sign/UnsignedEventList';
 import { FirstSyncProgress } from '@/features/sync/FirstSyncProgress';
@@ -11,9 +11,9 @@ import { WrongClockNotice } from '@/features/sync/WrongClockNotice';
 import type { PatientListEntry } from '@/sync/local-records';
 import { usePatientList } from '@/sync/usePatientList';
 import { useSyncStatus } from '@/sync/useSyncStatus';
-import { ScreenSection } from '@/ui/ScreenSection';
+import { ScreenSection } from '@/ui/screens/ScreenSection';
+import { TabScreen } from '@/ui/screens/TabScreen';
 import { SegmentTabs } from '@/ui/SegmentTabs';
-import { TabScreen } from '@/ui/TabScreen';
 
 import { RecentEditList } from './RecentEditList';
 

@@ -3,14 +3,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { describeAuditEntry, getAuthorName } from '@/features/audit/describe/describe-audit-entry';
-import { FieldChangeLines } from '@/features/sync/FieldChangeLines';
+import { FieldChangeLines } from '@/features/records/describe/FieldChangeLines';
 import type { PatientChart } from '@/sync/local-records';
 import { usePatientChart } from '@/sync/usePatientChart';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { Avatar } from '@/ui/Avatar';
+import { SyncMark } from '@/ui/feedback/SyncMark';
 import { ListRow } from '@/ui/ListRow';
 import { SeverityBadge } from '@/ui/SeverityBadge';
-import { SyncMark } from '@/ui/SyncMark';
 import { Text } from '@/ui/Text';
 
 import type { RecentEdit } from './recent-edits';

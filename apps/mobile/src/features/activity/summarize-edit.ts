@@ -1,8 +1,14 @@
-import { CHRONIC_SEVERITY_LABELS, formatAcuteGrade, formatCount, formatGrade } from '@graftline/clinical';
+import {
+  CHRONIC_SEVERITY_LABELS,
+  formatAcuteGradeLabel,
+  formatCount,
+  formatGrade,
+  getChronicSeverityLevel,
+} from '@graftline/clinical';
 
 import type { AuditDescription } from '@/features/audit/audit-entry';
 import { getAuditHref, getRecordHref } from '@/features/records/record-routes';
-import { getChronicSeverityLevel, type Severity } from '@/ui/severity';
+import { type Severity } from '@/ui/theme/severity';
 
 import type { RecentEdit } from './recent-edits';
 
@@ -47,7 +53,7 @@ export function findEditResult(edit: RecentEdit): { label: string; severity: Sev
   const { grade, overallGrade, severity } = (edit.mergedEntries[0] ?? edit).newValues;
   if (grade !== undefined) return { label: formatGrade(grade), severity: grade };
   if (overallGrade !== undefined)
-    return { label: `Grade ${formatAcuteGrade(overallGrade)}`, severity: overallGrade };
+    return { label: formatAcuteGradeLabel(overallGrade), severity: overallGrade };
   if (severity !== undefined) {
     return { label: CHRONIC_SEVERITY_LABELS[severity], severity: getChronicSeverityLevel(severity) };
   }

@@ -7,21 +7,20 @@ import {
   getSaeDeadline,
   isActive,
 } from '@graftline/clinical';
-import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
-import { getRecordHref } from '@/features/records/record-routes';
 import { getWorstSyncState } from '@/features/records/worst-sync-state';
 import { type Toxicity } from '@/sync/local-records';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
+import { SyncMark } from '@/ui/feedback/SyncMark';
 import { Row } from '@/ui/Row';
 import { SeverityBadge } from '@/ui/SeverityBadge';
-import { SyncMark } from '@/ui/SyncMark';
 import { Text } from '@/ui/Text';
 
 import { type AdverseEvent, describeEarlierWorstGrade } from './adverse-event';
+import { openAdverseEvent } from './event-navigation';
 
 interface Flag {
   label: string;
@@ -30,18 +29,12 @@ interface Flag {
 
 export function AdverseEventRow({ event, now }: { event: AdverseEvent; now: Date }): ReactNode {
   const { toxicity, displayTerm, latestGrade, displayGrade } = event;
-  const { id: recordId, patientId } = toxicity;
   const syncState = getWorstSyncState([toxicity, ...event.scores, ...event.comments]);
   const isStruck = !isActive(toxicity);
   const flags = isStruck ? [] : listFlags(event, now);
 
   return (
-    <Card
-      severity={latestGrade}
-      onPress={() =>
-        router.navigate(getRecordHref({ table: 'toxicities', patientId, recordId, parentId: null }))
-      }
-    >
+    <Card severity={latestGrade} onPress={() => openAdverseEvent(toxicity)}>
       <Row>
         <Column gap={2} isFlexible>
           <Row gap={6} isWrapping>

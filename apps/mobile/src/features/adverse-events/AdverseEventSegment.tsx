@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { ShowStruckSwitch } from '@/features/records/ShowStruckSwitch';
+import { ShowStruckSwitch } from '@/features/records/strike/ShowStruckSwitch';
 import { useCanEdit } from '@/features/records/useCanEdit';
 import { type PatientChart } from '@/sync/local-records';
 import { useSyncEngine } from '@/sync/useSyncEngine';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
-import { ScreenList } from '@/ui/ScreenList';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { ScreenList } from '@/ui/screens/ScreenList';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { useNow } from '@/ui/useNow';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Column } from '@/ui/Column';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 // In the heading size, a longer title takes three or more lines on a small phone.
 const LARGE_TITLE_MAX_LENGTH = 24;

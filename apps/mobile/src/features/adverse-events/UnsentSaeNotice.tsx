@@ -1,6 +1,6 @@
 import { type ReactNode } from 'react';
 
-import { Notice } from '@/ui/Notice';
+import { Notice } from '@/ui/feedback/Notice';
 
 export function UnsentSaeNotice(): ReactNode {
   return (

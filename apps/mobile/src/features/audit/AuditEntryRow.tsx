@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { ACTION_ICONS } from '@/features/records/action-icons';
-import { FieldChangeLines } from '@/features/sync/FieldChangeLines';
+import { ACTION_ICONS } from '@/features/records/describe/action-icons';
+import { FieldChangeLines } from '@/features/records/describe/FieldChangeLines';
 import type { PatientChart } from '@/sync/local-records';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
+import { describeSyncState, SyncMark } from '@/ui/feedback/SyncMark';
 import { IconCircle } from '@/ui/IconCircle';
-import type { IconName } from '@/ui/icons';
 import { ListRow } from '@/ui/ListRow';
-import { describeSyncState, SyncMark } from '@/ui/SyncMark';
 import { Text } from '@/ui/Text';
+import type { IconName } from '@/ui/theme/icons';
 
 import type { AuditEntry } from './audit-entry';
 import { describeAuditEntry, getAuthorName } from './describe/describe-audit-entry';

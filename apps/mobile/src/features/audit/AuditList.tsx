@@ -5,11 +5,11 @@ import { ConnectionError } from '@/api/api-errors';
 import { useSyncEngine } from '@/sync/useSyncEngine';
 import { useSyncStatus } from '@/sync/useSyncStatus';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
-import { Notice } from '@/ui/Notice';
-import { QueryView } from '@/ui/QueryView';
-import { ScreenSection } from '@/ui/ScreenSection';
-import { type ListSection, SectionedList } from '@/ui/SectionedList';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { Notice } from '@/ui/feedback/Notice';
+import { QueryView } from '@/ui/feedback/QueryView';
+import { ScreenSection } from '@/ui/screens/ScreenSection';
+import { type ListSection, SectionedList } from '@/ui/screens/SectionedList';
 
 import type { AuditEntry } from './audit-entry';
 import type { AuditPagesQuery } from './useAuditPages';

@@ -3,12 +3,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 
 import { ChartLoader } from '@/features/records/ChartLoader';
-import { RECORD_NAMES } from '@/features/records/describe-action';
+import { RECORD_NAMES } from '@/features/records/describe/describe-action';
 import { findTermOrDrug } from '@/features/records/find-record';
 import { formatPatientLabel } from '@/features/records/patient-label';
 import type { PatientChart, RecordTable } from '@/sync/local-records';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
-import { DetailScreen } from '@/ui/DetailScreen';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
 
 import { AuditEntryRow } from './AuditEntryRow';
 import { AuditList } from './AuditList';

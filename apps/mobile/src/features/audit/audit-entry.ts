@@ -1,5 +1,5 @@
 import type { Role } from '@/api/api-types';
-import type { FieldChange } from '@/features/records/describe-field';
+import type { FieldChange } from '@/features/records/describe/describe-field';
 import type { FieldValues } from '@/sync/edits';
 import type { Member, PatientChart, Signature, SiteDirectory, Study, SyncState } from '@/sync/local-records';
 

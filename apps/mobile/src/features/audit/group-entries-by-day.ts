@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@graftline/clinical';
 
-import type { ListSection } from '@/ui/SectionedList';
+import type { ListSection } from '@/ui/screens/SectionedList';
 
 import type { AuditEntry } from './audit-entry';
 import { getRecordedDate } from './entry-times';

@@ -7,11 +7,11 @@ import { describeError } from '@/api/error-messages';
 import { useSessionStore } from '@/session/SessionContext';
 import { useApiClient } from '@/session/useApiClient';
 import { useCurrentMember } from '@/session/useCurrentMember';
+import { Notice } from '@/ui/feedback/Notice';
 import { FieldGroup } from '@/ui/form/FieldGroup';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { PasswordField } from '@/ui/form/PasswordField';
 import { throwFieldError } from '@/ui/form/throw-field-error';
-import { Notice } from '@/ui/Notice';
 
 import { NEW_PASSWORD_HINT, passwordChangeSchema } from './account-schemas';
 

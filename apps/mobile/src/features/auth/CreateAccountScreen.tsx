@@ -6,14 +6,14 @@ import type { Schemas } from '@/api/api-types';
 import { describeError } from '@/api/error-messages';
 import { useSessionStore } from '@/session/SessionContext';
 import { Button } from '@/ui/Button';
+import { EmailField } from '@/ui/form/EmailField';
 import { FormCard } from '@/ui/form/FormCard';
 import { PasswordField } from '@/ui/form/PasswordField';
 import { TextField } from '@/ui/form/TextField';
 import { throwFieldError } from '@/ui/form/throw-field-error';
-import { navigateBack } from '@/ui/navigate-back';
+import { navigateBack } from '@/ui/screens/navigate-back';
 
 import { newAccountSchema, NEW_PASSWORD_HINT } from './account-schemas';
-import { EmailField } from './EmailField';
 import { OnboardingScreen } from './OnboardingScreen';
 
 export function CreateAccountScreen(): ReactNode {

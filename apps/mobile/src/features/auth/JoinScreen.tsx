@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useSessionState } from '@/session/SessionContext';
 import { Button } from '@/ui/Button';
-import { navigateBack } from '@/ui/navigate-back';
+import { navigateBack } from '@/ui/screens/navigate-back';
 
 import { OnboardingScreen } from './OnboardingScreen';
 import { SignedInFooter } from './SignedInFooter';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CenteredScreen } from '@/ui/CenteredScreen';
 import { IconCircle } from '@/ui/IconCircle';
-import type { IconName } from '@/ui/icons';
 import { Logo } from '@/ui/Logo';
+import { CenteredScreen } from '@/ui/screens/CenteredScreen';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import type { IconName } from '@/ui/theme/icons';
+import { spacing } from '@/ui/theme/tokens';
 
 interface OnboardingScreenProps {
   /** Replaces the logo. */

@@ -6,13 +6,13 @@ import type { z } from 'zod';
 import { describeError } from '@/api/error-messages';
 import { useSessionStore } from '@/session/SessionContext';
 import { Button } from '@/ui/Button';
+import { CodeField } from '@/ui/form/CodeField';
 import { FormCard } from '@/ui/form/FormCard';
 import { PasswordField } from '@/ui/form/PasswordField';
 import { throwFieldError } from '@/ui/form/throw-field-error';
-import { navigateBack } from '@/ui/navigate-back';
+import { navigateBack } from '@/ui/screens/navigate-back';
 
 import { NEW_PASSWORD_HINT, resetConfirmationSchema } from './account-schemas';
-import { CodeField } from './CodeField';
 import { OnboardingScreen } from './OnboardingScreen';
 
 interface ResetConfirmationStepProps {

@@ -7,13 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { describeError, describeErrorCode } from '@/api/error-messages';
 import { useSessionState, useSessionStore } from '@/session/SessionContext';
 import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/feedback/Notice';
+import { EmailField } from '@/ui/form/EmailField';
 import { FormCard } from '@/ui/form/FormCard';
 import { PasswordField } from '@/ui/form/PasswordField';
-import { Notice } from '@/ui/Notice';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { signInSchema } from './account-schemas';
-import { EmailField } from './EmailField';
 import { OnboardingScreen } from './OnboardingScreen';
 import { UnsentEditsNotice } from './UnsentEditsNotice';
 

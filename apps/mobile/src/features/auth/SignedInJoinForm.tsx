@@ -4,10 +4,10 @@ import { useForm } from 'react-hook-form';
 
 import { describeError } from '@/api/error-messages';
 import { useSessionStore } from '@/session/SessionContext';
+import { CodeField } from '@/ui/form/CodeField';
 import { FormCard } from '@/ui/form/FormCard';
 
 import { invitationCodeSchema } from './account-schemas';
-import { CodeField } from './CodeField';
 import { throwInvitationError } from './join-site';
 
 export function SignedInJoinForm({ initialCode }: { initialCode: string }): ReactNode {

@@ -5,13 +5,13 @@ import type { z } from 'zod';
 
 import { describeError } from '@/api/error-messages';
 import { useSessionStore } from '@/session/SessionContext';
+import { CodeField } from '@/ui/form/CodeField';
+import { EmailField } from '@/ui/form/EmailField';
 import { FormCard } from '@/ui/form/FormCard';
 import { PasswordField } from '@/ui/form/PasswordField';
 import { TextField } from '@/ui/form/TextField';
 
 import { joinSchema } from './account-schemas';
-import { CodeField } from './CodeField';
-import { EmailField } from './EmailField';
 import { signUpOrSignIn, throwInvitationError } from './join-site';
 
 interface SignedOutJoinFormProps {

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { countUnsentEdits } from '@/sync/count-unsent-edits';
-import { Notice } from '@/ui/Notice';
+import { Notice } from '@/ui/feedback/Notice';
 
 async function describeUnsentEdits(): Promise<string | null> {
   try {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { CenteredScreen } from '@/ui/CenteredScreen';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { CenteredScreen } from '@/ui/screens/CenteredScreen';
 import { UiProvider } from '@/ui/UiProvider';
 
 /** Replaces the router and the root layout, so it mounts their providers itself. */

@@ -4,7 +4,7 @@ import { ApiError, ConnectionError } from '@/api/api-errors';
 import { describeError } from '@/api/error-messages';
 import type { DocumentFile, MailDraft } from '@/device/device-services';
 import { useDeviceServices } from '@/device/DeviceServicesContext';
-import { useAnnouncement } from '@/ui/useAnnouncement';
+import { useAnnouncement } from '@/ui/feedback/useAnnouncement';
 
 import type { TaskControl } from './map-in-batches';
 import { DOCUMENT_RETENTION_MS } from './useDocumentCleanup';

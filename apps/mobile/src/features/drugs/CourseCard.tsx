@@ -6,10 +6,10 @@ import { getRecordHref } from '@/features/records/record-routes';
 import { getWorstSyncState } from '@/features/records/worst-sync-state';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
+import { SyncMark } from '@/ui/feedback/SyncMark';
 import { Pressable } from '@/ui/Pressable';
-import { SyncMark } from '@/ui/SyncMark';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { getLatestEntry, listCardPeriods } from './course-entries';
 import { describeStop } from './course-text';

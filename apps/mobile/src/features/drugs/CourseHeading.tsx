@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column } from '@/ui/Column';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { formatAdministration } from './course-text';
 import { type LocalCourse } from './useCourses';

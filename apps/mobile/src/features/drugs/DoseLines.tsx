@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NO_BREAK_SPACE } from '@/ui/no-break-space';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { describeDoseLine } from './course-text';
 import { type LocalCourse } from './useCourses';

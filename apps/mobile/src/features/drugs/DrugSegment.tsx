@@ -2,14 +2,14 @@ import { capitalizeFirstLetter, type CourseState } from '@graftline/clinical';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { ShowStruckSwitch } from '@/features/records/ShowStruckSwitch';
+import { ShowStruckSwitch } from '@/features/records/strike/ShowStruckSwitch';
 import { useCanEdit } from '@/features/records/useCanEdit';
 import { type PatientChart } from '@/sync/local-records';
 import { useSyncEngine } from '@/sync/useSyncEngine';
 import { Button, type ButtonAction } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
-import { ScreenList } from '@/ui/ScreenList';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { ScreenList } from '@/ui/screens/ScreenList';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
 
 import { buildCourseListItems, type CourseListItem } from './course-list-items';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Column } from '@/ui/Column';
 import { Text } from '@/ui/Text';
-import { createThemedStyles } from '@/ui/themed-styles';
-import { spacing } from '@/ui/tokens';
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { spacing } from '@/ui/theme/tokens';
 import { useNow } from '@/ui/useNow';
 
 interface StepProps {

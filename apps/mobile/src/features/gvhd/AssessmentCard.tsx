@@ -1,15 +1,15 @@
 import { type CalendarDate, formatDateWithTransplantDay, isActive } from '@graftline/clinical';
 import { type ReactNode } from 'react';
 
-import { useStrikeDescription } from '@/features/records/useStrikeDescription';
+import { useStrikeDescription } from '@/features/records/strike/useStrikeDescription';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
+import { describeSyncState, SyncMark } from '@/ui/feedback/SyncMark';
 import { Row } from '@/ui/Row';
 import { SeverityBadge } from '@/ui/SeverityBadge';
-import { describeSyncState, SyncMark } from '@/ui/SyncMark';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { type AssessmentView, describeResult } from './assessment-view';
 import { openAssessment } from './open-assessment';

@@ -7,11 +7,11 @@ import { RecordDetailScreen } from '@/features/records/RecordDetailScreen';
 import { type PatientChart } from '@/sync/local-records';
 import { useMemberName } from '@/sync/useMemberName';
 import { Badge } from '@/ui/Badge';
+import { SyncMark } from '@/ui/feedback/SyncMark';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { ResultBanner } from '@/ui/ResultBanner';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { SyncMark } from '@/ui/SyncMark';
 
 import { type AssessmentView } from './assessment-view';
 import { OrganRow } from './OrganRow';

@@ -2,17 +2,17 @@ import { type AssessmentSummary, isActive, sortLatestFirst } from '@graftline/cl
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { ShowStruckSwitch } from '@/features/records/ShowStruckSwitch';
+import { ShowStruckSwitch } from '@/features/records/strike/ShowStruckSwitch';
 import { useCanEdit } from '@/features/records/useCanEdit';
 import { type Patient } from '@/sync/local-records';
 import { useSyncEngine } from '@/sync/useSyncEngine';
 import { Button, type ButtonAction } from '@/ui/Button';
 import { Column } from '@/ui/Column';
-import { EmptyState } from '@/ui/EmptyState';
-import { ScreenList } from '@/ui/ScreenList';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { ScreenList } from '@/ui/screens/ScreenList';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { type AssessmentView, describeResult } from './assessment-view';
 import { AssessmentCard } from './AssessmentCard';

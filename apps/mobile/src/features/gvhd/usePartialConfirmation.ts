@@ -1,4 +1,4 @@
-import { useConfirm } from '@/ui/useConfirm';
+import { useConfirm } from '@/ui/sheets/useConfirm';
 
 /** The returned function takes the sentence that names the missing organs, or null for a complete assessment. */
 export function usePartialConfirmation(): (missingOrgansText: string | null) => Promise<boolean> {

@@ -6,14 +6,14 @@ import { useIdentifierCipher } from '@/session/useIdentifierCipher';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { CardHeader } from '@/ui/CardHeader';
-import { DetailScreen } from '@/ui/DetailScreen';
 import { HeroCard } from '@/ui/HeroCard';
 import { IconCircle } from '@/ui/IconCircle';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { MonitorIdentifiersScreen } from './MonitorIdentifiersScreen';
 import { PairingCard } from './PairingCard';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { NoPermissionScreen } from '@/features/settings/NoPermissionScreen';
+import { NoPermissionScreen } from '@/ui/screens/NoPermissionScreen';
 
 export function MonitorIdentifiersScreen(): ReactNode {
   return (

@@ -8,8 +8,8 @@ import { useSessionStore } from '@/session/SessionContext';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { CardHeader } from '@/ui/CardHeader';
-import { Notice } from '@/ui/Notice';
-import { spacing } from '@/ui/tokens';
+import { Notice } from '@/ui/feedback/Notice';
+import { spacing } from '@/ui/theme/tokens';
 
 import { PairingCodeSheet } from './PairingCodeSheet';
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { Notice } from '@/ui/Notice';
-import { ProgressBar } from '@/ui/ProgressBar';
-import { Sheet } from '@/ui/Sheet';
+import { Notice } from '@/ui/feedback/Notice';
+import { ProgressBar } from '@/ui/feedback/ProgressBar';
+import { Sheet } from '@/ui/sheets/Sheet';
 import { Span } from '@/ui/Span';
 import { Text } from '@/ui/Text';
 

@@ -2,13 +2,13 @@ import { type ReactNode, useState } from 'react';
 
 import { expoCryptoPrimitives } from '@/crypto/expo-crypto-primitives';
 import { generateUnlockCode } from '@/crypto/unlock-code';
-import { NoPermissionScreen } from '@/features/settings/NoPermissionScreen';
 import { useSessionStore } from '@/session/SessionContext';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import { useIdentifierCipher } from '@/session/useIdentifierCipher';
+import { Notice } from '@/ui/feedback/Notice';
 import { FieldGroup } from '@/ui/form/FieldGroup';
 import { FormScreen } from '@/ui/form/FormScreen';
-import { Notice } from '@/ui/Notice';
+import { NoPermissionScreen } from '@/ui/screens/NoPermissionScreen';
 
 import { describeReplacementError } from './describe-replacement-error';
 import { RecoveryCodeFields } from './RecoveryCodeFields';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { formatUnlockCode } from '@/crypto/unlock-code';
 import { Text } from '@/ui/Text';
-import { createThemedStyles } from '@/ui/themed-styles';
-import { radius, spacing } from '@/ui/tokens';
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { radius, spacing } from '@/ui/theme/tokens';
 
 export function UnlockCodeDisplay({ code }: { code: string }): ReactNode {
   const styles = useStyles();

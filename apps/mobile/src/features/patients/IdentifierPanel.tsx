@@ -9,7 +9,7 @@ import { InsetPanel } from '@/ui/InsetPanel';
 import { LabelledValue } from '@/ui/LabelledValue';
 import { Pressable } from '@/ui/Pressable';
 import { Row } from '@/ui/Row';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { decryptIdentifiers, type Identifiers } from './identifiers';
 

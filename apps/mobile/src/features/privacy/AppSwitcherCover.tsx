@@ -3,7 +3,7 @@ import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { Logo } from '@/ui/Logo';
-import { lightTheme } from '@/ui/tokens';
+import { lightTheme } from '@/ui/theme/tokens';
 
 function subscribeToAppState(onChange: () => void): () => void {
   const subscription = AppState.addEventListener('change', onChange);

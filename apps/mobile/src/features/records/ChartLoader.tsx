@@ -3,8 +3,8 @@ import { type ReactNode } from 'react';
 
 import { type PatientChart } from '@/sync/local-records';
 import { usePatientChart } from '@/sync/usePatientChart';
-import { DetailScreen } from '@/ui/DetailScreen';
-import { QueryView } from '@/ui/QueryView';
+import { QueryView } from '@/ui/feedback/QueryView';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
 
 import { MissingRecordScreen } from './MissingRecordScreen';
 

@@ -2,21 +2,21 @@ import { isActive } from '@graftline/clinical';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { RejectedRecordNotice } from '@/features/sync/RejectedRecordNotice';
+import { getStrikeWording, type StrikeTarget } from '@/features/records/strike/strike-target';
+import { StrikeSheet } from '@/features/records/strike/StrikeSheet';
+import { useStrikeDescription } from '@/features/records/strike/useStrikeDescription';
 import { type PatientChart } from '@/sync/local-records';
 import { useSyncEngine } from '@/sync/useSyncEngine';
-import { DetailScreen } from '@/ui/DetailScreen';
+import { Notice } from '@/ui/feedback/Notice';
 import { IconButton } from '@/ui/IconButton';
-import { Notice } from '@/ui/Notice';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 import { useNow } from '@/ui/useNow';
 
 import { formatPatientSubtitle } from './patient-label';
 import { getAuditHref } from './record-routes';
-import { getStrikeWording, type StrikeTarget } from './strike-target';
-import { StrikeSheet } from './StrikeSheet';
+import { RejectedRecordNotice } from './RejectedRecordNotice';
 import { useCanEdit } from './useCanEdit';
-import { useStrikeDescription } from './useStrikeDescription';
 
 interface RecordDetailScreenProps {
   title: string;

@@ -4,15 +4,15 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { describeError } from '@/api/error-messages';
-import { EmailField } from '@/features/auth/EmailField';
-import { NoPermissionScreen } from '@/features/settings/NoPermissionScreen';
 import { useApiClient } from '@/session/useApiClient';
 import { useCurrentMember } from '@/session/useCurrentMember';
+import { EmailField } from '@/ui/form/EmailField';
 import { FieldGroup } from '@/ui/form/FieldGroup';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { MultilineField } from '@/ui/form/MultilineField';
 import { TextField } from '@/ui/form/TextField';
 import { throwFieldError } from '@/ui/form/throw-field-error';
+import { NoPermissionScreen } from '@/ui/screens/NoPermissionScreen';
 
 import { AttachmentField } from './AttachmentField';
 import { LINK_REQUEST_QUERY_KEY } from './link-request-query';

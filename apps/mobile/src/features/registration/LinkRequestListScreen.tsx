@@ -11,12 +11,12 @@ import { Badge } from '@/ui/Badge';
 import { Button, type ButtonAction } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { CardHeader } from '@/ui/CardHeader';
-import { DetailScreen } from '@/ui/DetailScreen';
 import { Divider } from '@/ui/Divider';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { QueryView } from '@/ui/feedback/QueryView';
 import { LabelledValue } from '@/ui/LabelledValue';
-import { QueryView } from '@/ui/QueryView';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
 

@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { useApiClient } from '@/session/useApiClient';
-import { Checkbox } from '@/ui/Checkbox';
+import { Notice } from '@/ui/feedback/Notice';
+import { Checkbox } from '@/ui/inputs/Checkbox';
 import { InsetPanel } from '@/ui/InsetPanel';
-import { Notice } from '@/ui/Notice';
 
 interface NpiLookupProps {
   npi: string;

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { useApiClient } from '@/session/useApiClient';
-import { DetailScreen } from '@/ui/DetailScreen';
-import { QueryView } from '@/ui/QueryView';
+import { QueryView } from '@/ui/feedback/QueryView';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
 
 import { RegistrationForm } from './RegistrationForm';
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Schemas } from '@/api/api-types';
 import { createTextSchema } from '@/features/auth/account-schemas';
-import { createParsedTextSchema } from '@/features/records/parsed-text-schema';
+import { createParsedTextSchema } from '@/features/records/schemas/parsed-text-schema';
 
 import { parseNpi } from './npi';
 

@@ -2,9 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Skeleton } from '@/ui/feedback/Skeleton';
 import { ListRow } from '@/ui/ListRow';
-import { Skeleton } from '@/ui/Skeleton';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 /** Takes the place of an event's row while its chart is being read, or if the read failed. */
 export function ChartPlaceholderRow({ chartQuery }: { chartQuery: UseQueryResult }): ReactNode {

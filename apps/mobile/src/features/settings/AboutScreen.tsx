@@ -8,15 +8,15 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { CardHeader } from '@/ui/CardHeader';
 import { Column } from '@/ui/Column';
-import { DetailScreen } from '@/ui/DetailScreen';
+import { Notice } from '@/ui/feedback/Notice';
 import { Logo } from '@/ui/Logo';
-import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Span } from '@/ui/Span';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 const CTCAE_URL = 'https://ctep.cancer.gov/protocolDevelopment/electronic_applications/ctc.htm';
 

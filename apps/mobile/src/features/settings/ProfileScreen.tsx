@@ -5,11 +5,11 @@ import { ROLE_DESCRIPTIONS, ROLE_LABELS } from '@/features/team/roles';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { Avatar } from '@/ui/Avatar';
-import { DetailScreen } from '@/ui/DetailScreen';
 import { HeroCard } from '@/ui/HeroCard';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
 
 import { NameSheet } from './NameSheet';

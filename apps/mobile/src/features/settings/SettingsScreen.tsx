@@ -10,12 +10,12 @@ import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { useSyncStatus } from '@/sync/useSyncStatus';
 import { Avatar } from '@/ui/Avatar';
 import { HeroCard } from '@/ui/HeroCard';
-import type { IconName } from '@/ui/icons';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
+import { TabScreen } from '@/ui/screens/TabScreen';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { TabScreen } from '@/ui/TabScreen';
+import type { IconName } from '@/ui/theme/icons';
 
 import { SignOutRow } from './SignOutRow';
 

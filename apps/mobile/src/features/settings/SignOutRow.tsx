@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 
 import { useSessionStore } from '@/session/SessionContext';
 import { useSyncStatus } from '@/sync/useSyncStatus';
+import { Notice } from '@/ui/feedback/Notice';
+import { useToast } from '@/ui/feedback/useToast';
 import { ListRow } from '@/ui/ListRow';
-import { Notice } from '@/ui/Notice';
-import { useConfirm } from '@/ui/useConfirm';
-import { useToast } from '@/ui/useToast';
+import { useConfirm } from '@/ui/sheets/useConfirm';
 
 export function SignOutRow(): ReactNode {
   const store = useSessionStore();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { useSyncStatus } from '@/sync/useSyncStatus';
-import { DetailScreen } from '@/ui/DetailScreen';
-import { EmptyState } from '@/ui/EmptyState';
-import { SkeletonList } from '@/ui/SkeletonList';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { SkeletonList } from '@/ui/feedback/SkeletonList';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
 
 export function MissingStudyScreen({ title }: { title: string }): ReactNode {
   const { hasCompletedFirstSync, isOffline } = useSyncStatus();

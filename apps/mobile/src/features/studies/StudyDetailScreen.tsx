@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useCurrentMember } from '@/session/useCurrentMember';
-import { DetailScreen } from '@/ui/DetailScreen';
 import { HeroCard } from '@/ui/HeroCard';
 import { IconButton } from '@/ui/IconButton';
 import { IconCircle } from '@/ui/IconCircle';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
 
 import { MissingStudyScreen } from './MissingStudyScreen';

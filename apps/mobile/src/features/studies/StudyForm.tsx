@@ -7,12 +7,12 @@ import { describeError } from '@/api/error-messages';
 import { useApiClient } from '@/session/useApiClient';
 import type { Study } from '@/sync/local-records';
 import { useSyncEngine } from '@/sync/useSyncEngine';
+import { Notice } from '@/ui/feedback/Notice';
 import { ChoiceField } from '@/ui/form/ChoiceField';
 import { FieldGroup } from '@/ui/form/FieldGroup';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { TextField } from '@/ui/form/TextField';
 import { throwFieldError } from '@/ui/form/throw-field-error';
-import { Notice } from '@/ui/Notice';
 import { buildOptions } from '@/ui/option';
 
 import { ACUTE_CRITERIA_DESCRIPTIONS } from './acute-criteria';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { NoPermissionScreen } from '@/features/settings/NoPermissionScreen';
 import { useCurrentMember } from '@/session/useCurrentMember';
+import { NoPermissionScreen } from '@/ui/screens/NoPermissionScreen';
 
 import { MissingStudyScreen } from './MissingStudyScreen';
 import { StudyForm } from './StudyForm';

@@ -7,11 +7,11 @@ import type { Study } from '@/sync/local-records';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { useSyncEngine } from '@/sync/useSyncEngine';
 import { Button } from '@/ui/Button';
-import { DetailScreen } from '@/ui/DetailScreen';
 import { IconCircle } from '@/ui/IconCircle';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 
 import { MissingStudyScreen } from './MissingStudyScreen';
 import { useEnrolledCount } from './useEnrolledCount';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { EmailField } from '@/features/auth/EmailField';
+import { EmailField } from '@/ui/form/EmailField';
 import { FieldGroup } from '@/ui/form/FieldGroup';
 import { TextField } from '@/ui/form/TextField';
 

@@ -4,9 +4,9 @@ import { useWatch } from 'react-hook-form';
 import { useSyncStatus } from '@/sync/useSyncStatus';
 import { Card } from '@/ui/Card';
 import { CardHeader } from '@/ui/CardHeader';
+import { Notice } from '@/ui/feedback/Notice';
 import { CheckboxGroupField } from '@/ui/form/CheckboxGroupField';
 import { IconCircle } from '@/ui/IconCircle';
-import { Notice } from '@/ui/Notice';
 
 import type { SummaryFormControl } from './summary-form';
 import { SECTION_TITLES, SUMMARY_SECTIONS } from './summary-sections';

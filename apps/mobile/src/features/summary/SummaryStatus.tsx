@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { ExportState } from '@/features/documents/useDocumentExport';
-import { Notice } from '@/ui/Notice';
+import { Notice } from '@/ui/feedback/Notice';
 
 /** Never says that a mail was sent: Android reports that for a discarded draft too. */
 export function SummaryStatus({ state }: { state: ExportState }): ReactNode {

@@ -1,5 +1,5 @@
-import { checkMrn, collectErrors, MRN } from '@/features/records/form.fixtures';
-import { MRN_IN_TEXT_MESSAGE } from '@/features/records/free-text-schema';
+import { MRN_IN_TEXT_MESSAGE } from '@/features/records/schemas/free-text-schema';
+import { checkMrn, collectErrors, MRN } from '@/features/records/schemas/schema.fixtures';
 
 import { buildPatient } from '../../../../../dev/testing/patient-fixtures';
 import { buildMailDraft, createSummarySchema, getSummaryFormDefaults } from './summary-form';

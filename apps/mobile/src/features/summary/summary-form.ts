@@ -3,8 +3,8 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { MailDraft } from '@/device/device-services';
-import { createRequiredTextSchema, type MrnCheck } from '@/features/records/free-text-schema';
 import { formatPatientLabel } from '@/features/records/patient-label';
+import { createRequiredTextSchema, type MrnCheck } from '@/features/records/schemas/free-text-schema';
 import type { Patient } from '@/sync/local-records';
 
 import { recipientsSchema } from './recipients-schema';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useSyncRefresh } from '@/sync/useSyncRefresh';
 import { useSyncStatus } from '@/sync/useSyncStatus';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
-import { ProgressBar } from '@/ui/ProgressBar';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { ProgressBar } from '@/ui/feedback/ProgressBar';
 
 import { describeSyncFailure } from './describe-sync-status';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useSyncStatus } from '@/sync/useSyncStatus';
-import { Notice } from '@/ui/Notice';
+import { Notice } from '@/ui/feedback/Notice';
 
 export function OfflineBanner(): ReactNode {
   const { isOffline } = useSyncStatus();

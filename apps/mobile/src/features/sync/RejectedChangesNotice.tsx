@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { OPEN_SYNC_ACTION } from '@/features/records/open-sync-action';
 import { useSyncStatus } from '@/sync/useSyncStatus';
-import { Notice } from '@/ui/Notice';
+import { Notice } from '@/ui/feedback/Notice';
 
 import { describeSyncProblem } from './describe-sync-status';
-import { REVIEW_ACTION } from './review-action';
 
 /** Points to Settings › Sync when it lists rejected changes, missing records or conflicts. */
 export function RejectedChangesNotice(): ReactNode {
   const problem = describeSyncProblem(useSyncStatus());
-  return problem && <Notice {...problem} action={REVIEW_ACTION} />;
+  return problem && <Notice {...problem} action={OPEN_SYNC_ACTION} />;
 }

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { useSessionStore } from '@/session/SessionContext';
 import { UnknownFormatError } from '@/sync/storage/format-version';
 import { SyncEngineContext } from '@/sync/SyncEngineContext';
-import { useSessionStore } from '@/session/SessionContext';
 import { Button } from '@/ui/Button';
-import { CenteredScreen } from '@/ui/CenteredScreen';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { CenteredScreen } from '@/ui/screens/CenteredScreen';
 
 import { useEngineLifecycle } from './useEngineLifecycle';
 

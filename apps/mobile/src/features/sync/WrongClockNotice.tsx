@@ -2,7 +2,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactNode } from 'react';
 
 import { useSyncStatus } from '@/sync/useSyncStatus';
-import { Notice } from '@/ui/Notice';
+import { Notice } from '@/ui/feedback/Notice';
 
 export function WrongClockNotice(): ReactNode {
   const { clockOffsetMs } = useSyncStatus();

@@ -5,7 +5,7 @@ import type { Schemas } from '@/api/api-types';
 import { useApiClient } from '@/session/useApiClient';
 import { IconCircle } from '@/ui/IconCircle';
 import { ListRow } from '@/ui/ListRow';
-import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
+import { type MenuItem, MenuSheet } from '@/ui/sheets/MenuSheet';
 import { Span } from '@/ui/Span';
 import { useNow } from '@/ui/useNow';
 

@@ -5,7 +5,7 @@ import { useApiClient } from '@/session/useApiClient';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import { Avatar } from '@/ui/Avatar';
 import { ListRow } from '@/ui/ListRow';
-import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
+import { type MenuItem, MenuSheet } from '@/ui/sheets/MenuSheet';
 import { Text } from '@/ui/Text';
 
 import { ROLE_LABELS } from './roles';

@@ -5,9 +5,9 @@ import type { Schemas } from '@/api/api-types';
 import { describeError } from '@/api/error-messages';
 import { useApiClient } from '@/session/useApiClient';
 import { useCurrentMember } from '@/session/useCurrentMember';
+import { Notice } from '@/ui/feedback/Notice';
 import { DropdownField } from '@/ui/form/DropdownField';
 import { FormSheet } from '@/ui/form/FormSheet';
-import { Notice } from '@/ui/Notice';
 
 import { ROLE_DESCRIPTIONS, ROLE_OPTIONS } from './roles';
 import { useTeamReload } from './useTeam';

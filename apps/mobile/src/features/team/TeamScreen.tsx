@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { NoPermissionScreen } from '@/features/settings/NoPermissionScreen';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import { Button } from '@/ui/Button';
-import { DetailScreen } from '@/ui/DetailScreen';
+import { Notice } from '@/ui/feedback/Notice';
+import { QueryView } from '@/ui/feedback/QueryView';
 import { ListGroup } from '@/ui/ListGroup';
-import { Notice } from '@/ui/Notice';
-import { QueryView } from '@/ui/QueryView';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
+import { NoPermissionScreen } from '@/ui/screens/NoPermissionScreen';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
 
 import { InvitationRow } from './InvitationRow';

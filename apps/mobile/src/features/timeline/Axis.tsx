@@ -3,7 +3,7 @@ import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/ui/Text';
-import { fonts, typography } from '@/ui/tokens';
+import { fonts, typography } from '@/ui/theme/tokens';
 
 import { listAxisLabels } from './axis-labels';
 import { MAX_LABEL_SCALE, TRACK_INSET, useTrackMetrics } from './track-metrics';

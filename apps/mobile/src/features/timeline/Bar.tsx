@@ -2,10 +2,10 @@ import { type BarLayout, type TimelinePeriod } from '@graftline/clinical';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getSeverityColors } from '@/ui/severity';
 import { Text } from '@/ui/Text';
-import { fonts, type SeverityColors, type Theme } from '@/ui/tokens';
-import { useTheme } from '@/ui/useTheme';
+import { getSeverityColors } from '@/ui/theme/severity';
+import { fonts, type SeverityColors, type Theme } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 import { MAX_LABEL_SCALE, TRACK_HEIGHT } from './track-metrics';
 

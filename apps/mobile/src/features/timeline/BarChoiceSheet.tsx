@@ -6,7 +6,7 @@ import { Column } from '@/ui/Column';
 import { DividedRows } from '@/ui/DividedRows';
 import { ListRow } from '@/ui/ListRow';
 import { SeverityBadge } from '@/ui/SeverityBadge';
-import { Sheet } from '@/ui/Sheet';
+import { Sheet } from '@/ui/sheets/Sheet';
 
 interface BarChoiceSheetProps extends TimelineRow {
   onChoose: (bar: TimelineBar) => void;

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import { getRecordHref } from '@/features/records/record-routes';
 import { useSyncEngine } from '@/sync/useSyncEngine';
-import { ScreenList } from '@/ui/ScreenList';
+import { ScreenList } from '@/ui/screens/ScreenList';
 import { Text } from '@/ui/Text';
-import { createThemedStyles } from '@/ui/themed-styles';
-import { radius, spacing } from '@/ui/tokens';
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { radius, spacing } from '@/ui/theme/tokens';
 
 import { BarChoiceSheet } from './BarChoiceSheet';
 import { TimelineRowView } from './TimelineRowView';

@@ -10,8 +10,8 @@ import { View } from 'react-native';
 
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
-import { createThemedStyles } from '@/ui/themed-styles';
-import { radius, spacing } from '@/ui/tokens';
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { radius, spacing } from '@/ui/theme/tokens';
 
 import { Bar } from './Bar';
 import { listTouchTargets, type TouchTarget } from './touch-targets';

@@ -7,13 +7,13 @@ import { formatPatientSubtitle } from '@/features/records/patient-label';
 import { type PatientChart } from '@/sync/local-records';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { useSyncEngine } from '@/sync/useSyncEngine';
-import { ChoiceChips } from '@/ui/ChoiceChips';
 import { Column } from '@/ui/Column';
-import { DetailScreen } from '@/ui/DetailScreen';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { ChoiceChips } from '@/ui/inputs/ChoiceChips';
 import { type Option } from '@/ui/option';
-import { ScreenScroll } from '@/ui/ScreenScroll';
-import { ScreenSection } from '@/ui/ScreenSection';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
+import { ScreenSection } from '@/ui/screens/ScreenSection';
 import { useNow } from '@/ui/useNow';
 
 import { Axis } from './Axis';

@@ -1,6 +1,6 @@
 import { type BarBox, type TimelineBar } from '@graftline/clinical';
 
-import { sizes } from '@/ui/tokens';
+import { sizes } from '@/ui/theme/tokens';
 
 export interface TouchTarget {
   bars: [TimelineBar, ...TimelineBar[]];

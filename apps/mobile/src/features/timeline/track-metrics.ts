@@ -2,7 +2,7 @@ import { type Timeline, type TrackMetrics } from '@graftline/clinical';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, typography } from '@/ui/tokens';
+import { spacing, typography } from '@/ui/theme/tokens';
 
 export const TRACK_HEIGHT = 24;
 /** The distance from a card's edge to the track. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { Checkbox } from '@/ui/Checkbox';
+import { Checkbox } from '@/ui/inputs/Checkbox';
 
 import { BoundField } from './BoundField';
 import type { FieldProps } from './form-props';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Checkbox } from '@/ui/Checkbox';
+import { Checkbox } from '@/ui/inputs/Checkbox';
 import type { Option } from '@/ui/option';
 
 import { BoundField } from './BoundField';

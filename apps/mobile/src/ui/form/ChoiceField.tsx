@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { ChoiceChips } from '@/ui/ChoiceChips';
+import { ChoiceChips } from '@/ui/inputs/ChoiceChips';
 import type { Option } from '@/ui/option';
 
 import { BoundField } from './BoundField';

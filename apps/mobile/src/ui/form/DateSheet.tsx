@@ -2,8 +2,8 @@ import { formatDate, toCalendarDate } from '@graftline/clinical';
 import { useState, type ReactNode } from 'react';
 
 import { useDeviceServices } from '@/device/DeviceServicesContext';
+import { useTheme } from '@/ui/theme/useTheme';
 import { useNow } from '@/ui/useNow';
-import { useTheme } from '@/ui/useTheme';
 
 import { PickerSheet, type PickerBinding } from './PickerSheet';
 import { getDateDaysAgo, RECENT_DAYS } from './recent-days';

@@ -9,9 +9,9 @@ import {
 import { useState, type ReactNode } from 'react';
 
 import { useDeviceServices } from '@/device/DeviceServicesContext';
-import { InputBox } from '@/ui/InputBox';
+import { InputBox } from '@/ui/inputs/InputBox';
+import { useTheme } from '@/ui/theme/useTheme';
 import { useNow } from '@/ui/useNow';
-import { useTheme } from '@/ui/useTheme';
 
 import { FieldFrame } from './FieldFrame';
 import { PickerSheet, type PickerBinding } from './PickerSheet';

@@ -6,9 +6,9 @@ import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { Icon } from '@/ui/Icon';
 import type { Option } from '@/ui/option';
 import { Text } from '@/ui/Text';
-import { createThemedStyles } from '@/ui/themed-styles';
-import { radius, sizes, spacing } from '@/ui/tokens';
-import { useTheme } from '@/ui/useTheme';
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { radius, sizes, spacing } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 import { BoundField } from './BoundField';
 import type { FieldProps } from './form-props';

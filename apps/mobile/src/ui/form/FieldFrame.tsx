@@ -1,8 +1,8 @@
 import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/ui/feedback/useAnnouncement';
 import { Text } from '@/ui/Text';
-import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { FormScopeContext } from './FormScope';
 

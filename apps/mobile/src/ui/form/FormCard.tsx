@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/Notice';
+import { Notice } from '@/ui/feedback/Notice';
 
 import { FieldGroup } from './FieldGroup';
 import type { FormProps } from './form-props';

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 
 import { Button } from '@/ui/Button';
-import { ConfirmationHost } from '@/ui/ConfirmationHost';
-import { Notice } from '@/ui/Notice';
-import { SheetBody } from '@/ui/SheetBody';
-import { SheetModal } from '@/ui/SheetModal';
-import { useConfirm } from '@/ui/useConfirm';
-import { useIsKeyboardVisible } from '@/ui/useIsKeyboardVisible';
-import { useSheetPresentation } from '@/ui/useSheetPresentation';
+import { Notice } from '@/ui/feedback/Notice';
+import { useIsKeyboardVisible } from '@/ui/keyboard/useIsKeyboardVisible';
+import { ConfirmationHost } from '@/ui/sheets/ConfirmationHost';
+import { SheetBody } from '@/ui/sheets/SheetBody';
+import { SheetModal } from '@/ui/sheets/SheetModal';
+import { useConfirm } from '@/ui/sheets/useConfirm';
+import { useSheetPresentation } from '@/ui/sheets/useSheetPresentation';
 
 import { DISCARD_CONFIRMATION } from './discard-confirmation';
 import type { FormProps } from './form-props';

@@ -3,9 +3,9 @@ import { useContext, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { RevealInputContext } from '@/ui/InputScrollView';
+import { RevealInputContext } from '@/ui/keyboard/InputScrollView';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { TextField, type TextFieldProps } from './TextField';
 

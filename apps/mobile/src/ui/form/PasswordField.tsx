@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { InputButton } from '@/ui/InputButton';
+import { InputButton } from '@/ui/inputs/InputButton';
 
 import { TextField, type TextFieldProps } from './TextField';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 
-import { Chip } from '@/ui/Chip';
 import { Icon } from '@/ui/Icon';
-import type { IconName } from '@/ui/icons';
+import { Chip } from '@/ui/inputs/Chip';
+import { useInputStyles } from '@/ui/inputs/useInputStyles';
 import { ListRow } from '@/ui/ListRow';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
-import { useInputStyles } from '@/ui/useInputStyles';
+import type { IconName } from '@/ui/theme/icons';
 
 /** `field` is an outlined box, `row` belongs in a `ListGroup`, and `chip` in a form's header. */
 export type PickerVariant = 'field' | 'row' | 'chip';

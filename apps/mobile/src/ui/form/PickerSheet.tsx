@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/ui/Button';
-import { Chip } from '@/ui/Chip';
+import { Chip } from '@/ui/inputs/Chip';
 import { Row } from '@/ui/Row';
-import { SheetBody } from '@/ui/SheetBody';
-import { SheetModal } from '@/ui/SheetModal';
-import { useSheetPresentation } from '@/ui/useSheetPresentation';
+import { SheetBody } from '@/ui/sheets/SheetBody';
+import { SheetModal } from '@/ui/sheets/SheetModal';
+import { useSheetPresentation } from '@/ui/sheets/useSheetPresentation';
 
 /** What a field passes to the sheet that picks its value. */
 export interface PickerBinding {

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import type { IconName } from '@/ui/icons';
+import type { IconName } from '@/ui/theme/icons';
 
 import { BoundField } from './BoundField';
 import type { FieldProps } from './form-props';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { ChoiceChips } from '@/ui/ChoiceChips';
 import { Column } from '@/ui/Column';
+import { ChoiceChips } from '@/ui/inputs/ChoiceChips';
 import { Text } from '@/ui/Text';
 
 import { TextField, type TextFieldProps } from './TextField';

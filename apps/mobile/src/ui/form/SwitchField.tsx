@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import type { IconName } from '@/ui/icons';
-import { SwitchRow } from '@/ui/SwitchRow';
+import { SwitchRow } from '@/ui/inputs/SwitchRow';
+import type { IconName } from '@/ui/theme/icons';
 
 import { BoundField } from './BoundField';
 import type { FieldProps } from './form-props';

@@ -2,7 +2,7 @@ import { useContext, type ReactNode } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
-import { InputBox, type InputBoxProps } from '@/ui/InputBox';
+import { InputBox, type InputBoxProps } from '@/ui/inputs/InputBox';
 
 import { BoundField } from './BoundField';
 import type { FieldProps } from './form-props';

@@ -1,4 +1,4 @@
-import type { Confirmation } from '@/ui/useConfirm';
+import type { Confirmation } from '@/ui/sheets/useConfirm';
 
 export const DISCARD_CONFIRMATION: Confirmation = {
   title: 'Discard changes?',

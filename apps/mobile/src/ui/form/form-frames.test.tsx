@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { Modal } from 'react-native';
 import { z } from 'zod';
 
-import { pastDateSchema } from '@/features/records/date-schema';
+import { pastDateSchema } from '@/features/records/schemas/date-schema';
 
 import { renderScreen } from '../../../../../dev/testing/render-screen';
 import { DateField } from './DateField';

@@ -1,7 +1,7 @@
 import { useCallback, useRef } from 'react';
 import type { View } from 'react-native';
 
-import type { ScrollRefs } from '@/ui/InputScrollView';
+import type { ScrollRefs } from '@/ui/keyboard/InputScrollView';
 import { useIsReduceMotionEnabled } from '@/ui/useIsReduceMotionEnabled';
 
 import type { FormScope } from './FormScope';

@@ -3,9 +3,9 @@ import { get, type FieldErrors, type FieldPath, type FieldValues } from 'react-h
 import { Keyboard } from 'react-native';
 
 import { useDeviceServices } from '@/device/DeviceServicesContext';
-import { useScrollRefs, type ScrollRefs } from '@/ui/InputScrollView';
-import { useAnnouncement } from '@/ui/useAnnouncement';
-import { useToast } from '@/ui/useToast';
+import { useAnnouncement } from '@/ui/feedback/useAnnouncement';
+import { useToast } from '@/ui/feedback/useToast';
+import { useScrollRefs, type ScrollRefs } from '@/ui/keyboard/InputScrollView';
 
 import { findErrorMessage } from './find-error-message';
 import { FormError } from './form-error';

@@ -5,10 +5,8 @@ import { type AdverseEvent } from '@/features/adverse-events/adverse-event';
 import { AdverseEventLoader } from '@/features/adverse-events/AdverseEventLoader';
 import { ChartLoader } from '@/features/records/ChartLoader';
 import { RecordDetailScreen } from '@/features/records/RecordDetailScreen';
-import { type StrikeTarget } from '@/features/records/strike-target';
+import { type StrikeTarget } from '@/features/records/strike/strike-target';
 import { useCanEdit } from '@/features/records/useCanEdit';
-import { SignatureNotice } from '@/features/review/SignatureNotice';
-import { SignatureSection } from '@/features/review/SignatureSection';
 import { type PatientChart } from '@/sync/local-records';
 
 import { AttributionConfirmation } from './AttributionConfirmation';
@@ -16,6 +14,8 @@ import { CommentSection } from './CommentSection';
 import { InconsistencyNotices } from './InconsistencyNotices';
 import { ScoreSection } from './ScoreSection';
 import { SeriousEventCard } from './SeriousEventCard';
+import { SignatureNotice } from './SignatureNotice';
+import { SignatureSection } from './SignatureSection';
 import { SummaryCard } from './SummaryCard';
 
 const TITLE = 'Adverse event';

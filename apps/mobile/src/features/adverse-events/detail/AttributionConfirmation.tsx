@@ -2,13 +2,13 @@ import { ATTRIBUTION_LABELS, canConfirmAttribution } from '@graftline/clinical';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ChartFormSheet } from '@/features/records/ChartFormSheet';
+import { ChartFormSheet } from '@/features/records/forms/ChartFormSheet';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import { buildConfirmEdit } from '@/sync/edits';
 import { useMemberName } from '@/sync/useMemberName';
+import { Notice } from '@/ui/feedback/Notice';
 import { InsetPanel } from '@/ui/InsetPanel';
 import { LabelledValue } from '@/ui/LabelledValue';
-import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 
 import { formatEventLabel } from './event-facts';

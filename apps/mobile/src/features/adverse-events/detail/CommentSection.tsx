@@ -2,15 +2,15 @@ import { formatDateTime, isActive } from '@graftline/clinical';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { StrikableRow } from '@/features/records/StrikableRow';
-import { useStrikeDescription } from '@/features/records/useStrikeDescription';
+import { StrikableRow } from '@/features/records/strike/StrikableRow';
+import { useStrikeDescription } from '@/features/records/strike/useStrikeDescription';
 import { type Comment } from '@/sync/local-records';
 import { useMemberName } from '@/sync/useMemberName';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { CommentSheet } from './CommentSheet';
 import { type EventSectionProps } from './event-props';

@@ -5,10 +5,10 @@ import { z } from 'zod';
 
 import { COMMENT_MAX_LENGTH } from '@/features/adverse-events/forms/child-entries';
 import { CommentField } from '@/features/adverse-events/forms/CommentField';
-import { ChartFormSheet } from '@/features/records/ChartFormSheet';
-import { createRequiredTextSchema } from '@/features/records/free-text-schema';
-import { useMrnCheck } from '@/features/records/useMrnCheck';
-import { useRecordId } from '@/features/records/useRecordId';
+import { ChartFormSheet } from '@/features/records/forms/ChartFormSheet';
+import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
+import { useRecordId } from '@/features/records/forms/useRecordId';
+import { createRequiredTextSchema } from '@/features/records/schemas/free-text-schema';
 import { buildCreateEdit } from '@/sync/edits';
 
 import { formatEventLabel } from './event-facts';

@@ -2,7 +2,7 @@ import { findInconsistencies, type Inconsistency } from '@graftline/clinical';
 import { type ReactNode } from 'react';
 
 import { type AdverseEvent } from '@/features/adverse-events/adverse-event';
-import { Notice } from '@/ui/Notice';
+import { Notice } from '@/ui/feedback/Notice';
 
 const MESSAGES: Record<Inconsistency, string> = {
   scoreBeforeOnset: 'A score is dated before the onset. Correct the onset or strike the score.',

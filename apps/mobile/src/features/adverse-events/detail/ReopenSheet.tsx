@@ -4,12 +4,12 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { ChartFormSheet } from '@/features/records/ChartFormSheet';
-import { createOptionalReasonSchema } from '@/features/records/free-text-schema';
-import { useMrnCheck } from '@/features/records/useMrnCheck';
+import { ChartFormSheet } from '@/features/records/forms/ChartFormSheet';
+import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
+import { createOptionalReasonSchema } from '@/features/records/schemas/free-text-schema';
 import { buildUpdateEdits } from '@/sync/edits';
+import { Notice } from '@/ui/feedback/Notice';
 import { TextField } from '@/ui/form/TextField';
-import { Notice } from '@/ui/Notice';
 
 import { formatEventLabel } from './event-facts';
 import { type EventSheetProps } from './event-props';

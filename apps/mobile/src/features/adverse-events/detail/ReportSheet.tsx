@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { getCurrentMinute } from '@/features/adverse-events/forms/toxicity-fields';
-import { ChartFormSheet } from '@/features/records/ChartFormSheet';
+import { ChartFormSheet } from '@/features/records/forms/ChartFormSheet';
 import { buildUpdateEdits } from '@/sync/edits';
 import { DateTimeField } from '@/ui/form/DateTimeField';
 

@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ChartFormSheet } from '@/features/records/ChartFormSheet';
+import { ChartFormSheet } from '@/features/records/forms/ChartFormSheet';
 import { buildUpdateEdits } from '@/sync/edits';
 import { ChoiceField } from '@/ui/form/ChoiceField';
 import { DateField } from '@/ui/form/DateField';

@@ -2,8 +2,8 @@ import { formatDate, formatDateWithTransplantDay, isActive, sortLatestFirst } fr
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
-import { StrikableRow } from '@/features/records/StrikableRow';
-import { useStrikeDescription } from '@/features/records/useStrikeDescription';
+import { StrikableRow } from '@/features/records/strike/StrikableRow';
+import { useStrikeDescription } from '@/features/records/strike/useStrikeDescription';
 import { type ScoreEntry } from '@/sync/local-records';
 import { useMemberName } from '@/sync/useMemberName';
 import { Button } from '@/ui/Button';

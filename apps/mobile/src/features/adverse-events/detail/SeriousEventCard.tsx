@@ -14,7 +14,7 @@ import { Card } from '@/ui/Card';
 import { LabelledValue } from '@/ui/LabelledValue';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 import { useNow } from '@/ui/useNow';
 
 import { type EventSectionProps } from './event-props';

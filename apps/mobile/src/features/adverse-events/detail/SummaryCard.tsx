@@ -5,11 +5,11 @@ import { type ReactNode, useState } from 'react';
 import { TermHeading } from '@/features/adverse-events/TermHeading';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { SyncMark } from '@/ui/feedback/SyncMark';
 import { LabelledValue } from '@/ui/LabelledValue';
 import { Row } from '@/ui/Row';
 import { SeverityBadge } from '@/ui/SeverityBadge';
-import { SyncMark } from '@/ui/SyncMark';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { describeTerm, listEventFacts } from './event-facts';
 import { type EventSectionProps } from './event-props';

@@ -9,8 +9,8 @@ import { z } from 'zod';
 
 import { type AdverseEvent } from '@/features/adverse-events/adverse-event';
 import { findReportTimeError, findResolvedDateError } from '@/features/adverse-events/forms/toxicity-rules';
-import { addFieldErrors } from '@/features/records/add-field-errors';
-import { pastDateSchema, pastTimeSchema } from '@/features/records/date-schema';
+import { addFieldErrors } from '@/features/records/schemas/add-field-errors';
+import { pastDateSchema, pastTimeSchema } from '@/features/records/schemas/date-schema';
 import { type Toxicity } from '@/sync/local-records';
 
 interface ResolveInput {

@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
 
 import { type AdverseEvent, formatGradeAndOnset } from '@/features/adverse-events/adverse-event';
-import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
+import { type MenuItem, MenuSheet } from '@/ui/sheets/MenuSheet';
 
 interface DuplicateTermSheetProps {
   openEvents: AdverseEvent[];

@@ -5,17 +5,17 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import { type AdverseEvent, formatGradeAndOnset } from '@/features/adverse-events/adverse-event';
 import { TermHeading } from '@/features/adverse-events/TermHeading';
-import { assertNotStruck } from '@/features/records/assert-not-struck';
-import { ChartFormScreen } from '@/features/records/ChartFormScreen';
-import { useMrnCheck } from '@/features/records/useMrnCheck';
-import { useRecordId } from '@/features/records/useRecordId';
+import { assertNotStruck } from '@/features/records/forms/assert-not-struck';
+import { ChartFormScreen } from '@/features/records/forms/ChartFormScreen';
+import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
+import { useRecordId } from '@/features/records/forms/useRecordId';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import { type Edit } from '@/sync/edits';
 import { type Patient } from '@/sync/local-records';
 import { useMemberName } from '@/sync/useMemberName';
 import { Card } from '@/ui/Card';
 import { TextField } from '@/ui/form/TextField';
-import { useConfirm } from '@/ui/useConfirm';
+import { useConfirm } from '@/ui/sheets/useConfirm';
 
 import { AttributionCard } from './AttributionCard';
 import { DatesCard } from './DatesCard';

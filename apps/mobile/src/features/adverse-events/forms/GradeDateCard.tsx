@@ -4,8 +4,8 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { Card } from '@/ui/Card';
 import { CardHeader } from '@/ui/CardHeader';
-import { ChoiceChips } from '@/ui/ChoiceChips';
 import { DateField } from '@/ui/form/DateField';
+import { ChoiceChips } from '@/ui/inputs/ChoiceChips';
 import { Text } from '@/ui/Text';
 import { useNow } from '@/ui/useNow';
 

@@ -3,10 +3,10 @@ import { type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { FieldFrame } from '@/ui/form/FieldFrame';
-import { GradedOption } from '@/ui/GradedOption';
-import { RadioGroup } from '@/ui/RadioGroup';
+import { GradedOption } from '@/ui/inputs/GradedOption';
+import { RadioGroup } from '@/ui/inputs/RadioGroup';
+import { useConfirm } from '@/ui/sheets/useConfirm';
 import { Text } from '@/ui/Text';
-import { useConfirm } from '@/ui/useConfirm';
 
 import { describeGradeDefinitions } from './grade-notes';
 

@@ -3,8 +3,8 @@ import { type ReactNode } from 'react';
 import { FormProvider, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { TermHeading } from '@/features/adverse-events/TermHeading';
-import { ChartFormScreen } from '@/features/records/ChartFormScreen';
-import { useRecordId } from '@/features/records/useRecordId';
+import { ChartFormScreen } from '@/features/records/forms/ChartFormScreen';
+import { useRecordId } from '@/features/records/forms/useRecordId';
 import { type Patient } from '@/sync/local-records';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';

@@ -6,8 +6,8 @@ import { useForm } from 'react-hook-form';
 import { type AdverseEvent } from '@/features/adverse-events/adverse-event';
 import { TermPicker } from '@/features/adverse-events/term-picker/TermPicker';
 import { useAdverseEvents } from '@/features/adverse-events/useAdverseEvents';
-import { ChartFormLoader } from '@/features/records/ChartFormLoader';
-import { useMrnCheck } from '@/features/records/useMrnCheck';
+import { ChartFormLoader } from '@/features/records/forms/ChartFormLoader';
+import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
 import { type PatientChart } from '@/sync/local-records';
 
 import { DuplicateTermSheet } from './DuplicateTermSheet';

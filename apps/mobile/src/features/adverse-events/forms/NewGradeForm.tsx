@@ -5,14 +5,14 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { type AdverseEvent, formatGradeAndOnset } from '@/features/adverse-events/adverse-event';
 import { TermHeading } from '@/features/adverse-events/TermHeading';
-import { ChartFormScreen } from '@/features/records/ChartFormScreen';
-import { useMrnCheck } from '@/features/records/useMrnCheck';
-import { useRecordId } from '@/features/records/useRecordId';
+import { ChartFormScreen } from '@/features/records/forms/ChartFormScreen';
+import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
+import { useRecordId } from '@/features/records/forms/useRecordId';
 import { type Patient } from '@/sync/local-records';
 import { Card } from '@/ui/Card';
+import { Notice } from '@/ui/feedback/Notice';
 import { DateField } from '@/ui/form/DateField';
 import { ListGroup } from '@/ui/ListGroup';
-import { Notice } from '@/ui/Notice';
 
 import { CommentField } from './CommentField';
 import { GradeField } from './GradeField';

@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
 
 import { AdverseEventLoader } from '@/features/adverse-events/AdverseEventLoader';
-import { ChartFormLoader } from '@/features/records/ChartFormLoader';
+import { ChartFormLoader } from '@/features/records/forms/ChartFormLoader';
 
 import { NewGradeForm } from './NewGradeForm';
 

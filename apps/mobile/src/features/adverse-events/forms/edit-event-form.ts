@@ -1,8 +1,8 @@
 import { isActive } from '@graftline/clinical';
 import { type z } from 'zod';
 
-import { addFieldErrors } from '@/features/records/add-field-errors';
-import { createOptionalReasonSchema, type MrnCheck } from '@/features/records/free-text-schema';
+import { addFieldErrors } from '@/features/records/schemas/add-field-errors';
+import { createOptionalReasonSchema, type MrnCheck } from '@/features/records/schemas/free-text-schema';
 import { buildCreateEdit, buildStrikeEdit, buildUpdateEdits, type Edit } from '@/sync/edits';
 import { type ScoreEntry, type Toxicity } from '@/sync/local-records';
 

@@ -1,13 +1,13 @@
 import { type CalendarDate, type CtcaeTerm, FATAL_GRADE, requiresVerbatimTerm } from '@graftline/clinical';
 import { z } from 'zod';
 
-import { addFieldErrors } from '@/features/records/add-field-errors';
-import { optionalPastDateSchema } from '@/features/records/date-schema';
+import { addFieldErrors } from '@/features/records/schemas/add-field-errors';
+import { optionalPastDateSchema } from '@/features/records/schemas/date-schema';
 import {
   createFreeTextSchema,
   createRequiredTextSchema,
   type MrnCheck,
-} from '@/features/records/free-text-schema';
+} from '@/features/records/schemas/free-text-schema';
 import { buildCreateEdit, type Edit } from '@/sync/edits';
 
 import { buildChildEntryEdits, type ChildEntryIds, COMMENT_MAX_LENGTH, gradeSchema } from './child-entries';

@@ -2,10 +2,10 @@ import { FATAL_GRADE } from '@graftline/clinical';
 import { z } from 'zod';
 
 import { type AdverseEvent } from '@/features/adverse-events/adverse-event';
-import { addFieldErrors } from '@/features/records/add-field-errors';
-import { assertNotStruck } from '@/features/records/assert-not-struck';
-import { pastDateSchema } from '@/features/records/date-schema';
-import { createFreeTextSchema, type MrnCheck } from '@/features/records/free-text-schema';
+import { assertNotStruck } from '@/features/records/forms/assert-not-struck';
+import { addFieldErrors } from '@/features/records/schemas/add-field-errors';
+import { pastDateSchema } from '@/features/records/schemas/date-schema';
+import { createFreeTextSchema, type MrnCheck } from '@/features/records/schemas/free-text-schema';
 import { buildUpdateEdits, type Edit } from '@/sync/edits';
 import { type Toxicity } from '@/sync/local-records';
 

@@ -12,7 +12,7 @@ import {
   optionalPastDateSchema,
   optionalPastTimeSchema,
   pastDateSchema,
-} from '@/features/records/date-schema';
+} from '@/features/records/schemas/date-schema';
 
 /** The updatable fields of a toxicity, which the form for a new event and the edit form share. */
 export const toxicityFieldsSchema = z.object({

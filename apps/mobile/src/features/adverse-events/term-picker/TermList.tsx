@@ -1,9 +1,9 @@
 import { type CtcaeMatch, type CtcaeTerm } from '@graftline/clinical';
 import { type ReactNode } from 'react';
 
-import { ScreenList } from '@/ui/ScreenList';
+import { ScreenList } from '@/ui/screens/ScreenList';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { buildTermListItems } from './term-list-items';
 import { TermRow } from './TermRow';

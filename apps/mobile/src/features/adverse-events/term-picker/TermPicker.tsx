@@ -5,10 +5,10 @@ import { Keyboard } from 'react-native';
 
 import { formatPatientLabel } from '@/features/records/patient-label';
 import { type Patient } from '@/sync/local-records';
-import { DetailScreen } from '@/ui/DetailScreen';
-import { KeyboardSafeArea } from '@/ui/KeyboardSafeArea';
-import { ScreenSection } from '@/ui/ScreenSection';
-import { SearchField } from '@/ui/SearchField';
+import { SearchField } from '@/ui/inputs/SearchField';
+import { KeyboardSafeArea } from '@/ui/keyboard/KeyboardSafeArea';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
+import { ScreenSection } from '@/ui/screens/ScreenSection';
 
 import { toPlainMatch } from './term-list-items';
 import { TermList } from './TermList';

@@ -8,7 +8,7 @@ import { preventWrapping } from '@/ui/no-break-space';
 import { Row } from '@/ui/Row';
 import { Span } from '@/ui/Span';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { formatDefinedGrades } from './term-list-items';
 

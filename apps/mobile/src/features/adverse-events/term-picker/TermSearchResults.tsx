@@ -1,8 +1,8 @@
 import { type CtcaeTerm, searchCtcaeMatches } from '@graftline/clinical';
 import { type ReactNode, useMemo } from 'react';
 
-import { EmptyState } from '@/ui/EmptyState';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 
 import { TermList } from './TermList';
 

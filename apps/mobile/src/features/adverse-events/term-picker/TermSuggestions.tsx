@@ -9,11 +9,11 @@ import {
 import { type ReactNode } from 'react';
 
 import { usePatientList } from '@/sync/usePatientList';
-import { Chip } from '@/ui/Chip';
+import { Chip } from '@/ui/inputs/Chip';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Row } from '@/ui/Row';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
 
 interface TermSuggestionsProps {

@@ -8,9 +8,9 @@ import {
   buildDescription,
   formatNewValue,
 } from '@/features/audit/audit-entry';
-import { describeAction } from '@/features/records/describe-action';
-import { describeFieldChanges } from '@/features/records/describe-field';
-import { describeRecord } from '@/features/records/describe-record';
+import { describeAction } from '@/features/records/describe/describe-action';
+import { describeFieldChanges } from '@/features/records/describe/describe-field';
+import { describeRecord } from '@/features/records/describe/describe-record';
 import { findRecord, getCtcaeVersion } from '@/features/records/find-record';
 import { subtractElements } from '@/sync/collections';
 import type { CreateFields, FieldValues } from '@/sync/edits';

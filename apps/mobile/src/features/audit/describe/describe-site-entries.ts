@@ -8,7 +8,7 @@ import {
   buildDescription,
   formatNewValue,
 } from '@/features/audit/audit-entry';
-import type { FieldChange } from '@/features/records/describe-field';
+import type { FieldChange } from '@/features/records/describe/describe-field';
 import { ROLE_LABELS } from '@/features/team/roles';
 import type { SiteDirectory } from '@/sync/local-records';
 import { getMemberName } from '@/sync/member-name';

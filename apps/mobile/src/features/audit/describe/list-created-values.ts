@@ -9,8 +9,8 @@ import {
 } from '@graftline/clinical';
 
 import { formatNewValue } from '@/features/audit/audit-entry';
-import { describeFieldChanges } from '@/features/records/describe-field';
-import { describeRecord } from '@/features/records/describe-record';
+import { describeFieldChanges } from '@/features/records/describe/describe-field';
+import { describeRecord } from '@/features/records/describe/describe-record';
 import { type CreateFields, type FieldName, type FieldValues, pickFields } from '@/sync/edits';
 import type { RecordTable, SiteDirectory } from '@/sync/local-records';
 

@@ -1,4 +1,4 @@
-import { lightTheme } from '@/ui/tokens';
+import { lightTheme } from '@/ui/theme/tokens';
 
 import { Html } from './html';
 

@@ -5,7 +5,7 @@ import { CourseLoader } from '@/features/drugs/CourseLoader';
 import { type LocalCourse } from '@/features/drugs/useCourses';
 import { ChartLoader } from '@/features/records/ChartLoader';
 import { RecordDetailScreen } from '@/features/records/RecordDetailScreen';
-import { type StrikeTarget } from '@/features/records/strike-target';
+import { type StrikeTarget } from '@/features/records/strike/strike-target';
 import { useCanEdit } from '@/features/records/useCanEdit';
 import { type PatientChart } from '@/sync/local-records';
 import { ListGroup } from '@/ui/ListGroup';

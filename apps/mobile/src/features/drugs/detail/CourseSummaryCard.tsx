@@ -10,7 +10,7 @@ import { type Patient } from '@/sync/local-records';
 import { Card } from '@/ui/Card';
 import { LabelledValue } from '@/ui/LabelledValue';
 import { Row } from '@/ui/Row';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 interface CourseSummaryCardProps {
   patient: Patient;

@@ -3,14 +3,14 @@ import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatAdministration } from '@/features/drugs/course-text';
-import { StrikableRow } from '@/features/records/StrikableRow';
-import { useStrikeDescription } from '@/features/records/useStrikeDescription';
+import { StrikableRow } from '@/features/records/strike/StrikableRow';
+import { useStrikeDescription } from '@/features/records/strike/useStrikeDescription';
 import { type DrugCourse, type Patient } from '@/sync/local-records';
 import { useMemberName } from '@/sync/useMemberName';
 import { Badge } from '@/ui/Badge';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 interface DoseEntryRowProps {
   patient: Patient;

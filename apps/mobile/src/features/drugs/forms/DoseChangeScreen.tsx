@@ -6,18 +6,18 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { CourseHeading } from '@/features/drugs/CourseHeading';
 import { CourseLoader } from '@/features/drugs/CourseLoader';
 import { type LocalCourse } from '@/features/drugs/useCourses';
-import { ChartFormLoader } from '@/features/records/ChartFormLoader';
-import { ChartFormScreen } from '@/features/records/ChartFormScreen';
-import { useMrnCheck } from '@/features/records/useMrnCheck';
-import { useRecordId } from '@/features/records/useRecordId';
+import { ChartFormLoader } from '@/features/records/forms/ChartFormLoader';
+import { ChartFormScreen } from '@/features/records/forms/ChartFormScreen';
+import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
+import { useRecordId } from '@/features/records/forms/useRecordId';
 import { type Patient } from '@/sync/local-records';
 import { Card } from '@/ui/Card';
+import { Notice } from '@/ui/feedback/Notice';
 import { DateField } from '@/ui/form/DateField';
 import { FieldGroup } from '@/ui/form/FieldGroup';
 import { SuggestedTextField } from '@/ui/form/SuggestedTextField';
 import { ListGroup } from '@/ui/ListGroup';
-import { Notice } from '@/ui/Notice';
-import { useConfirm } from '@/ui/useConfirm';
+import { useConfirm } from '@/ui/sheets/useConfirm';
 
 import {
   buildDoseChangeEdits,

@@ -7,7 +7,7 @@ import { Column } from '@/ui/Column';
 import { DropdownField } from '@/ui/form/DropdownField';
 import { TextField } from '@/ui/form/TextField';
 import { buildOptions } from '@/ui/option';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { type DoseInput, OTHER_FREQUENCY } from './dose-fields';
 

@@ -2,8 +2,8 @@ import { suggestDrugNames } from '@graftline/clinical';
 import { type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { Chip } from '@/ui/Chip';
 import { TextField } from '@/ui/form/TextField';
+import { Chip } from '@/ui/inputs/Chip';
 import { Row } from '@/ui/Row';
 
 import { type NewCourseInput } from './new-course-form';

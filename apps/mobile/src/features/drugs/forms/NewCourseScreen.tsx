@@ -4,15 +4,15 @@ import { type ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { useCourses } from '@/features/drugs/useCourses';
-import { ChartFormLoader } from '@/features/records/ChartFormLoader';
-import { ChartFormScreen } from '@/features/records/ChartFormScreen';
-import { useMrnCheck } from '@/features/records/useMrnCheck';
-import { useRecordId } from '@/features/records/useRecordId';
+import { ChartFormLoader } from '@/features/records/forms/ChartFormLoader';
+import { ChartFormScreen } from '@/features/records/forms/ChartFormScreen';
+import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
+import { useRecordId } from '@/features/records/forms/useRecordId';
 import { type PatientChart } from '@/sync/local-records';
 import { DateField } from '@/ui/form/DateField';
 import { FieldGroup } from '@/ui/form/FieldGroup';
 import { ListGroup } from '@/ui/ListGroup';
-import { useConfirm } from '@/ui/useConfirm';
+import { useConfirm } from '@/ui/sheets/useConfirm';
 
 import { CoursePanel } from './CoursePanel';
 import { DoseFields } from './DoseFields';

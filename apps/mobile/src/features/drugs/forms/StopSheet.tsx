@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { type LocalCourse } from '@/features/drugs/useCourses';
-import { ChartFormSheet } from '@/features/records/ChartFormSheet';
+import { ChartFormSheet } from '@/features/records/forms/ChartFormSheet';
+import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
 import { formatPatientLabel } from '@/features/records/patient-label';
-import { useMrnCheck } from '@/features/records/useMrnCheck';
 import { type Patient } from '@/sync/local-records';
 import { DateField } from '@/ui/form/DateField';
 import { TextField } from '@/ui/form/TextField';

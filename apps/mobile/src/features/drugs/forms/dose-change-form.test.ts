@@ -1,6 +1,6 @@
 import { buildCourse, buildEntry, TODAY } from '@/features/drugs/course.fixtures';
 import { type LocalCourse } from '@/features/drugs/useCourses';
-import { checkMrn, collectErrors } from '@/features/records/form.fixtures';
+import { checkMrn, collectErrors } from '@/features/records/schemas/schema.fixtures';
 
 import {
   buildDoseChangeEdits,

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { getLatestEntry } from '@/features/drugs/course-entries';
 import { type LocalCourse } from '@/features/drugs/useCourses';
-import { addFieldErrors } from '@/features/records/add-field-errors';
-import { createOptionalReasonSchema, type MrnCheck } from '@/features/records/free-text-schema';
+import { addFieldErrors } from '@/features/records/schemas/add-field-errors';
+import { createOptionalReasonSchema, type MrnCheck } from '@/features/records/schemas/free-text-schema';
 import { buildDoseChangeEdit, type Edit } from '@/sync/edits';
 import { type DrugCourse } from '@/sync/local-records';
 

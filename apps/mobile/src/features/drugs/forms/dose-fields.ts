@@ -5,8 +5,8 @@ import {
   createFreeTextSchema,
   createRequiredTextSchema,
   type MrnCheck,
-} from '@/features/records/free-text-schema';
-import { createRequiredNumberSchema } from '@/features/records/number-schema';
+} from '@/features/records/schemas/free-text-schema';
+import { createRequiredNumberSchema } from '@/features/records/schemas/number-schema';
 import { type DrugCourse } from '@/sync/local-records';
 
 export const OTHER_FREQUENCY = 'Other';

@@ -1,6 +1,6 @@
 import { buildCourse, buildEntry, TODAY } from '@/features/drugs/course.fixtures';
-import { checkMrn, collectErrors, MRN } from '@/features/records/form.fixtures';
-import { MRN_IN_TEXT_MESSAGE } from '@/features/records/free-text-schema';
+import { MRN_IN_TEXT_MESSAGE } from '@/features/records/schemas/free-text-schema';
+import { checkMrn, collectErrors, MRN } from '@/features/records/schemas/schema.fixtures';
 
 import {
   createNewCourseSchema,

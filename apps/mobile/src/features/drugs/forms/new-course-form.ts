@@ -2,8 +2,8 @@ import { type CalendarDate, isSameDrugName, SINGLE_DOSE_FREQUENCY } from '@graft
 import { z } from 'zod';
 
 import { type LocalCourse } from '@/features/drugs/useCourses';
-import { addFieldErrors } from '@/features/records/add-field-errors';
-import { createRequiredTextSchema, type MrnCheck } from '@/features/records/free-text-schema';
+import { addFieldErrors } from '@/features/records/schemas/add-field-errors';
+import { createRequiredTextSchema, type MrnCheck } from '@/features/records/schemas/free-text-schema';
 import { buildCreateEdit, type Edit } from '@/sync/edits';
 
 import { createDoseShape, type DoseInput, type DoseValues } from './dose-fields';

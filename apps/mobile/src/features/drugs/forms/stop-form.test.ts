@@ -1,5 +1,5 @@
 import { buildCourse, buildEntry, TODAY } from '@/features/drugs/course.fixtures';
-import { checkMrn, collectErrors } from '@/features/records/form.fixtures';
+import { checkMrn, collectErrors } from '@/features/records/schemas/schema.fixtures';
 
 import { buildStopEdits, createStopSchema } from './stop-form';
 

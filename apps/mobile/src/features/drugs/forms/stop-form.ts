@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { getLatestEntry } from '@/features/drugs/course-entries';
 import { type LocalCourse } from '@/features/drugs/useCourses';
-import { createOptionalReasonSchema, type MrnCheck } from '@/features/records/free-text-schema';
+import { createOptionalReasonSchema, type MrnCheck } from '@/features/records/schemas/free-text-schema';
 import { buildUpdateEdits, type Edit } from '@/sync/edits';
 
 import { createChoiceSchema } from './dose-fields';

@@ -5,13 +5,13 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { findPreviousAssessment } from '@/features/gvhd/find-previous-assessment';
 import { usePartialConfirmation } from '@/features/gvhd/usePartialConfirmation';
-import { ChartFormScreen } from '@/features/records/ChartFormScreen';
-import { useRecordId } from '@/features/records/useRecordId';
+import { ChartFormScreen } from '@/features/records/forms/ChartFormScreen';
+import { useRecordId } from '@/features/records/forms/useRecordId';
 import { buildCreateEdit } from '@/sync/edits';
 import { type PatientChart } from '@/sync/local-records';
 import { DateField } from '@/ui/form/DateField';
 import { ResultBanner } from '@/ui/ResultBanner';
-import { useConfirm } from '@/ui/useConfirm';
+import { useConfirm } from '@/ui/sheets/useConfirm';
 
 import { buildLiveAcuteBanner } from './acute-banner';
 import { acuteFormSchema, type AcuteFormValues, getAcuteFormDefaults } from './acute-form-schema';

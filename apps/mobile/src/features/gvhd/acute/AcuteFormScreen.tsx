@@ -1,10 +1,10 @@
 import { type ReactNode } from 'react';
 
-import { ChartFormLoader } from '@/features/records/ChartFormLoader';
+import { ChartFormLoader } from '@/features/records/forms/ChartFormLoader';
 import { useStudy } from '@/features/records/useStudy';
 import { type PatientChart } from '@/sync/local-records';
-import { DetailScreen } from '@/ui/DetailScreen';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
 
 import { ACUTE_TITLE } from './acute-view';
 import { AcuteForm } from './AcuteForm';

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/ui/Card';
 import { CardHeader } from '@/ui/CardHeader';
 import { SeverityBadge } from '@/ui/SeverityBadge';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { type AcuteFormInput, type AcuteFormValues, acuteOrganSchemas } from './acute-form-schema';
 import { formatStage } from './acute-view';

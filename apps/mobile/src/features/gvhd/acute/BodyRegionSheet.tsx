@@ -2,12 +2,12 @@ import { BODY_REGIONS, type RashExtent, type RashExtentByRegion, sumRashArea } f
 import { type ReactNode } from 'react';
 
 import { CardHeader } from '@/ui/CardHeader';
-import { ChoiceChips } from '@/ui/ChoiceChips';
 import { Column } from '@/ui/Column';
+import { ChoiceChips } from '@/ui/inputs/ChoiceChips';
 import { type Option } from '@/ui/option';
-import { Sheet } from '@/ui/Sheet';
+import { Sheet } from '@/ui/sheets/Sheet';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 interface BodyRegionSheetProps {
   extents: RashExtentByRegion;

@@ -1,8 +1,8 @@
 import { GVHD_INPUT_LIMITS, toCalendarDate } from '@graftline/clinical';
 import { z } from 'zod';
 
-import { pastDateSchema } from '@/features/records/date-schema';
-import { createNumberSchema } from '@/features/records/number-schema';
+import { pastDateSchema } from '@/features/records/schemas/date-schema';
+import { createNumberSchema } from '@/features/records/schemas/number-schema';
 
 /** One schema per organ, so that an invalid value in one organ leaves the live stages of the others. */
 export const acuteOrganSchemas = {

@@ -12,11 +12,11 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { CardHeader } from '@/ui/CardHeader';
-import { Checkbox } from '@/ui/Checkbox';
 import { FieldFrame } from '@/ui/form/FieldFrame';
 import { NumberField } from '@/ui/form/NumberField';
-import { GradedOption } from '@/ui/GradedOption';
-import { RadioGroup } from '@/ui/RadioGroup';
+import { Checkbox } from '@/ui/inputs/Checkbox';
+import { GradedOption } from '@/ui/inputs/GradedOption';
+import { RadioGroup } from '@/ui/inputs/RadioGroup';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 

@@ -1,8 +1,8 @@
 import { CHRONIC_ORGANS, getLungScore, GVHD_INPUT_LIMITS, toCalendarDate } from '@graftline/clinical';
 import { z } from 'zod';
 
-import { pastDateSchema } from '@/features/records/date-schema';
-import { createNumberSchema } from '@/features/records/number-schema';
+import { pastDateSchema } from '@/features/records/schemas/date-schema';
+import { createNumberSchema } from '@/features/records/schemas/number-schema';
 
 const enteredFindingsSchema = z.object({
   scores: z.record(z.enum(CHRONIC_ORGANS), z.number().nullable()),

@@ -1,9 +1,9 @@
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Severity, useSeverityColors } from '@/ui/severity';
 import { Text } from '@/ui/Text';
-import { radius } from '@/ui/tokens';
+import { type Severity, useSeverityColors } from '@/ui/theme/severity';
+import { radius } from '@/ui/theme/tokens';
 
 interface GridCellProps {
   label: string;

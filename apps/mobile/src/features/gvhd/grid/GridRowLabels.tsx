@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { type OrganView } from '@/features/gvhd/assessment-view';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { GRID_GAP, useGridRowHeights } from './useGridRowHeights';
 

@@ -3,9 +3,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ChartFormSheet } from '@/features/records/ChartFormSheet';
+import { ChartFormSheet } from '@/features/records/forms/ChartFormSheet';
+import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
 import { formatPatientLabel } from '@/features/records/patient-label';
-import { useMrnCheck } from '@/features/records/useMrnCheck';
 import { buildUpdateEdits } from '@/sync/edits';
 import type { Patient } from '@/sync/local-records';
 import { DateField } from '@/ui/form/DateField';

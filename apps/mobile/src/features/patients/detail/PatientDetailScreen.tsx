@@ -4,13 +4,13 @@ import { useState, type ReactNode } from 'react';
 
 import { ChartLoader } from '@/features/records/ChartLoader';
 import { getPatientHref } from '@/features/records/record-routes';
-import { RejectedRecordNotice } from '@/features/sync/RejectedRecordNotice';
+import { RejectedRecordNotice } from '@/features/records/RejectedRecordNotice';
 import type { PatientChart } from '@/sync/local-records';
-import { DetailScreen } from '@/ui/DetailScreen';
+import { SyncMark } from '@/ui/feedback/SyncMark';
 import { IconButton } from '@/ui/IconButton';
-import { ScreenSection } from '@/ui/ScreenSection';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
+import { ScreenSection } from '@/ui/screens/ScreenSection';
 import { SegmentTabs } from '@/ui/SegmentTabs';
-import { SyncMark } from '@/ui/SyncMark';
 
 import { PatientHero } from './PatientHero';
 import { PatientMenuButton } from './PatientMenuButton';

@@ -6,13 +6,13 @@ import { IdentifierPanel } from '@/features/patients/IdentifierPanel';
 import { hasIdentifiers, type Identifiers } from '@/features/patients/identifiers';
 import { formatPatientLabel } from '@/features/records/patient-label';
 import { getAuditHref } from '@/features/records/record-routes';
-import { getStrikeLabel } from '@/features/records/strike-target';
+import { getStrikeLabel } from '@/features/records/strike/strike-target';
 import { useCanEdit } from '@/features/records/useCanEdit';
 import { useStudy } from '@/features/records/useStudy';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import { useIdentifierCipher } from '@/session/useIdentifierCipher';
 import type { Patient } from '@/sync/local-records';
-import { MenuSheet, type MenuItem } from '@/ui/MenuSheet';
+import { MenuSheet, type MenuItem } from '@/ui/sheets/MenuSheet';
 
 export type PatientSheetName = 'offStudy' | 'backOnStudy' | 'strike';
 

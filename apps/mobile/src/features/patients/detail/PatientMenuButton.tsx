@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { formatPatientLabel } from '@/features/records/patient-label';
-import { StrikeSheet } from '@/features/records/StrikeSheet';
+import { StrikeSheet } from '@/features/records/strike/StrikeSheet';
 import type { Patient } from '@/sync/local-records';
 import { IconButton } from '@/ui/IconButton';
 

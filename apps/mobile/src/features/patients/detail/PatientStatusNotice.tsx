@@ -1,9 +1,9 @@
 import { formatDate, isActive } from '@graftline/clinical';
 import type { ReactNode } from 'react';
 
-import { useStrikeDescription } from '@/features/records/useStrikeDescription';
+import { useStrikeDescription } from '@/features/records/strike/useStrikeDescription';
 import type { Patient } from '@/sync/local-records';
-import { Notice } from '@/ui/Notice';
+import { Notice } from '@/ui/feedback/Notice';
 
 // The notice does not scroll away. The audit trail has the whole reason.
 const MAX_LINE_COUNT = 3;

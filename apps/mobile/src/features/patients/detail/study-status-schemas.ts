@@ -1,12 +1,12 @@
 import type { CalendarDate } from '@graftline/clinical';
 import { z } from 'zod';
 
-import { pastDateSchema } from '@/features/records/date-schema';
+import { pastDateSchema } from '@/features/records/schemas/date-schema';
 import {
   createOptionalReasonSchema,
   createRequiredTextSchema,
   type MrnCheck,
-} from '@/features/records/free-text-schema';
+} from '@/features/records/schemas/free-text-schema';
 
 const OFF_STUDY_REASON_MAX_LENGTH = 200;
 

@@ -8,10 +8,10 @@ import type { Identifiers } from '@/features/patients/identifiers';
 import { useIdentifierCipher } from '@/session/useIdentifierCipher';
 import type { Patient } from '@/sync/local-records';
 import { CardHeader } from '@/ui/CardHeader';
+import { Notice } from '@/ui/feedback/Notice';
 import { FieldGroup } from '@/ui/form/FieldGroup';
 import { TextField } from '@/ui/form/TextField';
 import { Icon } from '@/ui/Icon';
-import { Notice } from '@/ui/Notice';
 
 import type { PatientFormInput, PatientFormValues } from './patient-schema';
 import { PRIVATE_INPUT_PROPS } from './private-input-props';

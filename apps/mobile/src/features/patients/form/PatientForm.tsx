@@ -5,11 +5,11 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { hasIdentifiers, NO_IDENTIFIERS } from '@/features/patients/identifiers';
+import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
+import { useRecordId } from '@/features/records/forms/useRecordId';
+import { useSubmitEdits } from '@/features/records/forms/useSubmitEdits';
 import { formatPatientLabel } from '@/features/records/patient-label';
 import { getPatientHref } from '@/features/records/record-routes';
-import { useMrnCheck } from '@/features/records/useMrnCheck';
-import { useRecordId } from '@/features/records/useRecordId';
-import { useSubmitEdits } from '@/features/records/useSubmitEdits';
 import { useIdentifierCipher } from '@/session/useIdentifierCipher';
 import type { Patient, Study } from '@/sync/local-records';
 import { DateField } from '@/ui/form/DateField';

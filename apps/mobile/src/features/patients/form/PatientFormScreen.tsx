@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ChartFormLoader } from '@/features/records/ChartFormLoader';
+import { ChartFormLoader } from '@/features/records/forms/ChartFormLoader';
 import { FirstSyncProgress } from '@/features/sync/FirstSyncProgress';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import type { Patient } from '@/sync/local-records';
 import { usePatientList } from '@/sync/usePatientList';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
-import { DetailScreen } from '@/ui/DetailScreen';
-import { NoPermissionState } from '@/ui/NoPermissionState';
+import { NoPermissionState } from '@/ui/feedback/NoPermissionState';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
 
 import { findNewestPatient, listEnrolledPatients } from './enrolled-patients';
 import { PatientForm } from './PatientForm';

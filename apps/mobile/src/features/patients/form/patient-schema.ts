@@ -3,15 +3,15 @@ import { z } from 'zod';
 
 import { containsMrn, MRN_MAX_LENGTH, normalizeMrn } from '@/crypto/mrn';
 import type { Identifiers } from '@/features/patients/identifiers';
-import { addFieldErrors } from '@/features/records/add-field-errors';
+import { formatPatientLabel } from '@/features/records/patient-label';
+import { addFieldErrors } from '@/features/records/schemas/add-field-errors';
 import {
   createOptionalReasonSchema,
   createRequiredTextSchema,
   MRN_IN_TEXT_MESSAGE,
   type MrnCheck,
-} from '@/features/records/free-text-schema';
-import { createParsedTextSchema } from '@/features/records/parsed-text-schema';
-import { formatPatientLabel } from '@/features/records/patient-label';
+} from '@/features/records/schemas/free-text-schema';
+import { createParsedTextSchema } from '@/features/records/schemas/parsed-text-schema';
 import type { Patient } from '@/sync/local-records';
 
 export interface PatientFormInput {

@@ -3,7 +3,7 @@ import { formatList } from '@graftline/clinical';
 import { formatPatientLabel } from '@/features/records/patient-label';
 import { useIdentifierCipher } from '@/session/useIdentifierCipher';
 import type { Patient } from '@/sync/local-records';
-import { useConfirm } from '@/ui/useConfirm';
+import { useConfirm } from '@/ui/sheets/useConfirm';
 
 /** A repeated MRN is a warning and not an error, because one person can be enrolled in two studies. */
 export function useRepeatedMrnConfirmation(

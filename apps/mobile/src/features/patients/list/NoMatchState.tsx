@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import { useIdentifierCipher } from '@/session/useIdentifierCipher';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/feedback/EmptyState';
 
 interface NoMatchStateProps {
   isSearching: boolean;

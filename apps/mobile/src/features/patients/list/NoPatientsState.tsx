@@ -4,8 +4,8 @@ import { FirstSyncProgress } from '@/features/sync/FirstSyncProgress';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import { useSyncEngine } from '@/sync/useSyncEngine';
 import { useSyncStatus } from '@/sync/useSyncStatus';
-import { EmptyState } from '@/ui/EmptyState';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 
 export function NoPatientsState({ onAdd }: { onAdd: () => void }): ReactNode {
   const engine = useSyncEngine();

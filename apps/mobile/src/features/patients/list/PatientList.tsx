@@ -3,11 +3,11 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { formatStudyLabel } from '@/features/patients/study-label';
-import { ShowStruckSwitch } from '@/features/records/ShowStruckSwitch';
+import { ShowStruckSwitch } from '@/features/records/strike/ShowStruckSwitch';
 import type { PatientListEntry } from '@/sync/local-records';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { useSyncEngine } from '@/sync/useSyncEngine';
-import { ScreenList } from '@/ui/ScreenList';
+import { ScreenList } from '@/ui/screens/ScreenList';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { useNow } from '@/ui/useNow';
 

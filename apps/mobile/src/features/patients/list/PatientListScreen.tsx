@@ -8,10 +8,10 @@ import { useIdentifierCipher } from '@/session/useIdentifierCipher';
 import { usePatientList } from '@/sync/usePatientList';
 import { useSyncStatus } from '@/sync/useSyncStatus';
 import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/Notice';
-import { ScreenSection } from '@/ui/ScreenSection';
-import { SearchField } from '@/ui/SearchField';
-import { TabScreen } from '@/ui/TabScreen';
+import { Notice } from '@/ui/feedback/Notice';
+import { SearchField } from '@/ui/inputs/SearchField';
+import { ScreenSection } from '@/ui/screens/ScreenSection';
+import { TabScreen } from '@/ui/screens/TabScreen';
 
 import { NoPatientsState } from './NoPatientsState';
 import { PatientList } from './PatientList';

@@ -1,4 +1,4 @@
-import { getPatientSeverity } from '@graftline/clinical';
+import { getChronicSeverityLevel, getPatientSeverity } from '@graftline/clinical';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +8,10 @@ import { getPatientHref } from '@/features/records/record-routes';
 import type { PatientListEntry } from '@/sync/local-records';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
-import { getChronicSeverityLevel } from '@/ui/severity';
+import { describeSyncState, SyncMark } from '@/ui/feedback/SyncMark';
 import { SeverityBadge } from '@/ui/SeverityBadge';
-import { describeSyncState, SyncMark } from '@/ui/SyncMark';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { describePatientRow } from './describe-patient-row';
 import { PatientName } from './PatientName';
@@ -58,7 +57,7 @@ export const PatientRow = memo(function PatientRow({ entry, studyLabel, now }: P
           {chronicSeverity && (
             <SeverityBadge
               label={chronicSeverity}
-              severity={getChronicSeverityLevel(summary.chronicSeverity)}
+              severity={summary.chronicSeverity && getChronicSeverityLevel(summary.chronicSeverity)}
             />
           )}
         </View>

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { getPatientHref } from '@/features/records/record-routes';
-import { useStrikeDescription } from '@/features/records/useStrikeDescription';
+import { useStrikeDescription } from '@/features/records/strike/useStrikeDescription';
 import type { PatientListEntry } from '@/sync/local-records';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
-import { SyncMark } from '@/ui/SyncMark';
+import { SyncMark } from '@/ui/feedback/SyncMark';
 import { Text } from '@/ui/Text';
 
 import { PatientName } from './PatientName';

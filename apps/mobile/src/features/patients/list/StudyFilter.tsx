@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { formatStudyLabel } from '@/features/patients/study-label';
 import type { Study } from '@/sync/local-records';
-import { ChoiceChips } from '@/ui/ChoiceChips';
+import { ChoiceChips } from '@/ui/inputs/ChoiceChips';
 
 interface StudyFilterProps {
   studies: Study[];

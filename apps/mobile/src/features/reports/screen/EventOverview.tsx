@@ -9,12 +9,12 @@ import {
 import type { ReactNode } from 'react';
 
 import type { StudyReport } from '@/features/reports/build-study-report';
-import { Chip } from '@/ui/Chip';
 import { Column } from '@/ui/Column';
 import { HeroCard } from '@/ui/HeroCard';
+import { Chip } from '@/ui/inputs/Chip';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { UnsentNotice } from './UnsentNotice';
 

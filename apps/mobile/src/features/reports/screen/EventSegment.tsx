@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { listGradeSegments } from '@/features/reports/bar-segments';
 import { EVENT_COUNTING_RULE } from '@/features/reports/build-study-report';
 import { useSyncEngine } from '@/sync/useSyncEngine';
-import { EmptyState } from '@/ui/EmptyState';
+import { EmptyState } from '@/ui/feedback/EmptyState';
 import { ListGroupItem } from '@/ui/ListGroupItem';
-import { ScreenList } from '@/ui/ScreenList';
+import { ScreenList } from '@/ui/screens/ScreenList';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 import { EventOverview, type EventOverviewProps } from './EventOverview';
 import { TallyBar } from './TallyBar';

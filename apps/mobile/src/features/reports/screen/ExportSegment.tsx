@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import type { StudyReport } from '@/features/reports/build-study-report';
 import { CSV_KINDS, type CsvKind } from '@/features/reports/csv/generate-study-csv';
-import type { IconName } from '@/ui/icons';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
+import type { IconName } from '@/ui/theme/icons';
 
 import { UnsentNotice } from './UnsentNotice';
 

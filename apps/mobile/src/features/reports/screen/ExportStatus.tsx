@@ -4,11 +4,11 @@ import type { ExportState } from '@/features/documents/useDocumentExport';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
-import { Notice } from '@/ui/Notice';
-import { ProgressBar } from '@/ui/ProgressBar';
+import { Notice } from '@/ui/feedback/Notice';
+import { ProgressBar } from '@/ui/feedback/ProgressBar';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 export function ExportStatus({ state, onCancel }: { state: ExportState; onCancel: () => void }): ReactNode {
   if (state.status === 'failed') return <Notice tone="error" message={state.message} />;

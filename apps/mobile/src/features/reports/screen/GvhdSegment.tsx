@@ -4,7 +4,7 @@ import { GVHD_COUNTING_RULE, type StudyReport } from '@/features/reports/build-s
 import { useSyncEngine } from '@/sync/useSyncEngine';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
-import { ScreenScroll } from '@/ui/ScreenScroll';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 import { Text } from '@/ui/Text';
 
 import { TallyBar } from './TallyBar';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/ui/EmptyState';
-import { ProgressBar } from '@/ui/ProgressBar';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { ProgressBar } from '@/ui/feedback/ProgressBar';
 
 interface ReportPlaceholderProps {
   progress: number | null;

@@ -2,10 +2,10 @@ import type { EventFilter } from '@graftline/clinical';
 import { type ReactNode, useState } from 'react';
 
 import type { Study } from '@/sync/local-records';
-import { DetailScreen } from '@/ui/DetailScreen';
+import { ProgressBar } from '@/ui/feedback/ProgressBar';
 import { IconButton } from '@/ui/IconButton';
-import { ProgressBar } from '@/ui/ProgressBar';
-import { ScreenSection } from '@/ui/ScreenSection';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
+import { ScreenSection } from '@/ui/screens/ScreenSection';
 import { SegmentTabs } from '@/ui/SegmentTabs';
 
 import { EventSegment } from './EventSegment';

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import type { BarSegment } from '@/features/reports/bar-segments';
 import { Row } from '@/ui/Row';
-import { getSeverityColors } from '@/ui/severity';
 import { Text } from '@/ui/Text';
-import { createThemedStyles } from '@/ui/themed-styles';
-import { radius, spacing } from '@/ui/tokens';
-import { useTheme } from '@/ui/useTheme';
+import { getSeverityColors } from '@/ui/theme/severity';
+import { createThemedStyles } from '@/ui/theme/themed-styles';
+import { radius, spacing } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
 
 interface TallyBarProps {
   label: string;

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { OPEN_SYNC_ACTION } from '@/features/records/open-sync-action';
 import type { StudyReport } from '@/features/reports/build-study-report';
-import { REVIEW_ACTION } from '@/features/sync/review-action';
-import { Notice } from '@/ui/Notice';
+import { Notice } from '@/ui/feedback/Notice';
 
 export function UnsentNotice({ report: { unsentWarning } }: { report: StudyReport }): ReactNode {
-  return unsentWarning !== null && <Notice icon="pending" message={unsentWarning} action={REVIEW_ACTION} />;
+  return (
+    unsentWarning !== null && <Notice icon="pending" message={unsentWarning} action={OPEN_SYNC_ACTION} />
+  );
 }

@@ -2,8 +2,8 @@ import { type ReactNode, useMemo } from 'react';
 
 import type { PatientListEntry } from '@/sync/local-records';
 import { useSyncEngine } from '@/sync/useSyncEngine';
-import { EmptyState } from '@/ui/EmptyState';
-import { SectionedList } from '@/ui/SectionedList';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { SectionedList } from '@/ui/screens/SectionedList';
 
 import { listReportedRows, listUnreportedRows } from './serious-rows';
 import { SeriousEventRow } from './SeriousEventRow';

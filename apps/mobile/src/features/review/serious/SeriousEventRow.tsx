@@ -9,11 +9,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type AdverseEvent, listAdverseEvents } from '@/features/adverse-events/adverse-event';
+import { openAdverseEvent } from '@/features/adverse-events/event-navigation';
 import { useHasUnsentSae } from '@/features/adverse-events/useHasUnsentSae';
 import { getCtcaeVersion } from '@/features/records/find-record';
 import { formatPatientLabel } from '@/features/records/patient-label';
 import { ChartPlaceholderRow } from '@/features/review/ChartPlaceholderRow';
-import { openAdverseEvent } from '@/features/review/review-navigation';
 import type { Patient, Toxicity } from '@/sync/local-records';
 import { usePatientChart } from '@/sync/usePatientChart';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';

@@ -15,16 +15,16 @@ import type { ReviewEvent } from '@/features/review/review-event';
 import type { ScoreEntry, Toxicity } from '@/sync/local-records';
 import { Card } from '@/ui/Card';
 import { CardHeader } from '@/ui/CardHeader';
-import { Checkbox } from '@/ui/Checkbox';
 import { Column } from '@/ui/Column';
 import { Divider } from '@/ui/Divider';
+import { Notice } from '@/ui/feedback/Notice';
+import { Checkbox } from '@/ui/inputs/Checkbox';
 import { LabelledValue } from '@/ui/LabelledValue';
-import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { SeverityBadge } from '@/ui/SeverityBadge';
 import { Span } from '@/ui/Span';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 interface ReviewCardProps {
   event: ReviewEvent;

@@ -13,11 +13,11 @@ import { useCurrentMember } from '@/session/useCurrentMember';
 import { subtractElements } from '@/sync/collections';
 import { useSyncEngine } from '@/sync/useSyncEngine';
 import { useSyncStatus } from '@/sync/useSyncStatus';
+import { Notice } from '@/ui/feedback/Notice';
 import { FieldGroup } from '@/ui/form/FieldGroup';
 import { FormError } from '@/ui/form/form-error';
 import { FormScreen } from '@/ui/form/FormScreen';
 import { PasswordField } from '@/ui/form/PasswordField';
-import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 
 import { listChangedEvents, listShownToxicities, type ReviewSnapshot } from './review-snapshot';

@@ -2,13 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useCanSign } from '@/features/review/useCanSign';
+import { useCanSign } from '@/features/records/useCanSign';
 import { useSyncEngine } from '@/sync/useSyncEngine';
 import { useSyncStatus } from '@/sync/useSyncStatus';
-import { DetailScreen } from '@/ui/DetailScreen';
-import { EmptyState } from '@/ui/EmptyState';
-import { NoPermissionState } from '@/ui/NoPermissionState';
-import { QueryView } from '@/ui/QueryView';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { NoPermissionState } from '@/ui/feedback/NoPermissionState';
+import { QueryView } from '@/ui/feedback/QueryView';
+import { DetailScreen } from '@/ui/screens/DetailScreen';
 
 import { readReviewSnapshot } from './review-snapshot';
 import { REVIEW_TITLE, SignForm } from './SignForm';

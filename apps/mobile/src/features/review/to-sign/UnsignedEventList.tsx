@@ -1,13 +1,13 @@
 import { type ReactNode, useMemo } from 'react';
 
+import { openReview } from '@/features/adverse-events/event-navigation';
+import { useCanSign } from '@/features/records/useCanSign';
 import { MAX_REVIEW_EVENT_COUNT } from '@/features/review/review-event';
-import { openReview } from '@/features/review/review-navigation';
-import { useCanSign } from '@/features/review/useCanSign';
 import type { PatientListEntry } from '@/sync/local-records';
 import { useSyncEngine } from '@/sync/useSyncEngine';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
-import { ScreenList } from '@/ui/ScreenList';
+import { EmptyState } from '@/ui/feedback/EmptyState';
+import { ScreenList } from '@/ui/screens/ScreenList';
 
 import { countUnsignedEvents, listNextReviewPatientIds, listUnsignedPatients } from './unsigned-patients';
 import { UnsignedPatientGroup } from './UnsignedPatientGroup';

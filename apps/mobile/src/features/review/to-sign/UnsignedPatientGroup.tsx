@@ -1,11 +1,11 @@
 import { ATTRIBUTION_LABELS, formatDate, formatGrade } from '@graftline/clinical';
 import type { ReactNode } from 'react';
 
+import { openAdverseEvent, openReview } from '@/features/adverse-events/event-navigation';
 import { formatPatientLabel } from '@/features/records/patient-label';
+import { useCanSign } from '@/features/records/useCanSign';
 import { ChartPlaceholderRow } from '@/features/review/ChartPlaceholderRow';
 import { listEventsToSign, type ReviewEvent } from '@/features/review/review-event';
-import { openAdverseEvent, openReview } from '@/features/review/review-navigation';
-import { useCanSign } from '@/features/review/useCanSign';
 import type { PatientListEntry } from '@/sync/local-records';
 import { usePatientChart } from '@/sync/usePatientChart';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';

@@ -1,0 +1,56 @@
+import { formatDateTime } from '@graftline/clinical';
+import type { ReactNode } from 'react';
+
+import { describeSyncFailure, describeSyncStatus } from '@/features/sync/describe-sync-status';
+import { WrongClockNotice } from '@/features/sync/WrongClockNotice';
+import type { SyncStatus } from '@/sync/sync-status';
+import { useSyncRefresh } from '@/sync/useSyncRefresh';
+import { useSyncStatus } from '@/sync/useSyncStatus';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { CardHeader } from '@/ui/CardHeader';
+import { Column } from '@/ui/Column';
+import { Notice } from '@/ui/feedback/Notice';
+import { ProgressBar } from '@/ui/feedback/ProgressBar';
+import { HeroCard } from '@/ui/HeroCard';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import type { IconName } from '@/ui/theme/icons';
+import { spacing } from '@/ui/theme/tokens';
+
+/** The top of Settings › Sync: the status, the last sync, and what keeps the phone from syncing. */
+export function SyncOverview(): ReactNode {
+  const status = useSyncStatus();
+  const { isRefreshing, refresh } = useSyncRefresh();
+  const { lastSyncedAt, firstSyncProgress } = status;
+
+  return (
+    <Column gap={spacing.md}>
+      <HeroCard
+        isCompact
+        leading={<Icon name={getStatusIcon(status)} size={32} color="onHero" />}
+        title={describeSyncStatus(status)}
+        subtitle={lastSyncedAt === null ? 'Not synced yet' : `Last sync ${formatDateTime(lastSyncedAt)}`}
+      />
+      {firstSyncProgress !== null && firstSyncProgress > 0 && (
+        <Card>
+          <CardHeader
+            title="Downloading records"
+            trailing={<Text variant="number">{Math.round(firstSyncProgress * 100)}%</Text>}
+          />
+          <ProgressBar label="Downloading records" fraction={firstSyncProgress} />
+        </Card>
+      )}
+      {status.isOffline && <Notice message={describeSyncFailure(status)} />}
+      <WrongClockNotice />
+      <Button variant="tonal" icon="sync" label="Sync now" isLoading={isRefreshing} onPress={refresh} />
+    </Column>
+  );
+}
+
+function getStatusIcon(status: SyncStatus): IconName {
+  if (status.rejectedCount > 0 || status.missingRecordCount > 0) return 'error';
+  if (status.isOffline) return 'offline';
+  if (status.waitingCount + status.acknowledgedCount > 0 || status.firstSyncProgress !== null) return 'sync';
+  return status.conflictCount > 0 ? 'conflict' : 'synced';
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonAction } from '@/ui/Button';
+import { IconCircle } from '@/ui/IconCircle';
+import { useIsKeyboardVisible } from '@/ui/keyboard/useIsKeyboardVisible';
+import { Text } from '@/ui/Text';
+import type { IconName } from '@/ui/theme/icons';
+import { spacing } from '@/ui/theme/tokens';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactNode {
+  const isKeyboardVisible = useIsKeyboardVisible();
+  return (
+    <View style={[styles.container, isKeyboardVisible && styles.aboveKeyboard]}>
+      <IconCircle icon={icon} size={96} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="heading" isCentered>
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text color="textSecondary" isCentered>
+            {message}
+          </Text>
+        )}
+      </View>
+      {action && <Button {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+  },
+  aboveKeyboard: { justifyContent: 'flex-start' },
+  texts: { gap: spacing.sm, maxWidth: 290 },
+});
