@@ -47,12 +47,12 @@ export async function submitUnlockCode(page: Page, code: string): Promise<void> 
   await tapButton(page, 'Unlock');
 }
 
-export async function chooseRole(page: Page, roleLabel: string): Promise<void> {
-  await page.getByLabel(/^Role: /).click();
-  await page.getByRole('menuitem', { name: roleLabel }).click();
-}
-
 /** The preview keeps both AsyncStorage and its secure storage stand-in in localStorage. */
 export function readStorage(page: Page): Promise<string> {
   return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+export async function chooseOption(page: Page, fieldLabel: string, optionLabel: string): Promise<void> {
+  await page.getByRole('button', { name: `${fieldLabel}:` }).click();
+  await page.getByRole('menuitem', { name: optionLabel, exact: true }).click();
 }

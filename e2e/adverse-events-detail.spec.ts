@@ -1,25 +1,21 @@
-import { randomUUID } from 'node:crypto';
-
 import { type Page } from '@playwright/test';
 
-import { ChartBuilder, getPastDate } from '../dev/seed/chart-builder';
+import { getPastDate } from '../dev/seed/chart-builder';
 import { type TestMember } from '../dev/seed/test-site';
 import { tapButton } from './account-steps';
 import { test as baseTest, expect } from './support/fixtures';
+import { createChartWithMrn, pullRecords } from './support/site-records';
 
 const MRN = '7700014';
 
 /** The fixtures open Nausea grade 2, which the coordinator recorded two days ago with a comment. */
 const test = baseTest.extend<{ eventPath: string; phone: Page }>({
   eventPath: async ({ site, coordinator }, provide) => {
-    const patientId = randomUUID();
-    const mrnEnc = await site.cipher.encryptIdentifier(patientId, 'mrn', MRN);
-    const mrnIndex = await site.cipher.computeMrnIndex(MRN);
-    const chart = new ChartBuilder(site.study.id, { mrnEnc, mrnIndex }, patientId);
+    const chart = await createChartWithMrn(site, MRN);
     const toxicityId = chart.addAdverseEvent('Nausea', 2, { onsetDate: getPastDate(2) });
     chart.addComment(toxicityId, 'Ondansetron given.');
     await coordinator.pushItems(chart.takeItems());
-    await provide(`/patients/${patientId}/adverse-events/${toxicityId}`);
+    await provide(`/patients/${chart.patientId}/adverse-events/${toxicityId}`);
   },
   phone: async ({ openPhone, coordinator, eventPath }, provide) =>
     provide(await openPhone(coordinator, { path: eventPath })),
@@ -33,8 +29,8 @@ async function submitStrike(phone: Page, reason: string) {
     .click();
 }
 
-function expectOnServer(member: TestMember, records: object) {
-  return expect.poll(() => member.api.get('/sync', { query: { since: 0 } })).toMatchObject({ records });
+function expectOnServer(member: TestMember, records: Record<string, object[]>) {
+  return expect.poll(() => pullRecords(member)).toMatchObject(records);
 }
 
 test('acceptance 5: a strike with an empty reason is blocked', async ({ phone }) => {

@@ -2,6 +2,7 @@ import { formatDate } from '@graftline/clinical';
 import { type Page } from '@playwright/test';
 
 import { ChartBuilder, getPastDate } from '../dev/seed/chart-builder';
+import { chooseOption } from './account-steps';
 import { test as baseTest, expect } from './support/fixtures';
 
 /** The patient takes tacrolimus, 2 mg, since ten days ago. `phone` shows the Drugs segment. */
@@ -21,11 +22,6 @@ const test = baseTest.extend<{ patientPath: string; phone: Page }>({
 
 function getCourseCard(phone: Page, drug = 'Tacrolimus') {
   return phone.getByRole('button', { name: new RegExp(`^${drug} \\d`) });
-}
-
-async function chooseOption(phone: Page, fieldLabel: string, optionLabel: string) {
-  await phone.getByRole('button', { name: `${fieldLabel}:` }).click();
-  await phone.getByRole('menuitem', { name: optionLabel, exact: true }).click();
 }
 
 async function chooseDate(phone: Page, fieldLabel: string, date: string) {

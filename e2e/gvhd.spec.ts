@@ -2,6 +2,7 @@ import { type Page } from '@playwright/test';
 
 import { ChartBuilder, getPastDate } from '../dev/seed/chart-builder';
 import { type TestMember } from '../dev/seed/test-site';
+import { tapButton } from './account-steps';
 import { expect, test as baseTest } from './support/fixtures';
 
 interface GvhdFixtures {
@@ -23,10 +24,6 @@ const test = baseTest.extend<GvhdFixtures>({
     }),
 });
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 function getBanner(page: Page) {
   return page.getByRole('status', { name: /Overall|Global severity/ });
 }
@@ -35,7 +32,7 @@ test('acceptance 6: a 30% rash and 1200 mL of stool are skin 2, GI 2 and Grade I
   openSegment,
 }) => {
   const page = await openSegment('Acute GVHD');
-  await pressButton(page, 'Assess');
+  await tapButton(page, 'Assess');
 
   await page.getByLabel('Rash area').fill('30');
   await page.getByLabel('Stool volume').fill('1200');
@@ -47,7 +44,7 @@ test('acceptance 6: a 30% rash and 1200 mL of stool are skin 2, GI 2 and Grade I
 
 test('acceptance 7: bilirubin of 16 mg/dL is Grade IV', async ({ openSegment }) => {
   const page = await openSegment('Acute GVHD');
-  await pressButton(page, 'Assess');
+  await tapButton(page, 'Assess');
 
   await page.getByLabel('Total bilirubin').fill('16');
 
@@ -57,17 +54,17 @@ test('acceptance 7: bilirubin of 16 mg/dL is Grade IV', async ({ openSegment }) 
 // The banner's scale spells out every severity, so these two tests read its accessible name.
 test('acceptance 8: lungs at 1 and all other organs at 0 are Moderate', async ({ openSegment }) => {
   const page = await openSegment('Chronic GVHD');
-  await pressButton(page, 'Assess');
+  await tapButton(page, 'Assess');
 
   await page.getByRole('radio', { name: 'Lungs score 1' }).click();
-  await pressButton(page, 'Rest are 0');
+  await tapButton(page, 'Rest are 0');
 
   await expect(getBanner(page)).toHaveAccessibleName(/: Moderate\. Set by lungs, score 1\.$/);
 });
 
 test('acceptance 9: skin and mouth at 1 are Mild', async ({ openSegment }) => {
   const page = await openSegment('Chronic GVHD');
-  await pressButton(page, 'Assess');
+  await tapButton(page, 'Assess');
 
   await page.getByRole('radio', { name: 'Skin score 1' }).click();
   await page.getByRole('radio', { name: 'Mouth score 1' }).click();
@@ -77,7 +74,7 @@ test('acceptance 9: skin and mouth at 1 are Mild', async ({ openSegment }) => {
 
 test('a double tap on a score does not score the next organ', async ({ openSegment }) => {
   const page = await openSegment('Chronic GVHD');
-  await pressButton(page, 'Assess');
+  await tapButton(page, 'Assess');
 
   await page.getByRole('radio', { name: 'Skin score 2' }).dblclick();
 
@@ -90,13 +87,13 @@ test('a saved acute grade appears on the Patients list of another phone', async 
   site,
 }) => {
   const page = await openSegment('Acute GVHD');
-  await pressButton(page, 'Assess');
+  await tapButton(page, 'Assess');
   await page.getByLabel('Rash area').fill('30');
   await page.getByLabel('Total bilirubin').fill('1,6');
   await page.getByLabel('Stool volume').fill('1,200');
 
-  await pressButton(page, 'Save assessment');
-  await pressButton(page, 'Back');
+  await tapButton(page, 'Save assessment');
+  await tapButton(page, 'Back');
 
   for (const phone of [page, await openPhone(site.admin)]) {
     await expect(phone.getByRole('button', { name: /^S-001/ })).toContainText('aGVHD III');
@@ -105,11 +102,11 @@ test('a saved acute grade appears on the Patients list of another phone', async 
 
 test('a partial chronic assessment stays marked on another phone', async ({ openSegment, site }) => {
   const page = await openSegment('Chronic GVHD');
-  await pressButton(page, 'Assess');
+  await tapButton(page, 'Assess');
   await page.getByLabel('FEV1', { exact: true }).fill('35');
 
-  await pressButton(page, 'Save assessment');
-  await pressButton(page, 'Save as partial');
+  await tapButton(page, 'Save assessment');
+  await tapButton(page, 'Save as partial');
 
   const otherPhone = await openSegment('Chronic GVHD', site.admin);
   await expect(otherPhone.getByRole('button', { name: 'Lungs 3 · FEV1 35%, Severe, partial' })).toBeVisible();
@@ -119,12 +116,12 @@ test('striking the latest assessment makes the previous one current', async ({ c
   chart.addAcuteAssessment(getPastDate(7), { skinBsaPct: 10, bilirubinMgDl: 1, stoolMlDay: 0 });
   chart.addAcuteAssessment(getPastDate(0), { bilirubinMgDl: 16 });
   const page = await openSegment('Acute GVHD');
-  await pressButton(page, /Bilirubin 16/);
+  await tapButton(page, /Bilirubin 16/);
 
-  await pressButton(page, 'Strike assessment');
+  await tapButton(page, 'Strike assessment');
   await page.getByRole('textbox', { name: 'Reason' }).fill('wrong patient');
   await page.getByRole('dialog').getByRole('button', { name: 'Strike assessment' }).click();
-  await pressButton(page, 'Back');
+  await tapButton(page, 'Back');
 
   await expect(page.getByRole('heading', { name: /^Current/ })).toHaveText(
     'Current: Grade I Maximum: Grade I',

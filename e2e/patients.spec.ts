@@ -15,23 +15,20 @@ import {
 } from './account-steps';
 import { expect, test } from './support/fixtures';
 import { choosePatientMenuItem, getPatientRow, submitPatientForm } from './support/patient-actions';
+import { createChartWithMrn, pullRecords } from './support/site-records';
 
 const MRN = '447190286';
 const NEW_PATIENT = { 'Subject ID': 'S-001', Initials: 'JD' };
 
 async function pullPatients(site: TestSite) {
-  return (await site.admin.api.get('/sync', { query: { since: 0 } })).records.patients;
+  return (await pullRecords(site.admin)).patients;
 }
 
 /** Returns the path of the patient's screen. */
 async function enrollThroughApi(site: TestSite, subjectId = 'S-001', mrn = MRN) {
-  const patientId = randomUUID();
-  const mrnEnc = await site.cipher.encryptIdentifier(patientId, 'mrn', mrn);
-  const mrnIndex = await site.cipher.computeMrnIndex(mrn);
-  await site.admin.pushItems(
-    new ChartBuilder(site.study.id, { subjectId, mrnEnc, mrnIndex }, patientId).takeItems(),
-  );
-  return `/patients/${patientId}`;
+  const chart = await createChartWithMrn(site, mrn, subjectId);
+  await site.admin.pushItems(chart.takeItems());
+  return `/patients/${chart.patientId}`;
 }
 
 test('acceptance 1: a new account with a new site sees "No patients yet"', async ({ openPhone }) => {

@@ -1,12 +1,8 @@
 import { getPastDate } from '../dev/seed/chart-builder';
-import type { TestMember } from '../dev/seed/test-site';
 import { expect } from './support/fixtures';
 import { getPatientRow, submitPatientForm } from './support/patient-actions';
+import { pullRecords } from './support/site-records';
 import { expectSyncStatus, openTab, pressButton, reconnectPhone, test } from './support/sync-fixtures';
-
-async function pullRecords(member: TestMember) {
-  return (await member.api.get('/sync', { query: { since: 0 } })).records;
-}
 
 test.describe('a subject ID that two offline phones enrolled', () => {
   test('ends as one patient after the entries are moved', async ({

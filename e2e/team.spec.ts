@@ -6,7 +6,7 @@ import { readMailedCode } from '../dev/stack/mail-catcher';
 import type { ServerStack } from '../dev/stack/server-stack';
 import { TEST_PASSWORD } from '../dev/test-logins';
 import {
-  chooseRole,
+  chooseOption,
   fillFields,
   getVisibleText,
   readStorage,
@@ -18,6 +18,7 @@ import {
   tapSheetButton,
 } from './account-steps';
 import { expect, test } from './support/fixtures';
+import { createChartWithMrn } from './support/site-records';
 
 const MRN = '4481207';
 
@@ -31,10 +32,8 @@ async function inviteColleague(site: TestSite, stack: ServerStack) {
 }
 
 async function enrollPatientWithMrn(site: TestSite) {
-  const patientId = randomUUID();
-  const mrnEnc = await site.cipher.encryptIdentifier(patientId, 'mrn', MRN);
-  const fields = { subjectId: 'S-001', mrnEnc, mrnIndex: await site.cipher.computeMrnIndex(MRN) };
-  await site.admin.pushItems(new ChartBuilder(site.study.id, fields, patientId).takeItems());
+  const chart = await createChartWithMrn(site, MRN);
+  await site.admin.pushItems(chart.takeItems());
 }
 
 test('team: an invited colleague joins, pairs, finds a patient by MRN and is locked out on deactivation', async ({
@@ -51,7 +50,7 @@ test('team: an invited colleague joins, pairs, finds a patient by MRN and is loc
   await test.step('the admin invites a colleague', async () => {
     await tapButton(admin, 'Invite a colleague');
     await fillFields(admin, { 'E-mail': email });
-    await chooseRole(admin, 'Investigator');
+    await chooseOption(admin, 'Role', 'Investigator');
     await tapButton(admin, 'Send invitation');
     await expect(admin.getByRole('button', { name: email })).toContainText('Investigator');
   });
@@ -169,7 +168,7 @@ test('a member who becomes a monitor loses the site key', async ({ openPhone, si
 
   await tapButton(admin, /^Coordinator/);
   await tapSheetButton(admin, 'Change role');
-  await chooseRole(admin, 'Monitor');
+  await chooseOption(admin, 'Role', 'Monitor');
   await tapSheetButton(admin, 'Save');
 
   await expect(getVisibleText(member, 'Monitor · Transplant Research Unit')).toBeVisible();
@@ -198,7 +197,7 @@ test('the only admin is told why they cannot give up the role', async ({ openPho
 
   await tapButton(admin, /^Site Administrator/);
   await tapSheetButton(admin, 'Change role');
-  await chooseRole(admin, 'Coordinator');
+  await chooseOption(admin, 'Role', 'Coordinator');
   await tapSheetButton(admin, 'Save');
 
   await expect(admin.getByRole('alert')).toContainText('A site needs at least one active admin');

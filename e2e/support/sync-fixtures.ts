@@ -50,7 +50,7 @@ export async function recordFatigue(phone: Page): Promise<void> {
   await phone.getByRole('radio', { name: /^Grade 2/ }).click();
   await phone.getByRole('radio', { name: 'Unlikely' }).click();
   await pressButton(phone, 'Save adverse event');
-  await expect(phone.getByRole('button', { name: /^Fatigue, Grade 2/ })).toBeVisible();
+  await expect(phone.getByRole('button', { name: /^Fatigue .*Grade 2/ })).toBeVisible();
 }
 
 export async function reconnectPhone(phone: Page, expectedStatus: string): Promise<void> {
@@ -71,7 +71,7 @@ async function enrollOffline(phone: Page): Promise<void> {
 async function changeAttributionOffline(phone: Page, attribution: string): Promise<void> {
   await phone.context().setOffline(true);
   await openPatient(phone);
-  await pressButton(phone, /^Nausea,/);
+  await pressButton(phone, /^Nausea .*Grade/);
   await pressButton(phone, 'Edit');
   await phone.getByRole('radio', { name: attribution }).click();
   await pressButton(phone, 'Save changes');
@@ -118,7 +118,7 @@ export const test = baseTest.extend<SyncFixtures, { hasOwnServer: boolean }>({
   futureDatePhone: async ({ syncedPhone: phone }, provide) => {
     await phone.clock.setSystemTime(Date.now() + THREE_DAYS_MS);
     await openPatient(phone);
-    await pressButton(phone, /^Nausea,/);
+    await pressButton(phone, /^Nausea .*Grade/);
     await pressButton(phone, 'New grade');
     await phone.getByRole('radio', { name: /^Grade 3/ }).click();
     await pressButton(phone, 'Save grade');
@@ -131,7 +131,7 @@ export const test = baseTest.extend<SyncFixtures, { hasOwnServer: boolean }>({
     const restoreBackup = await createDatabaseBackup(stack);
     for (const page of [phone, colleaguePhone]) await openPatient(page);
     await recordFatigue(colleaguePhone);
-    await expect(phone.getByRole('button', { name: /^Fatigue, Grade 2/ })).toBeVisible();
+    await expect(phone.getByRole('button', { name: /^Fatigue .*Grade 2/ })).toBeVisible();
     for (const page of [phone, colleaguePhone]) await page.context().setOffline(true);
     await restoreBackup();
     await reconnectPhone(phone, '2 missing');

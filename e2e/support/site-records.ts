@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Schemas } from '@/api/api-types';
+
+import { ChartBuilder } from '../../dev/seed/chart-builder';
+import type { TestMember, TestSite } from '../../dev/seed/test-site';
+
+export async function createChartWithMrn(
+  site: TestSite,
+  mrn: string,
+  subjectId = 'S-001',
+): Promise<ChartBuilder> {
+  const patientId = randomUUID();
+  const mrnEnc = await site.cipher.encryptIdentifier(patientId, 'mrn', mrn);
+  const mrnIndex = await site.cipher.computeMrnIndex(mrn);
+  return new ChartBuilder(site.study.id, { subjectId, mrnEnc, mrnIndex }, patientId);
+}
+
+export async function pullRecords(member: TestMember): Promise<Schemas['PulledRecords']> {
+  return (await member.api.get('/sync', { query: { since: 0 } })).records;
+}
