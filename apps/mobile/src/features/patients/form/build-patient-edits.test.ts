@@ -90,7 +90,9 @@ describe('an MRN that cannot be decrypted', () => {
   });
 
   test('is replaced when it is entered again', async () => {
-    expect(await listCorrections({}, shownIdentifiers)).toEqual([{ mrnEnc: expect.any(String) }]);
+    expect(await listCorrections({}, shownIdentifiers)).toEqual([
+      { mrnEnc: expect.any(String), mrnIndex: storedPatient.mrnIndex },
+    ]);
   });
 
   test('is kept when its field is left empty', async () => {
