@@ -5,8 +5,8 @@ import secrets
 from datetime import datetime, timedelta
 
 from pydantic import SecretStr
-from sqlalchemy import delete, select, update
-from sqlalchemy.orm import Session
+from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy.orm import Session, load_only
 
 from graftline.auth import schemas
 from graftline.auth.access_tokens import InvalidTokenError, encode_access_token
@@ -15,6 +15,14 @@ from graftline.database.columns import generate_id
 from graftline.errors import ApiError, ErrorCode
 
 SESSION_IDLE_TIMEOUT = timedelta(days=30)
+
+# Every request runs it, and building a query costs about as much as running it.
+SESSION_USER_QUERY = (
+    select(User)
+    .options(load_only(User.email, User.display_name, User.site_id, User.role, User.is_active))
+    .join(RefreshToken)
+    .where(RefreshToken.id == bindparam("refresh_token_id"))
+)
 
 
 def hash_refresh_token(refresh_token: str) -> str:
@@ -77,7 +85,7 @@ def end_all_sessions(session: Session, user_id: str) -> None:
 
 
 def get_session_user(session: Session, refresh_token_id: str) -> User:
-    user = session.scalar(select(User).join(RefreshToken).where(RefreshToken.id == refresh_token_id))
+    user = session.scalar(SESSION_USER_QUERY, {"refresh_token_id": refresh_token_id})
     if user is None:
         raise InvalidTokenError
     require_active_user(user)

@@ -12,6 +12,8 @@ def create_database_engine(database_url: str, query_timeout_seconds: int | None 
         # At REPEATABLE READ, a query before the site lock would fix a stale snapshot.
         isolation_level="READ COMMITTED",
         pool_pre_ping=True,
+        # Closing a session or a connection has already ended its transaction.
+        pool_reset_on_return=None,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,

@@ -8,7 +8,18 @@ from functools import cache
 from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Boolean, Column, ColumnElement, Date, Select, String, Table, literal_column, select
+from sqlalchemy import (
+    BindParameter,
+    Boolean,
+    Column,
+    ColumnElement,
+    Date,
+    Select,
+    String,
+    Table,
+    literal_column,
+    select,
+)
 
 from graftline.database.columns import UtcDateTime
 from graftline.schemas import ApiModel
@@ -44,7 +55,9 @@ def build_json_column(table: Table, hidden_fields: tuple[str, ...]) -> ColumnEle
     return literal_column(f"CONCAT({', '.join(arguments)}, '}}')", String).label("json")
 
 
-def select_json(table: Table, site_id: str, hidden_fields: tuple[str, ...] = ()) -> Select[str]:
+def select_json(
+    table: Table, site_id: str | BindParameter[str], hidden_fields: tuple[str, ...] = ()
+) -> Select[str]:
     """Select the site's rows as JSON text, with null in `hidden_fields`."""
     return select(build_json_column(table, hidden_fields)).where(table.c.site_id == site_id)
 

@@ -3,7 +3,7 @@ from collections.abc import Collection, Iterable
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Insert, Table
+from sqlalchemy import Insert, Select, Table, bindparam
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
@@ -12,6 +12,11 @@ from graftline.records.record_type import RecordT, RecordType
 from graftline.records.rules import MissingRecordError
 
 RecordsById = dict[str, Any]
+
+
+@cache
+def build_lookup(table: Table, column_name: str) -> Select[str]:
+    return select_json(table, bindparam("site_id")).where(table.c[column_name].in_(bindparam("values")))
 
 
 @cache
@@ -34,9 +39,8 @@ class RecordStore:
     def load_records(self, record_type: RecordType[Any], column_name: str, values: Collection[str]) -> None:
         if not values:
             return
-        table = record_type.table
-        query = select_json(table, self._site_id).where(table.c[column_name].in_(values))
-        for text in self._session.scalars(query).all():
+        query = build_lookup(record_type.table, column_name)
+        for text in self._session.scalars(query, {"site_id": self._site_id, "values": list(values)}).all():
             self._index_record(record_type, record_type.record_schema.model_validate_json(text))
 
     def find_record(self, record_type: RecordType[RecordT], record_id: str) -> RecordT | None:

@@ -1,8 +1,9 @@
 """Builds one page of a pull as JSON text, without decoding its records."""
 
 from datetime import datetime
+from functools import cache
 
-from sqlalchemy import Table, bindparam, func, select
+from sqlalchemy import Select, Table, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from graftline.audit.restore import check_history
@@ -35,15 +36,20 @@ def find_changed_tables(session: Session, site: Site, since: int) -> set[str]:
     return {name for name in PULLED_TABLES if (last_sequences[name] or 0) > since}
 
 
-def read_records_json(session: Session, member: SiteMember, table: Table, since: int, cursor: int) -> str:
-    hidden_fields = IDENTIFIER_FIELDS if member.role == Role.MONITOR else ()
-    query = (
-        select_json(table, member.site_id, hidden_fields)
-        .where(table.c.sequence.between(since + 1, cursor))
+@cache
+def build_page_query(table: Table, hidden_fields: tuple[str, ...]) -> Select[str]:
+    return (
+        select_json(table, bindparam("site_id"), hidden_fields)
+        .where(table.c.sequence > bindparam("since"), table.c.sequence <= bindparam("cursor"))
         # gzip finds a repeated patient or toxicity id only within the last 32 KB.
         .order_by(table.c.patient_id, table.c.sequence)
     )
-    return f"[{','.join(session.scalars(query).all())}]"
+
+
+def read_records_json(session: Session, member: SiteMember, table: Table, since: int, cursor: int) -> str:
+    hidden_fields = IDENTIFIER_FIELDS if member.role == Role.MONITOR else ()
+    parameters = {"site_id": member.site_id, "since": since, "cursor": cursor}
+    return f"[{','.join(session.scalars(build_page_query(table, hidden_fields), parameters).all())}]"
 
 
 def list_changed_rows(

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from graftline.audit.models import audit_events
 from graftline.errors import ApiError
@@ -13,6 +13,16 @@ from graftline.records.rules import MissingRecordError
 from graftline.records.service import apply_edit, load_affected_records, save_batch
 from graftline.sync.parse_item import MalformedItem
 from graftline.sync.schemas import ItemError, ItemResult
+
+ACCEPTED_ITEMS_QUERY = (
+    select(
+        audit_events.c.item_id,
+        func.max(audit_events.c.is_conflict),
+        func.min(func.coalesce(audit_events.c.first_applied_at, audit_events.c.at)),
+    )
+    .where(audit_events.c.site_id == bindparam("site_id"), audit_events.c.item_id.in_(bindparam("item_ids")))
+    .group_by(audit_events.c.item_id)
+)
 
 
 def build_accepted_result(item_id: str, is_conflict: bool, first_applied_at: datetime) -> ItemResult:
@@ -36,13 +46,7 @@ def build_rejected_result(item_id: str, error: ApiError) -> ItemResult:
 
 def load_accepted_results(batch: Batch, item_ids: list[str]) -> dict[str, ItemResult]:
     """Return the results of the items that were accepted before. Each of them left an audit event."""
-    columns = audit_events.c
-    first_applied_at = func.min(func.coalesce(columns.first_applied_at, columns.at))
-    rows = batch.session.execute(
-        select(columns.item_id, func.max(columns.is_conflict), first_applied_at)
-        .where(columns.site_id == batch.site.id, columns.item_id.in_(item_ids))
-        .group_by(columns.item_id)
-    )
+    rows = batch.session.execute(ACCEPTED_ITEMS_QUERY, {"site_id": batch.site.id, "item_ids": item_ids})
     return {row.item_id: build_accepted_result(*row) for row in rows}
 
 
