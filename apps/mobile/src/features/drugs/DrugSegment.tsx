@@ -15,7 +15,7 @@ import { SectionHeader } from '@/ui/SectionHeader';
 import { buildCourseListItems, type CourseListItem } from './course-list-items';
 import { CourseCard } from './CourseCard';
 import { StopSheet } from './forms/StopSheet';
-import { type LocalCourse, useCourses } from './useCourses';
+import { useCourses } from './useCourses';
 
 export function DrugSegment({ chart }: { chart: PatientChart }): ReactNode {
   const { patient } = chart;
@@ -24,7 +24,8 @@ export function DrugSegment({ chart }: { chart: PatientChart }): ReactNode {
   const canEdit = useCanEdit(patient);
   const [showsStruck, setShowsStruck] = useState(false);
   // Not state of the card: saving moves the course to Past, and the list then recycles its card.
-  const [courseToStop, setCourseToStop] = useState<LocalCourse | null>(null);
+  const [courseIdToStop, setCourseIdToStop] = useState<string | null>(null);
+  const courseToStop = courses.find(({ courseId }) => courseId === courseIdToStop);
 
   const addAction: ButtonAction = {
     label: 'Add drug',
@@ -39,7 +40,11 @@ export function DrugSegment({ chart }: { chart: PatientChart }): ReactNode {
   function renderItem({ item }: { item: CourseListItem }): ReactElement {
     if (item.type === 'course') {
       return (
-        <CourseCard course={item.course} canEdit={canEdit} onStop={() => setCourseToStop(item.course)} />
+        <CourseCard
+          course={item.course}
+          canEdit={canEdit}
+          onStop={() => setCourseIdToStop(item.course.courseId)}
+        />
       );
     }
     const title = capitalizeFirstLetter(item.key);
@@ -68,7 +73,7 @@ export function DrugSegment({ chart }: { chart: PatientChart }): ReactNode {
         onRefresh={() => engine.syncNow()}
       />
       {courseToStop && (
-        <StopSheet patient={patient} course={courseToStop} onClose={() => setCourseToStop(null)} />
+        <StopSheet patient={patient} course={courseToStop} onClose={() => setCourseIdToStop(null)} />
       )}
     </>
   );

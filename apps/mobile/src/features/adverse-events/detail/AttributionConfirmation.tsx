@@ -2,7 +2,6 @@ import { ATTRIBUTION_LABELS, canConfirmAttribution } from '@graftline/clinical';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ChartFormSheet } from '@/features/records/forms/ChartFormSheet';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import { buildConfirmEdit } from '@/sync/edits';
 import { useMemberName } from '@/sync/useMemberName';
@@ -11,8 +10,8 @@ import { InsetPanel } from '@/ui/InsetPanel';
 import { LabelledValue } from '@/ui/LabelledValue';
 import { Text } from '@/ui/Text';
 
-import { formatEventLabel } from './event-facts';
 import { type EventSectionProps, type EventSheetProps } from './event-props';
+import { EventFormSheet } from './EventFormSheet';
 
 export function AttributionConfirmation({ patient, event, canEdit }: EventSectionProps): ReactNode {
   const member = useCurrentMember();
@@ -40,9 +39,10 @@ function ConfirmAttributionSheet({ patient, event, onClose }: EventSheetProps): 
   const [shownToxicity] = useState(event.toxicity);
 
   return (
-    <ChartFormSheet
+    <EventFormSheet
       title="Confirm attribution"
-      message={formatEventLabel(event, patient)}
+      patient={patient}
+      event={event}
       form={form}
       buildEdits={() => [buildConfirmEdit(shownToxicity)]}
       submitLabel="Confirm attribution"
@@ -55,6 +55,6 @@ function ConfirmAttributionSheet({ patient, event, onClose }: EventSheetProps): 
       <Text color="textSecondary">
         The audit trail records your confirmation. After it, only an investigator can change the attribution.
       </Text>
-    </ChartFormSheet>
+    </EventFormSheet>
   );
 }

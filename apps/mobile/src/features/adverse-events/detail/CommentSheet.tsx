@@ -5,14 +5,13 @@ import { z } from 'zod';
 
 import { COMMENT_MAX_LENGTH } from '@/features/adverse-events/forms/child-entries';
 import { CommentField } from '@/features/adverse-events/forms/CommentField';
-import { ChartFormSheet } from '@/features/records/forms/ChartFormSheet';
 import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
 import { useRecordId } from '@/features/records/forms/useRecordId';
 import { createRequiredTextSchema } from '@/features/records/schemas/free-text-schema';
 import { buildCreateEdit } from '@/sync/edits';
 
-import { formatEventLabel } from './event-facts';
 import { type EventSheetProps } from './event-props';
+import { EventFormSheet } from './EventFormSheet';
 
 export function CommentSheet({ patient, event, onClose }: EventSheetProps): ReactNode {
   const commentId = useRecordId();
@@ -24,9 +23,10 @@ export function CommentSheet({ patient, event, onClose }: EventSheetProps): Reac
   const parentIds = { patientId: patient.id, toxicityId: event.toxicity.id };
 
   return (
-    <ChartFormSheet
+    <EventFormSheet
       title="New comment"
-      message={formatEventLabel(event, patient)}
+      patient={patient}
+      event={event}
       form={form}
       buildEdits={({ comment }) => [buildCreateEdit('comments', commentId, { ...parentIds, text: comment })]}
       submitLabel="Save comment"
@@ -36,6 +36,6 @@ export function CommentSheet({ patient, event, onClose }: EventSheetProps): Reac
       <FormProvider {...form}>
         <CommentField />
       </FormProvider>
-    </ChartFormSheet>
+    </EventFormSheet>
   );
 }

@@ -4,15 +4,14 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { ChartFormSheet } from '@/features/records/forms/ChartFormSheet';
 import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
 import { createOptionalReasonSchema } from '@/features/records/schemas/free-text-schema';
 import { buildUpdateEdits } from '@/sync/edits';
 import { Notice } from '@/ui/feedback/Notice';
 import { TextField } from '@/ui/form/TextField';
 
-import { formatEventLabel } from './event-facts';
 import { type EventSheetProps } from './event-props';
+import { EventFormSheet } from './EventFormSheet';
 
 export function ReopenSheet({ patient, event, onClose }: EventSheetProps): ReactNode {
   const [shownToxicity] = useState(event.toxicity);
@@ -25,9 +24,10 @@ export function ReopenSheet({ patient, event, onClose }: EventSheetProps): React
   const fields = { resolvedDate: null, outcome: clearsOutcome ? null : shownToxicity.outcome };
 
   return (
-    <ChartFormSheet
+    <EventFormSheet
       title="Reopen event"
-      message={formatEventLabel(event, patient)}
+      patient={patient}
+      event={event}
       form={form}
       buildEdits={({ reason }) => buildUpdateEdits('toxicities', shownToxicity, fields, reason)}
       submitLabel="Reopen event"
@@ -40,9 +40,9 @@ export function ReopenSheet({ patient, event, onClose }: EventSheetProps): React
       <TextField
         control={form.control}
         name="reason"
-        label="Reason"
-        hint="Optional. It appears in the audit trail."
+        label="Reason (optional)"
+        hint="It appears in the audit trail."
       />
-    </ChartFormSheet>
+    </EventFormSheet>
   );
 }

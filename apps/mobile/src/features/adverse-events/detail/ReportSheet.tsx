@@ -3,12 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { getCurrentMinute } from '@/features/adverse-events/forms/toxicity-fields';
-import { ChartFormSheet } from '@/features/records/forms/ChartFormSheet';
 import { buildUpdateEdits } from '@/sync/edits';
 import { DateTimeField } from '@/ui/form/DateTimeField';
 
-import { formatEventLabel } from './event-facts';
 import { type EventSheetProps } from './event-props';
+import { EventFormSheet } from './EventFormSheet';
 import { createReportSchema } from './sheet-schemas';
 
 export function ReportSheet({ patient, event, onClose }: EventSheetProps): ReactNode {
@@ -19,9 +18,10 @@ export function ReportSheet({ patient, event, onClose }: EventSheetProps): React
   });
 
   return (
-    <ChartFormSheet
+    <EventFormSheet
       title="Mark reported"
-      message={formatEventLabel(event, patient)}
+      patient={patient}
+      event={event}
       form={form}
       buildEdits={(fields) => buildUpdateEdits('toxicities', shownToxicity, fields)}
       submitLabel="Save as reported"
@@ -34,6 +34,6 @@ export function ReportSheet({ patient, event, onClose }: EventSheetProps): React
         label="Reported"
         hint="When the site sent its report to the sponsor. Graftline does not send that report."
       />
-    </ChartFormSheet>
+    </EventFormSheet>
   );
 }

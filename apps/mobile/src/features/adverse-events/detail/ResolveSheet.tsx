@@ -3,14 +3,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ChartFormSheet } from '@/features/records/forms/ChartFormSheet';
 import { buildUpdateEdits } from '@/sync/edits';
 import { ChoiceField } from '@/ui/form/ChoiceField';
 import { DateField } from '@/ui/form/DateField';
 import { buildOptions } from '@/ui/option';
 
-import { formatEventLabel } from './event-facts';
 import { type EventSheetProps } from './event-props';
+import { EventFormSheet } from './EventFormSheet';
 import { createResolveSchema, getResolveDefaults } from './sheet-schemas';
 
 const OUTCOME_OPTIONS = buildOptions(['recovered', 'recoveredWithSequelae', 'unknown'], OUTCOME_LABELS);
@@ -24,9 +23,10 @@ export function ResolveSheet({ patient, event, onClose }: EventSheetProps): Reac
   });
 
   return (
-    <ChartFormSheet
+    <EventFormSheet
       title="Mark resolved"
-      message={formatEventLabel(event, patient)}
+      patient={patient}
+      event={event}
       form={form}
       buildEdits={(fields) => buildUpdateEdits('toxicities', shownToxicity, fields)}
       submitLabel="Save as resolved"
@@ -43,11 +43,11 @@ export function ResolveSheet({ patient, event, onClose }: EventSheetProps): Reac
         <ChoiceField
           control={form.control}
           name="outcome"
-          label="Outcome · Optional"
+          label="Outcome (optional)"
           options={OUTCOME_OPTIONS}
           isClearable
         />
       )}
-    </ChartFormSheet>
+    </EventFormSheet>
   );
 }

@@ -3,7 +3,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { getLatestEntry } from '@/features/drugs/course-entries';
 import { type LocalCourse } from '@/features/drugs/useCourses';
+import { assertNotStruck } from '@/features/records/forms/assert-not-struck';
 import { ChartFormSheet } from '@/features/records/forms/ChartFormSheet';
 import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
 import { formatPatientLabel } from '@/features/records/patient-label';
@@ -34,7 +36,10 @@ export function StopSheet({ patient, course, onClose }: StopSheetProps): ReactNo
       title={shownCourse.stopDate === null ? 'Stop drug' : 'Edit stop date'}
       message={formatPatientLabel(patient)}
       form={form}
-      buildEdits={(values) => buildStopEdits(shownCourse, values)}
+      buildEdits={(values) => {
+        assertNotStruck(getLatestEntry(course), 'course');
+        return buildStopEdits(shownCourse, values);
+      }}
       submitLabel="Save stop date"
       successMessage="Stop date saved"
       onClose={onClose}
@@ -48,7 +53,7 @@ export function StopSheet({ patient, course, onClose }: StopSheetProps): ReactNo
         minimumDate={course.startDate}
         allowsFuture
       />
-      <TextField control={form.control} name="reason" label="Reason · Optional" />
+      <TextField control={form.control} name="reason" label="Reason (optional)" />
     </ChartFormSheet>
   );
 }

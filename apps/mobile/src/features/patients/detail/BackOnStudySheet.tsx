@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { assertNotStruck } from '@/features/records/forms/assert-not-struck';
 import { ChartFormSheet } from '@/features/records/forms/ChartFormSheet';
 import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
 import { formatPatientLabel } from '@/features/records/patient-label';
@@ -23,14 +24,20 @@ export function BackOnStudySheet({ patient, onClose }: { patient: Patient; onClo
       title="Put back on study"
       message={`${formatPatientLabel(patient)} returns to the main list. The audit trail keeps the off-study date and reason.`}
       form={form}
-      buildEdits={({ reason }) =>
-        buildUpdateEdits('patients', shownPatient, { offStudyDate: null, offStudyReason: null }, reason)
-      }
+      buildEdits={({ reason }) => {
+        assertNotStruck(patient, 'patient');
+        return buildUpdateEdits(
+          'patients',
+          shownPatient,
+          { offStudyDate: null, offStudyReason: null },
+          reason,
+        );
+      }}
       submitLabel="Put back on study"
       successMessage="Back on study"
       onClose={onClose}
     >
-      <TextField control={form.control} name="reason" label="Reason" placeholder="Optional" />
+      <TextField control={form.control} name="reason" label="Reason (optional)" />
     </ChartFormSheet>
   );
 }

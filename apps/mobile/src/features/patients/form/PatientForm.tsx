@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { hasIdentifiers, NO_IDENTIFIERS } from '@/features/patients/identifiers';
+import { assertNotStruck } from '@/features/records/forms/assert-not-struck';
 import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
 import { useRecordId } from '@/features/records/forms/useRecordId';
 import { useSubmitEdits } from '@/features/records/forms/useSubmitEdits';
@@ -64,8 +65,10 @@ export function PatientForm({
     },
   });
   const submitEdits = useSubmitEdits(
-    (input: PatientFormValues) =>
-      buildPatientEdits({ patientId, shownPatient, shownIdentifiers, cipher }, input),
+    (input: PatientFormValues) => {
+      if (patient !== null) assertNotStruck(patient, 'patient');
+      return buildPatientEdits({ patientId, shownPatient, shownIdentifiers, cipher }, input);
+    },
     async ({ mrn }) => mrn === null || mrn === shownIdentifiers?.mrn || confirmRepeatedMrn(mrn),
   );
 
@@ -132,9 +135,8 @@ export function PatientForm({
           <TextField
             control={control}
             name="reason"
-            label="Reason for the change"
-            placeholder="Optional"
-            hint="The audit trail keeps it with the old and new values."
+            label="Reason (optional)"
+            hint="It appears in the audit trail."
           />
         </FieldGroup>
       )}
