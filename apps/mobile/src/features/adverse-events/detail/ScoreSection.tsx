@@ -1,10 +1,12 @@
 import { formatDate, formatDateWithTransplantDay, isActive, sortLatestFirst } from '@graftline/clinical';
 import { router } from 'expo-router';
 import { type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { canReplaceScore } from '@/features/adverse-events/forms/new-grade-form';
 import { StrikableRow } from '@/features/records/strike/StrikableRow';
 import { useStrikeDescription } from '@/features/records/strike/useStrikeDescription';
-import { type ScoreEntry } from '@/sync/local-records';
+import { type ScoreEntry, type Toxicity } from '@/sync/local-records';
 import { useMemberName } from '@/sync/useMemberName';
 import { Button } from '@/ui/Button';
 import { GradeTile } from '@/ui/GradeTile';
@@ -12,14 +14,18 @@ import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme/tokens';
 
 import { type EventSectionProps } from './event-props';
 
+function getGradeFormHref({ id, patientId }: Toxicity): string {
+  return `/forms/grade?patientId=${patientId}&toxicityId=${id}`;
+}
+
 export function ScoreSection(props: EventSectionProps): ReactNode {
-  const { patient, event, canEdit } = props;
+  const { event, canEdit } = props;
   const scores = sortLatestFirst(event.scores, (score) => score.assessedOn);
-  const openForm = (): void =>
-    router.navigate(`/forms/grade?patientId=${patient.id}&toxicityId=${event.toxicity.id}`);
+  const openForm = (): void => router.navigate(getGradeFormHref(event.toxicity));
 
   return (
     <>
@@ -50,6 +56,17 @@ function ScoreRow({ patient, event, canEdit, score }: EventSectionProps & { scor
   const tile = { label: grade, severity: isStruck ? null : grade };
   const title = formatDateWithTransplantDay(assessedOn, patient.transplantDate);
   const subtitle = isStruck ? describeStrike(score) : getMemberName(score.createdBy);
+  const replaceButton = canEdit && canReplaceScore(event, score) && (
+    <View style={{ marginRight: spacing.sm }}>
+      <Button
+        label="Replace"
+        aria-label={`Replace score of ${formatDate(assessedOn)}`}
+        variant="text"
+        isCompact
+        onPress={() => router.navigate(`${getGradeFormHref(event.toxicity)}&assessedOn=${assessedOn}`)}
+      />
+    </View>
+  );
 
   return (
     <StrikableRow
@@ -68,6 +85,7 @@ function ScoreRow({ patient, event, canEdit, score }: EventSectionProps & { scor
         title={title}
         subtitle={subtitle}
         leading={<GradeTile {...tile} />}
+        action={replaceButton}
         isStruck={isStruck}
         aria-label={`Grade ${grade}, ${title}, ${subtitle}`}
       />

@@ -1,4 +1,4 @@
-import { FATAL_GRADE, toCalendarDate } from '@graftline/clinical';
+import { type CalendarDate, FATAL_GRADE, toCalendarDate } from '@graftline/clinical';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -16,21 +16,31 @@ import { ListGroup } from '@/ui/ListGroup';
 
 import { CommentField } from './CommentField';
 import { GradeField } from './GradeField';
-import { buildNewGradeEdits, createNewGradeSchema } from './new-grade-form';
+import { buildNewGradeEdits, createNewGradeSchema, getDefaultScoreDate } from './new-grade-form';
 
 interface NewGradeFormProps {
   patient: Patient;
   event: AdverseEvent;
+  initialDate?: CalendarDate | null;
   initialComment?: string;
 }
 
-export function NewGradeForm({ patient, event, initialComment = '' }: NewGradeFormProps): ReactNode {
+export function NewGradeForm({
+  patient,
+  event,
+  initialDate,
+  initialComment = '',
+}: NewGradeFormProps): ReactNode {
   const { toxicity, term } = event;
   const ids = { scoreId: useRecordId(), commentId: useRecordId() };
   const mrnCheck = useMrnCheck(patient);
   const form = useForm({
     resolver: zodResolver(createNewGradeSchema(event, mrnCheck)),
-    defaultValues: { grade: null, assessedOn: toCalendarDate(new Date()), comment: initialComment },
+    defaultValues: {
+      grade: null,
+      assessedOn: initialDate ?? getDefaultScoreDate(event, toCalendarDate(new Date())),
+      comment: initialComment,
+    },
   });
   const isFatal = useWatch({ control: form.control, name: 'grade' }) === FATAL_GRADE;
 
@@ -64,6 +74,7 @@ export function NewGradeForm({ patient, event, initialComment = '' }: NewGradeFo
             name="assessedOn"
             label={isFatal ? 'Date of death' : 'Assessed'}
             variant="row"
+            placeholder="Choose"
           />
         </ListGroup>
         <Card>

@@ -1,7 +1,12 @@
 import { buildScoreEntry, buildToxicity } from '@/features/adverse-events/adverse-event.fixtures';
 import { type ScoreEntry } from '@/sync/local-records';
 
-import { buildNewGradeEdits, createNewGradeSchema } from './new-grade-form';
+import {
+  buildNewGradeEdits,
+  canReplaceScore,
+  createNewGradeSchema,
+  getDefaultScoreDate,
+} from './new-grade-form';
 
 async function submitForm(
   grade: number,
@@ -78,5 +83,36 @@ describe('after grade 5', () => {
 
   test('a lower score for an earlier date is accepted', async () => {
     expect(await submitForm(4, '2026-12-14', buildToxicity(), scores)).toHaveLength(1);
+  });
+});
+
+describe('correcting a score', () => {
+  const ACTIVE_SCORE = buildScoreEntry(2, '2026-12-13');
+  const STRUCK_SCORE = { ...buildScoreEntry(3, '2026-12-13'), status: 'struck' as const };
+
+  test.each([
+    ['an open event starts at today', null, ACTIVE_SCORE, '2027-01-09'],
+    ['a resolved event starts blank', '2026-12-20', ACTIVE_SCORE, null],
+    ['an event with no active score starts blank', null, STRUCK_SCORE, null],
+  ])('the date of a new grade for %s', (_title, resolvedDate, score, expectedDate) => {
+    const event = { toxicity: buildToxicity({ resolvedDate }), scores: [score] };
+
+    expect(getDefaultScoreDate(event, '2027-01-09')).toBe(expectedDate);
+  });
+
+  test('a struck score can be replaced', () => {
+    expect(canReplaceScore({ toxicity: buildToxicity(), scores: [STRUCK_SCORE] }, STRUCK_SCORE)).toBe(true);
+  });
+
+  test('a struck score cannot be replaced twice', () => {
+    const event = { toxicity: buildToxicity(), scores: [STRUCK_SCORE, ACTIVE_SCORE] };
+
+    expect(canReplaceScore(event, STRUCK_SCORE)).toBe(false);
+  });
+
+  test('a struck score from before the onset cannot be replaced', () => {
+    const event = { toxicity: buildToxicity({ onsetDate: '2026-12-14' }), scores: [STRUCK_SCORE] };
+
+    expect(canReplaceScore(event, STRUCK_SCORE)).toBe(false);
   });
 });

@@ -1,4 +1,4 @@
-import { FATAL_GRADE } from '@graftline/clinical';
+import { type CalendarDate, FATAL_GRADE, isActive, isOpenToxicity } from '@graftline/clinical';
 import { z } from 'zod';
 
 import { type AdverseEvent } from '@/features/adverse-events/adverse-event';
@@ -7,7 +7,7 @@ import { addFieldErrors } from '@/features/records/schemas/add-field-errors';
 import { pastDateSchema } from '@/features/records/schemas/date-schema';
 import { createFreeTextSchema, type MrnCheck } from '@/features/records/schemas/free-text-schema';
 import { buildUpdateEdits, type Edit } from '@/sync/edits';
-import { type Toxicity } from '@/sync/local-records';
+import { type ScoreEntry, type Toxicity } from '@/sync/local-records';
 
 import {
   buildChildEntryEdits,
@@ -23,6 +23,23 @@ interface NewGradeInput {
   grade: number | null;
   assessedOn: string | null;
   comment: string;
+}
+
+/** Null when today is unlikely to be meant: the event has resolved, or its scores are being entered again. */
+export function getDefaultScoreDate(
+  { toxicity, scores }: Pick<AdverseEvent, 'toxicity' | 'scores'>,
+  today: CalendarDate,
+): CalendarDate | null {
+  return isOpenToxicity(toxicity) && scores.some(isActive) ? today : null;
+}
+
+/** A struck score can be replaced while its date lies within the event and has no active score. */
+export function canReplaceScore(
+  { toxicity, scores }: Pick<AdverseEvent, 'toxicity' | 'scores'>,
+  { assessedOn }: ScoreEntry,
+): boolean {
+  const isDateGraded = scores.some((score) => isActive(score) && score.assessedOn === assessedOn);
+  return !isDateGraded && findScoreDateError(assessedOn, toxicity) === null;
 }
 
 export function createNewGradeSchema(
