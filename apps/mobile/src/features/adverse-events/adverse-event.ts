@@ -51,11 +51,12 @@ export function listAdverseEvents(
 }
 
 /** The scores that were active until the toxicity's strike have that strike's reason and author. */
-function getGradeAtStrike({ struckReason, struckBy }: Toxicity, scores: ScoreEntry[]): number | null {
-  const cascadedScores = scores.filter(
-    (score) => score.struckReason === struckReason && score.struckBy === struckBy,
-  );
-  return sortLatestFirst(cascadedScores, (score) => score.assessedOn)[0]?.grade ?? null;
+export function listScoresAtStrike({ struckReason, struckBy }: Toxicity, scores: ScoreEntry[]): ScoreEntry[] {
+  return scores.filter((score) => score.struckReason === struckReason && score.struckBy === struckBy);
+}
+
+function getGradeAtStrike(toxicity: Toxicity, scores: ScoreEntry[]): number | null {
+  return sortLatestFirst(listScoresAtStrike(toxicity, scores), (score) => score.assessedOn)[0]?.grade ?? null;
 }
 
 /** `Worst: grade 4`, or null when the latest grade is also the worst. */

@@ -15,10 +15,14 @@ export interface ChartLoaderProps {
   children: (chart: PatientChart) => ReactNode;
 }
 
-/** Loads the chart of the route's `patientId`. */
-export function ChartLoader({ title, children }: ChartLoaderProps): ReactNode {
-  const { patientId } = useLocalSearchParams<{ patientId: string }>();
-  const chartQuery = usePatientChart(patientId);
+/** Loads the chart of `patientId`, which defaults to the route's. */
+export function ChartLoader({
+  title,
+  patientId,
+  children,
+}: ChartLoaderProps & { patientId?: string }): ReactNode {
+  const routeParameters = useLocalSearchParams<{ patientId: string }>();
+  const chartQuery = usePatientChart(patientId ?? routeParameters.patientId);
 
   if (chartQuery.data === undefined) {
     return (

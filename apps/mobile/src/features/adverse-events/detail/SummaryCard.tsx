@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { TermHeading } from '@/features/adverse-events/TermHeading';
+import { useCurrentMember } from '@/session/useCurrentMember';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { SyncMark } from '@/ui/feedback/SyncMark';
@@ -13,13 +14,15 @@ import { spacing } from '@/ui/theme/tokens';
 
 import { describeTerm, listEventFacts } from './event-facts';
 import { type EventSectionProps } from './event-props';
+import { ReentrySheet } from './ReentrySheet';
 import { ReopenSheet } from './ReopenSheet';
 import { ResolveSheet } from './ResolveSheet';
 
 export function SummaryCard({ patient, event, canEdit }: EventSectionProps): ReactNode {
   const { toxicity, displayTerm, latestGrade, displayGrade } = event;
-  const [openSheet, setOpenSheet] = useState<'resolve' | 'reopen' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'resolve' | 'reopen' | 'reenter' | null>(null);
   const sheetProps = { patient, event, onClose: () => setOpenSheet(null) };
+  const { canWrite } = useCurrentMember();
   const isStruck = !isActive(toxicity);
 
   return (
@@ -60,6 +63,10 @@ export function SummaryCard({ patient, event, canEdit }: EventSectionProps): Rea
           )}
         </Row>
       )}
+      {canWrite && isStruck && (
+        <Button label="Enter again" variant="outline" onPress={() => setOpenSheet('reenter')} />
+      )}
+      {openSheet === 'reenter' && <ReentrySheet {...sheetProps} />}
       {openSheet === 'resolve' && <ResolveSheet {...sheetProps} />}
       {openSheet === 'reopen' && <ReopenSheet {...sheetProps} />}
     </Card>

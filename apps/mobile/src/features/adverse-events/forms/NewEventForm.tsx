@@ -71,8 +71,9 @@ export function NewEventForm({ patient, term, openedOn, form, onChangeTerm }: Ne
           <GradeField term={term} />
         </Card>
         <AttributionCard />
-        <DatesCard />
+        {/* Below the dates, this card would appear off screen when the user picks an earlier onset. */}
         <GradeDateCard openedOn={openedOn} isFatal={isFatal} />
+        <DatesCard />
         <SeriousnessCard isFatal={isFatal} />
         <Card>
           <CommentField />

@@ -1,0 +1,1 @@
+export { ReentryScreen as default } from '@/features/adverse-events/forms/ReentryScreen';
