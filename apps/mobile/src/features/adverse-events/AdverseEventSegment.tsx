@@ -7,15 +7,15 @@ import { type PatientChart } from '@/sync/local-records';
 import { useSyncEngine } from '@/sync/useSyncEngine';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/feedback/EmptyState';
+import { Notice } from '@/ui/feedback/Notice';
 import { ScreenList } from '@/ui/screens/ScreenList';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { useNow } from '@/ui/useNow';
 
 import { AdverseEventRow } from './AdverseEventRow';
 import { buildEventListItems, type EventListItem, type EventSection } from './event-list-items';
-import { UnsentSaeNotice } from './UnsentSaeNotice';
 import { useAdverseEvents } from './useAdverseEvents';
-import { useHasUnsentSae } from './useHasUnsentSae';
+import { useSaeAlertWarning } from './useSaeAlertWarning';
 
 const NO_EVENTS_STATE = (
   <EmptyState
@@ -29,7 +29,7 @@ export function AdverseEventSegment({ chart }: { chart: PatientChart }): ReactNo
   const engine = useSyncEngine();
   const events = useAdverseEvents(chart);
   const canEdit = useCanEdit(chart.patient);
-  const hasUnsentSae = useHasUnsentSae(chart.toxicities);
+  const alertWarning = useSaeAlertWarning(chart.toxicities);
   const now = useNow();
   const [showsStruck, setShowsStruck] = useState(false);
 
@@ -51,7 +51,9 @@ export function AdverseEventSegment({ chart }: { chart: PatientChart }): ReactNo
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}
-      ListHeaderComponent={hasUnsentSae ? <UnsentSaeNotice /> : null}
+      ListHeaderComponent={
+        alertWarning === null ? null : <Notice tone="error" icon="warning" message={alertWarning} />
+      }
       ListFooterComponent={events.length === 0 ? NO_EVENTS_STATE : null}
       onRefresh={() => engine.syncNow()}
     />

@@ -5,9 +5,9 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { countUnsentEdits } from '@/sync/count-unsent-edits';
 import { Notice } from '@/ui/feedback/Notice';
 
-async function describeUnsentEdits(): Promise<string | null> {
+async function describeUnsentEdits(excludedUserId?: string): Promise<string | null> {
   try {
-    const counts = Object.values(await countUnsentEdits(AsyncStorage));
+    const counts = Object.values(await countUnsentEdits(AsyncStorage, excludedUserId));
     const totalCount = counts.reduce((sum, count) => sum + count, 0);
     if (totalCount === 0) return null;
     return `${formatCount(totalCount, 'unsent change')} on this phone will sync when ${counts.length === 1 ? 'the author signs' : 'the authors sign'} in again.`;
@@ -16,13 +16,13 @@ async function describeUnsentEdits(): Promise<string | null> {
   }
 }
 
-/** Shows only a count, since the person at the sign-in screen may not be the author. */
-export function UnsentEditsNotice(): ReactNode {
+/** Shows only a count, since the person who holds the phone may not be the author. */
+export function UnsentEditsNotice({ excludedUserId }: { excludedUserId?: string }): ReactNode {
   const [message, setMessage] = useState<string | null>(null);
 
   useEffect(() => {
-    void describeUnsentEdits().then(setMessage);
-  }, []);
+    void describeUnsentEdits(excludedUserId).then(setMessage);
+  }, [excludedUserId]);
 
   return message !== null && <Notice icon="pending" message={message} />;
 }

@@ -2,6 +2,8 @@ import { formatCount } from '@graftline/clinical';
 import type { ReactNode } from 'react';
 
 import { useSessionStore } from '@/session/SessionContext';
+import { isUnsent } from '@/sync/outbox-item';
+import { useOutboxItems } from '@/sync/useOutboxItems';
 import { useSyncStatus } from '@/sync/useSyncStatus';
 import { Notice } from '@/ui/feedback/Notice';
 import { useToast } from '@/ui/feedback/useToast';
@@ -14,6 +16,10 @@ export function SignOutRow(): ReactNode {
   const showToast = useToast();
   const { waitingCount, rejectedCount } = useSyncStatus();
   const unsentCount = waitingCount + rejectedCount;
+  const hasUnsentSae = useOutboxItems().some((item) => isUnsent(item) && item.payload.serious);
+  const advice = hasUnsentSae
+    ? 'No one has been alerted to the serious event: tell an investigator directly.'
+    : 'Sync first if you can.';
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await confirm({
@@ -23,7 +29,7 @@ export function SignOutRow(): ReactNode {
         <Notice
           tone="error"
           icon="pending"
-          message={`${formatCount(unsentCount, 'unsent change')} will stay on this phone, unseen by your team, until you sign in here again.`}
+          message={`${formatCount(unsentCount, 'unsent change')} will stay on this phone, unseen by your team, until you sign in here again. ${advice}`}
         />
       ),
       confirmLabel: unsentCount > 0 ? 'Sign out anyway' : 'Sign out',

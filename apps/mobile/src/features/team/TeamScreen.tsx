@@ -13,6 +13,7 @@ import { SectionHeader } from '@/ui/SectionHeader';
 
 import { InvitationRow } from './InvitationRow';
 import { MemberRow } from './MemberRow';
+import { hasInvestigator } from './roles';
 import { useTeam } from './useTeam';
 
 function TeamSection({ title, children }: { title: string; children: ReactNode[] }): ReactNode {
@@ -47,6 +48,9 @@ export function TeamScreen(): ReactNode {
               label="Invite a colleague"
               onPress={() => router.navigate('/forms/invitation')}
             />
+            {!hasInvestigator(members) && (
+              <Notice message="Until an investigator joins, no one can sign adverse events or is alerted to serious ones." />
+            )}
             <TeamSection title="Invited">
               {invitations.map((invitation) => (
                 <InvitationRow key={invitation.id} invitation={invitation} />

@@ -17,3 +17,7 @@ export const ROLE_DESCRIPTIONS: Record<Role, string> = {
 };
 
 export const ROLE_OPTIONS = buildOptions(roleSchema.options, ROLE_LABELS);
+
+export function hasInvestigator(members: readonly { role: Role; isActive: boolean }[]): boolean {
+  return members.some((member) => member.isActive && member.role === 'investigator');
+}

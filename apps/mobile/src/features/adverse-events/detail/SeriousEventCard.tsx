@@ -6,11 +6,11 @@ import {
 } from '@graftline/clinical';
 import { type ReactNode, useState } from 'react';
 
-import { UnsentSaeNotice } from '@/features/adverse-events/UnsentSaeNotice';
-import { useHasUnsentSae } from '@/features/adverse-events/useHasUnsentSae';
+import { useSaeAlertWarning } from '@/features/adverse-events/useSaeAlertWarning';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { Notice } from '@/ui/feedback/Notice';
 import { LabelledValue } from '@/ui/LabelledValue';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
@@ -23,7 +23,7 @@ import { ReportSheet } from './ReportSheet';
 export function SeriousEventCard({ patient, event, canEdit }: EventSectionProps): ReactNode {
   const { seriousCriteria, awareAt, reportedAt } = event.toxicity;
   const now = useNow();
-  const isUnsent = useHasUnsentSae([event.toxicity]);
+  const alertWarning = useSaeAlertWarning([event.toxicity]);
   const [isReporting, setIsReporting] = useState(false);
   const deadline = getSaeDeadline(event.toxicity);
   const criterionLabels = seriousCriteria.map((criterion) => SERIOUS_CRITERION_LABELS[criterion]);
@@ -39,7 +39,7 @@ export function SeriousEventCard({ patient, event, canEdit }: EventSectionProps)
         )}
         {reportedAt !== null && <Badge label="Report recorded" tone="primary" icon="check" />}
       </Row>
-      {isUnsent && <UnsentSaeNotice />}
+      {alertWarning !== null && <Notice tone="error" icon="warning" message={alertWarning} />}
       <LabelledValue label="Criteria" value={criterionLabels.join(', ') || 'None recorded'} />
       {awareAt !== null && <LabelledValue label="Site became aware" value={formatDateTime(awareAt)} />}
       {deadline !== null && <LabelledValue label="Deadline" value={formatDateTime(deadline)} />}

@@ -1,8 +1,10 @@
 import { formatDateTime } from '@graftline/clinical';
 import type { ReactNode } from 'react';
 
+import { UnsentEditsNotice } from '@/features/auth/UnsentEditsNotice';
 import { describeSyncFailure, describeSyncStatus } from '@/features/sync/describe-sync-status';
 import { WrongClockNotice } from '@/features/sync/WrongClockNotice';
+import { useCurrentMember } from '@/session/useCurrentMember';
 import type { SyncStatus } from '@/sync/sync-status';
 import { useSyncRefresh } from '@/sync/useSyncRefresh';
 import { useSyncStatus } from '@/sync/useSyncStatus';
@@ -21,6 +23,7 @@ import { spacing } from '@/ui/theme/tokens';
 /** The top of Settings › Sync: the status, the last sync, and what keeps the phone from syncing. */
 export function SyncOverview(): ReactNode {
   const status = useSyncStatus();
+  const member = useCurrentMember();
   const { isRefreshing, refresh } = useSyncRefresh();
   const { lastSyncedAt, firstSyncProgress } = status;
 
@@ -43,6 +46,7 @@ export function SyncOverview(): ReactNode {
       )}
       {status.isOffline && <Notice message={describeSyncFailure(status)} />}
       <WrongClockNotice />
+      <UnsentEditsNotice excludedUserId={member.id} />
       <Button variant="tonal" icon="sync" label="Sync now" isLoading={isRefreshing} onPress={refresh} />
     </Column>
   );
