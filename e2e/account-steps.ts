@@ -36,6 +36,7 @@ export async function submitAccount(page: Page, email: string): Promise<void> {
 export async function submitSite(page: Page): Promise<void> {
   await fillFields(page, { 'Site name': 'Transplant Research Unit', 'First study name': 'BMT-2701' });
   await tapButton(page, 'Create site');
+  await tapButton(page, 'Start a new site');
 }
 
 export function readUnlockCode(page: Page): Promise<string> {
@@ -55,4 +56,14 @@ export function readStorage(page: Page): Promise<string> {
 export async function chooseOption(page: Page, fieldLabel: string, optionLabel: string): Promise<void> {
   await page.getByRole('button', { name: `${fieldLabel}:` }).click();
   await page.getByRole('menuitem', { name: optionLabel, exact: true }).click();
+}
+
+export async function chooseDate(page: Page, fieldLabel: string, date: string): Promise<void> {
+  await page.getByRole('button', { name: new RegExp(`^${fieldLabel}.*:`) }).click();
+  await page.getByLabel('Calendar').fill(date);
+  await tapButton(page, 'Done');
+}
+
+export function tapRadio(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('radio', { name, exact: true }).click();
 }

@@ -8,6 +8,7 @@ import { TEST_PASSWORD } from '../dev/test-logins';
 import {
   chooseOption,
   fillFields,
+  getField,
   getVisibleText,
   readStorage,
   readUnlockCode,
@@ -201,4 +202,33 @@ test('the only admin is told why they cannot give up the role', async ({ openPho
   await tapSheetButton(admin, 'Save');
 
   await expect(admin.getByRole('alert')).toContainText('A site needs at least one active admin');
+});
+
+test('correcting an invitation’s address replaces the invitation', async ({ openPhone, site, stack }) => {
+  const { email: mistypedEmail } = await inviteColleague(site, stack);
+  const email = `corrected-${mistypedEmail}`;
+  const admin = await openPhone(site.admin, { path: '/settings/team' });
+  await admin.getByRole('button', { name: mistypedEmail }).click();
+
+  await tapSheetButton(admin, 'Correct address or role');
+  await expect(getField(admin, 'E-mail')).toHaveValue(mistypedEmail);
+  await fillFields(admin, { 'E-mail': email });
+  await tapButton(admin, 'Send invitation');
+
+  await expect.poll(() => site.admin.api.get('/team')).toMatchObject({ invitations: [{ email }] });
+});
+
+test('an invitee who declines to start a new site can still join', async ({ openPhone, site, stack }) => {
+  const { email, code } = await inviteColleague(site, stack);
+  const page = await openPhone(null, { path: '/create-account' });
+  await submitAccount(page, email);
+  await fillFields(page, { 'Site name': 'Second Unit', 'First study name': 'BMT-2701' });
+  await tapButton(page, 'Create site');
+
+  await tapSheetButton(page, 'Cancel');
+  await tapButton(page, 'I have an invitation code');
+  await fillFields(page, { 'Invitation code': code });
+  await tapButton(page, 'Join site');
+
+  await expect(getVisibleText(page, 'No patients yet')).toBeVisible();
 });

@@ -8,6 +8,7 @@ import { useSessionState, useSessionStore } from '@/session/SessionContext';
 import { Button } from '@/ui/Button';
 import { FormCard } from '@/ui/form/FormCard';
 import { TextField } from '@/ui/form/TextField';
+import { useConfirm } from '@/ui/sheets/useConfirm';
 
 import { newSiteSchema } from './account-schemas';
 import { OnboardingScreen } from './OnboardingScreen';
@@ -16,6 +17,7 @@ import { SignedInFooter } from './SignedInFooter';
 export function CreateSiteScreen(): ReactNode {
   const store = useSessionStore();
   const state = useSessionState();
+  const confirm = useConfirm();
   const api = state.status === 'signedIn' ? state.api : null;
   const form = useForm({
     resolver: zodResolver(newSiteSchema),
@@ -28,18 +30,24 @@ export function CreateSiteScreen(): ReactNode {
     api?.refreshSession().catch(() => undefined);
   }, [api]);
 
+  async function createSite(values: { name: string; studyName: string }): Promise<void | 'keepOpen'> {
+    const isConfirmed = await confirm({
+      title: 'Start a new site?',
+      message:
+        'If your team already uses Graftline, cancel and join with an invitation from its admin. This account cannot move to their site later.',
+      confirmLabel: 'Start a new site',
+    });
+    return isConfirmed ? store.createSite(values.name, values.studyName) : 'keepOpen';
+  }
+
   return (
     <OnboardingScreen
       icon="site"
       title="Create your site"
       message="A site holds your team’s studies and patients. You will be its admin."
     >
-      <FormCard
-        form={form}
-        submitLabel="Create site"
-        onSubmit={({ name, studyName }) => store.createSite(name, studyName)}
-        getErrorMessage={describeError}
-      >
+      <Button variant="tonal" label="I have an invitation code" onPress={() => router.navigate('/join')} />
+      <FormCard form={form} submitLabel="Create site" onSubmit={createSite} getErrorMessage={describeError}>
         <TextField
           control={form.control}
           name="name"
@@ -59,7 +67,6 @@ export function CreateSiteScreen(): ReactNode {
           submitsForm
         />
       </FormCard>
-      <Button variant="tonal" label="I have an invitation code" onPress={() => router.navigate('/join')} />
       <SignedInFooter />
     </OnboardingScreen>
   );

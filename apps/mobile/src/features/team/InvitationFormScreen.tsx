@@ -1,18 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { hasErrorCode } from '@/api/api-errors';
-import type { Schemas } from '@/api/api-types';
 import { describeError } from '@/api/error-messages';
 import { useApiClient } from '@/session/useApiClient';
 import { useCurrentMember } from '@/session/useCurrentMember';
 import { DropdownField } from '@/ui/form/DropdownField';
 import { EmailField } from '@/ui/form/EmailField';
 import { FieldGroup } from '@/ui/form/FieldGroup';
-import { FormError } from '@/ui/form/form-error';
 import { FormScreen } from '@/ui/form/FormScreen';
-import { throwFieldError } from '@/ui/form/throw-field-error';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { NoPermissionScreen } from '@/ui/screens/NoPermissionScreen';
@@ -20,42 +17,34 @@ import { SectionHeader } from '@/ui/SectionHeader';
 
 import { invitationSchema } from './invitation-schema';
 import { ROLE_DESCRIPTIONS, ROLE_OPTIONS } from './roles';
-import { useTeamReload } from './useTeam';
+import { sendInvitation } from './send-invitation';
+import { useTeam, useTeamReload } from './useTeam';
 
 const TITLE = 'Invite a colleague';
 
+/** Invites a colleague, in place of the route's `invitationId` if it has one. */
 export function InvitationFormScreen(): ReactNode {
+  const { invitationId } = useLocalSearchParams<{ invitationId?: string }>();
   const api = useApiClient();
   const { isAdmin } = useCurrentMember();
   const reloadTeam = useTeamReload();
+  const team = useTeam().data;
+  const [earlierInvitation] = useState(team?.invitations.find(({ id }) => id === invitationId));
   const form = useForm({
     resolver: zodResolver(invitationSchema),
-    defaultValues: { email: '', role: 'coordinator' as const },
+    defaultValues: { email: earlierInvitation?.email ?? '', role: earlierInvitation?.role ?? 'coordinator' },
   });
   const role = useWatch({ control: form.control, name: 'role' });
   if (!isAdmin) return <NoPermissionScreen title={TITLE} message="Only an admin can invite colleagues." />;
 
-  async function sendInvitation(body: Schemas['InvitationRequest']): Promise<void> {
-    try {
-      await api.post('/team/invite', { body });
-    } catch (error) {
-      if (!hasErrorCode(error, 'already_member')) throwFieldError(error);
-      throw new FormError(
-        'This person is already in your team’s list. Change their role or reactivate them there.',
-        'email',
-      );
-    }
-    await reloadTeam();
-  }
-
   return (
     <FormScreen
-      title={TITLE}
+      title={earlierInvitation ? 'Correct invitation' : TITLE}
       form={form}
       submitLabel="Send invitation"
       submitIcon="send"
       successMessage="Invitation sent"
-      onSubmit={sendInvitation}
+      onSubmit={(body) => sendInvitation(api, body, earlierInvitation).then(reloadTeam)}
       getErrorMessage={describeError}
     >
       <FieldGroup>
@@ -76,6 +65,13 @@ export function InvitationFormScreen(): ReactNode {
       </FieldGroup>
       <SectionHeader title="What happens next" />
       <ListGroup>
+        {earlierInvitation && (
+          <ListRow
+            icon="clear"
+            title="The earlier code stops working"
+            subtitle={`It was sent to ${earlierInvitation.email}.`}
+          />
+        )}
         <ListRow
           icon="mail"
           title="They get a code by e-mail"

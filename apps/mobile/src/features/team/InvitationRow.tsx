@@ -1,4 +1,5 @@
 import { formatDate, toCalendarDate } from '@graftline/clinical';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import type { Schemas } from '@/api/api-types';
@@ -22,6 +23,11 @@ export function InvitationRow({ invitation }: { invitation: Schemas['Invitation'
 
   const menuItems: MenuItem[] = [
     { label: 'Resend invitation', icon: 'send', onPress: () => setOpenSheet('resend') },
+    {
+      label: 'Correct address or role',
+      icon: 'edit',
+      onPress: () => router.navigate(`/forms/invitation?invitationId=${invitationId}`),
+    },
     { label: 'Revoke invitation', icon: 'clear', isDestructive: true, onPress: () => setOpenSheet('revoke') },
   ];
   const expiry = isExpired ? (

@@ -13,7 +13,7 @@ Open this link on a phone that has the app:
 
 {link}
 
-Or open Graftline, sign in or create an account as {email}, and enter this code.
+Or open Graftline, choose "I have an invitation code", and enter this code with {email}.
 
 Code: {code}
 
@@ -24,7 +24,7 @@ The code works once and expires in {lifetime_days} days. If you did not expect i
 INVITATION_HTML = """\
 <p>{inviter_name} invited you to join <strong>{site_name}</strong> on Graftline as {role}.</p>
 <p><a href="{link}">Join on this phone</a></p>
-<p>Or open Graftline, sign in or create an account as {email}, and enter this code.</p>
+<p>Or open Graftline, choose "I have an invitation code", and enter this code with {email}.</p>
 <p style="font: bold 22px monospace">{code}</p>
 <p>The code works once and expires in {lifetime_days} days. If you did not expect it, ignore this message.</p>
 """
