@@ -14,6 +14,7 @@ import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 import { useNow } from '@/ui/useNow';
 
 import { formatPatientSubtitle } from './patient-label';
+import { PatientLink } from './PatientLink';
 import { getAuditHref } from './record-routes';
 import { RejectedRecordNotice } from './RejectedRecordNotice';
 import { useCanEdit } from './useCanEdit';
@@ -64,6 +65,7 @@ export function RecordDetailScreen({
   return (
     <DetailScreen title={title} subtitle={formatPatientSubtitle(patient, now)} actions={actions}>
       <ScreenScroll onRefresh={() => engine.syncNow()}>
+        <PatientLink patient={patient} />
         <RejectedRecordNotice recordIds={[record.id, ...relatedRecordIds]} />
         {!isActive(patient) && (
           <Notice icon="personOff" message="This patient was struck. Their records are read-only." />
