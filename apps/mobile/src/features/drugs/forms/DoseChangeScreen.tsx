@@ -5,6 +5,7 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
 import { CourseHeading } from '@/features/drugs/CourseHeading';
 import { CourseLoader } from '@/features/drugs/CourseLoader';
+import { DoseLines } from '@/features/drugs/DoseLines';
 import { type LocalCourse } from '@/features/drugs/useCourses';
 import { ChartFormLoader } from '@/features/records/forms/ChartFormLoader';
 import { ChartFormScreen } from '@/features/records/forms/ChartFormScreen';
@@ -54,6 +55,7 @@ function DoseChangeForm({ patient, course }: { patient: Patient; course: LocalCo
     defaultValues: getDoseChangeDefaults(shownCourse, toCalendarDate(new Date())),
   });
   const startDate = useWatch({ control: form.control, name: 'startDate' });
+  const plannedPeriods = course.periods.filter(({ state }) => state === 'planned');
   const nextEntry = startDate === null ? undefined : findNextEntry(course, startDate);
 
   async function confirmEarlierStart(values: DoseChangeValues): Promise<boolean> {
@@ -79,6 +81,9 @@ function DoseChangeForm({ patient, course }: { patient: Patient; course: LocalCo
       <FormProvider {...form}>
         <Card>
           <CourseHeading course={course} />
+          {plannedPeriods.length > 0 && (
+            <DoseLines periods={plannedPeriods} displayEntry={course.displayEntry} />
+          )}
         </Card>
         <ListGroup>
           <DateField
@@ -103,7 +108,7 @@ function DoseChangeForm({ patient, course }: { patient: Patient; course: LocalCo
           <SuggestedTextField
             control={form.control}
             name="reason"
-            label="Reason · Optional"
+            label="Reason (optional)"
             suggestions={SUGGESTED_REASONS}
           />
           <NotesField />

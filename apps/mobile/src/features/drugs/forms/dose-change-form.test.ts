@@ -72,7 +72,7 @@ test('a typed frequency carries over to the new entry', async () => {
 });
 
 test('previousValues holds a planned dose, which the server compares to detect a conflict', async () => {
-  const [edit] = await buildEdits(TAPER, { dose: '1.5' });
+  const [edit] = await buildEdits(TAPER, { dose: '1.5', startDate: TODAY });
 
   expect(edit?.previousValues).toEqual({ dose: 1, unit: 'mg' });
 });
@@ -93,4 +93,8 @@ test('a dose that starts after the stop date is refused', async () => {
 
 test('a planned dose follows a change made today', () => {
   expect(findNextEntry(TAPER, TODAY)?.startDate).toBe('2027-01-20');
+});
+
+test('a further step of a taper has no default date', async () => {
+  expect(await getErrors(TAPER, { dose: '0.5' })).toEqual({ startDate: 'Choose a date.' });
 });

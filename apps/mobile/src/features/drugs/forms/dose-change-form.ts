@@ -25,7 +25,8 @@ export function getDoseChangeDefaults(course: LocalCourse, today: CalendarDate):
     frequency: DRUG_FREQUENCIES.includes(frequency)
       ? { choice: frequency, otherText: '' }
       : { choice: OTHER_FREQUENCY, otherText: frequency },
-    startDate: course.state === 'current' ? today : null,
+    // While a taper is being entered, a step left at today would replace the current dose.
+    startDate: course.state === 'current' && findNextEntry(course, today) === undefined ? today : null,
     targetTrough: targetTrough ?? '',
     notes: '',
     reason: '',
