@@ -79,7 +79,7 @@ test('a refused signature and unsent edits', async ({ coordinator, investigator,
   await page.getByRole('switch', { name: 'Serious' }).click();
   await tapButton(page, 'Save changes');
   await tapButton(page, 'Audit trail');
-  await expect(getVisibleText(page, 'unsent edits are shown')).toBeVisible();
+  await expect(getVisibleText(page, 'unsent changes are shown')).toBeVisible();
   await captureScene(page, 'audit-unsent');
 
   await page.getByRole('tab', { name: 'Activity' }).click();

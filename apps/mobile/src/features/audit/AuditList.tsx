@@ -57,7 +57,7 @@ export function AuditList<Entry extends AuditEntry>({
           <Notice
             icon="history"
             message={describeIncompleteTrail(query, isOffline)}
-            action={{ label: 'Retry', onPress: refreshTrail }}
+            action={{ label: 'Try again', onPress: refreshTrail }}
           />
         </ScreenSection>
       )}
@@ -85,6 +85,6 @@ function describeIncompleteTrail(
 ): string {
   const cause = isOffline || error instanceof ConnectionError ? 'No connection.' : 'Could not update.';
   return data === undefined
-    ? `${cause} Only this phone’s unsent edits are shown.`
+    ? `${cause} Only this phone’s unsent changes are shown.`
     : `${cause} Showing the copy saved ${formatDateTime(new Date(dataUpdatedAt).toISOString())}.`;
 }

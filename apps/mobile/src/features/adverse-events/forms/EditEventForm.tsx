@@ -83,8 +83,8 @@ export function EditEventForm({ patient, event }: { patient: Patient; event: Adv
           <TextField
             control={form.control}
             name="reason"
-            label="Reason for the change"
-            hint="Optional. It appears in the audit trail."
+            label="Reason (optional)"
+            hint="It appears in the audit trail."
           />
         </Card>
       </FormProvider>

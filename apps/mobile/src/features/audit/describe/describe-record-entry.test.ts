@@ -159,6 +159,15 @@ describe('an update', () => {
     });
   });
 
+  test.each([
+    ['resolvedDate', null, '2026-12-27', 'Marked resolved'],
+    ['resolvedDate', '2026-12-27', null, 'Event reopened'],
+    ['resolvedDate', '2026-12-27', '2026-12-28', 'Resolved date changed'],
+    ['reportedAt', null, '2026-12-27T09:00:00Z', 'Marked reported'],
+  ])('of %s from %s to %s is titled "%s"', (field, oldValue, newValue, expectedTitle) => {
+    expect(describeEvents({ field, oldValue, newValue }).title).toBe(expectedTitle);
+  });
+
   test('that confirms the attribution has the confirmed value', () => {
     expect(describeEvents({ ...ATTRIBUTION_UPDATE, action: 'confirm', oldValue: 'probable' })).toMatchObject({
       title: 'Attribution confirmed',

@@ -10,6 +10,7 @@ import {
 } from '@/features/audit/audit-entry';
 import { describeAction } from '@/features/records/describe/describe-action';
 import { describeFieldChanges } from '@/features/records/describe/describe-field';
+import { describeMilestone } from '@/features/records/describe/describe-milestone';
 import { describeRecord } from '@/features/records/describe/describe-record';
 import { findRecord, getCtcaeVersion } from '@/features/records/find-record';
 import { subtractElements } from '@/sync/collections';
@@ -55,7 +56,11 @@ function describeUpdate(table: RecordTable, entry: AuditEntry, directory: SiteDi
   const unchangedFields = plaintextFields.filter(({ oldText, newText }) => oldText === newText);
   const changes = subtractElements(plaintextFields, unchangedFields);
 
-  return buildDescription(describeAction(table, entry.action, changes.length > 0 ? changes : allFields), {
+  // The title of a conflict names the field that both phones changed.
+  const milestone = entry.otherUserId === null ? describeMilestone(entry.oldValues, entry.newValues) : null;
+  const title = milestone ?? describeAction(table, entry.action, changes.length > 0 ? changes : allFields);
+
+  return buildDescription(title, {
     changes,
     details: [
       ...unchangedFields.map((field) => `${formatNewValue(field)} (unchanged)`),

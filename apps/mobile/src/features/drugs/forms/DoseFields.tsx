@@ -54,7 +54,7 @@ export function DoseFields(): ReactNode {
       <TextField
         control={control}
         name="targetTrough"
-        label="Target trough · Optional"
+        label="Target trough (optional)"
         placeholder="Range and unit"
         autoCapitalize="none"
         autoCorrect={false}

@@ -8,6 +8,6 @@ import { type DoseInput, NOTES_MAX_LENGTH } from './dose-fields';
 export function NotesField(): ReactNode {
   const { control } = useFormContext<DoseInput>();
   return (
-    <MultilineField control={control} name="notes" label="Notes · Optional" maxLength={NOTES_MAX_LENGTH} />
+    <MultilineField control={control} name="notes" label="Notes (optional)" maxLength={NOTES_MAX_LENGTH} />
   );
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { ACTION_ICONS } from '@/features/records/describe/action-icons';
 import { describeAction } from '@/features/records/describe/describe-action';
 import { describeFieldChanges } from '@/features/records/describe/describe-field';
+import { describeMilestone } from '@/features/records/describe/describe-milestone';
 import { describeRecord } from '@/features/records/describe/describe-record';
 import { FieldChangeLines } from '@/features/records/describe/FieldChangeLines';
 import { getRecordHref } from '@/features/records/record-routes';
@@ -37,7 +38,10 @@ export function OutboxItemRow({ item, opensRecord = false }: OutboxItemRowProps)
   return (
     <ListRow
       leading={<IconCircle icon={ACTION_ICONS[item.action]} />}
-      title={describeAction(item.table, item.action, changes)}
+      title={
+        (isUpdate && describeMilestone(item.previousValues, item.payload)) ||
+        describeAction(item.table, item.action, changes)
+      }
       subtitle={formatDateTime(item.recordedAt)}
       onPress={
         opensRecord && record ? () => router.navigate(getRecordHref({ ...item, parentId })) : undefined
