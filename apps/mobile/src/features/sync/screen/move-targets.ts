@@ -1,4 +1,5 @@
 import { formatPatientLabel } from '@/features/records/patient-label';
+import { isEnrolled } from '@/features/records/study-data';
 import type { PatientListEntry, Study } from '@/sync/local-records';
 import type { Option } from '@/ui/option';
 
@@ -15,7 +16,7 @@ export function listMoveTargets(
 ): MoveTargets {
   const patients = entries.map((entry) => entry.patient);
   const source = patients.find(({ id }) => id === sourcePatientId);
-  const targets = patients.filter(({ id, status }) => id !== sourcePatientId && status === 'active');
+  const targets = patients.filter((patient) => patient.id !== sourcePatientId && isEnrolled(patient));
   const suggestedPatient = targets.find(
     (target) =>
       target.studyId === source?.studyId &&
