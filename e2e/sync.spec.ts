@@ -87,3 +87,18 @@ test('records that a restore lost are listed until their author’s phone sends 
   await expectSyncStatus(phone, 'Up to date');
   expect((await pullRecords(coordinator)).toxicities).toHaveLength(2);
 });
+
+test('the study report waits until a rejected change has been dealt with', async ({
+  duplicatePhone: phone,
+  site,
+}) => {
+  await phone.goto(`/settings/studies/${site.study.id}/report`);
+  await expect(phone.getByRole('heading', { name: '1 change was not accepted' })).toBeVisible();
+
+  await pressButton(phone, 'Review');
+  await pressButton(phone, 'Move to another patient');
+  await pressButton(phone, 'Move 2 entries');
+  await pressButton(phone, 'Back');
+
+  await expect(phone.getByText('2 of 2')).toBeVisible();
+});

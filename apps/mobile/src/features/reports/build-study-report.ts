@@ -14,7 +14,7 @@ import { requireChart } from '@/features/documents/require-chart';
 import type { PatientListEntry, Study } from '@/sync/local-records';
 import type { SyncEngine } from '@/sync/sync-engine';
 
-import { describeUnsentChanges, listEnrolledPatients, omitRejectedRecords } from './study-patients';
+import { describeUnsentChanges, listEnrolledPatients } from './study-patients';
 
 export const EVENT_COUNTING_RULE =
   'Each patient counts once in a row, at their worst grade. Percentages are of all enrolled patients. Struck records are left out, and so are baseline conditions that did not worsen.';
@@ -47,8 +47,7 @@ export async function buildStudyReport(
   control: TaskControl,
 ): Promise<StudyReport> {
   async function readPatient(entry: PatientListEntry): Promise<ReportPatient> {
-    const patient =
-      cache.get(entry) ?? toReportPatient(omitRejectedRecords(await requireChart(engine, entry.patient.id)));
+    const patient = cache.get(entry) ?? toReportPatient(await requireChart(engine, entry.patient.id));
     cache.set(entry, patient);
     return patient;
   }

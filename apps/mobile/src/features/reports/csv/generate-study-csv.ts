@@ -12,7 +12,6 @@ import {
   describeUnsentChanges,
   listEnrolledPatients,
   listStudyPatients,
-  omitRejectedRecords,
 } from '@/features/reports/study-patients';
 import type { Patient, PatientChart, PatientListEntry, Study } from '@/sync/local-records';
 import type { SyncEngine } from '@/sync/sync-engine';
@@ -64,7 +63,7 @@ async function* generateRecordCsv<Row>(
   listRows: (chart: PatientChart, study: Study) => Row[],
 ): AsyncGenerator<string> {
   async function formatPatient({ patient }: PatientListEntry): Promise<string> {
-    const chart = omitRejectedRecords(await requireChart(engine, patient.id));
+    const chart = await requireChart(engine, patient.id);
     return formatCsvRows(listIdentifiers(study, patient), columns, listRows(chart, study));
   }
 

@@ -4,6 +4,7 @@ import { FirstSyncGate } from '@/features/documents/FirstSyncGate';
 import { MissingStudyScreen } from '@/features/studies/MissingStudyScreen';
 import { useRouteStudy } from '@/features/studies/useRouteStudy';
 
+import { RejectedChangesGate } from './RejectedChangesGate';
 import { REPORT_TITLE, StudyReportView } from './StudyReportView';
 
 export function StudyReportScreen(): ReactNode {
@@ -13,7 +14,9 @@ export function StudyReportScreen(): ReactNode {
       {study === undefined ? (
         <MissingStudyScreen title={REPORT_TITLE} />
       ) : (
-        <StudyReportView key={study.id} study={study} />
+        <RejectedChangesGate study={study}>
+          <StudyReportView key={study.id} study={study} />
+        </RejectedChangesGate>
       )}
     </FirstSyncGate>
   );
