@@ -2,7 +2,7 @@ import { formatDate } from '@graftline/clinical';
 import { type Page } from '@playwright/test';
 
 import { ChartBuilder, getPastDate } from '../dev/seed/chart-builder';
-import { chooseOption } from './account-steps';
+import { chooseDate, chooseOption } from './account-steps';
 import { test as baseTest, expect } from './support/fixtures';
 
 /** The patient takes tacrolimus, 2 mg, since ten days ago. `phone` shows the Drugs segment. */
@@ -22,12 +22,6 @@ const test = baseTest.extend<{ patientPath: string; phone: Page }>({
 
 function getCourseCard(phone: Page, drug = 'Tacrolimus') {
   return phone.getByRole('button', { name: new RegExp(`^${drug} \\d`) });
-}
-
-async function chooseDate(phone: Page, fieldLabel: string, date: string) {
-  await phone.getByRole('button', { name: new RegExp(`^${fieldLabel}:`) }).click();
-  await phone.getByLabel('Calendar').fill(date);
-  await phone.getByRole('button', { name: 'Done' }).click();
 }
 
 async function enterDrug(phone: Page, drug: string, dose: string) {
