@@ -217,3 +217,16 @@ test('review: a monitor cannot unlock identifiers', async ({ openPhone, sampleSi
   await expect(getVisibleText(phone, 'never MRNs or birth dates')).toBeVisible();
   await expect(phone.getByRole('textbox')).toHaveCount(0);
 });
+
+test('review: a serious event at a site with no investigator says that no one can be alerted', async ({
+  openPhone,
+  coordinator,
+  nausea,
+}) => {
+  nausea.chart.addAdverseEvent('Diarrhea', 3, { serious: true });
+  await coordinator.pushItems(nausea.chart.takeItems());
+
+  const phone = await openPhone(coordinator, { path: `/patients/${nausea.chart.patientId}` });
+
+  await expect(phone.getByRole('alert')).toContainText('Your team has no investigator to alert');
+});
