@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { listScoresAtStrike } from '@/features/adverse-events/adverse-event';
-import { buildRoster } from '@/features/patients/list/patient-roster';
-import { searchPatients } from '@/features/patients/list/search-patients';
-import { useMrnIndex } from '@/features/patients/list/useMrnIndex';
+import { buildRoster } from '@/features/roster/patient-roster';
+import { searchPatients } from '@/features/roster/search-patients';
+import { useMrnIndex } from '@/features/roster/useMrnIndex';
 import { formatPatientLabel } from '@/features/records/patient-label';
 import { isEnrolled } from '@/features/records/study-data';
 import { usePatientList } from '@/sync/usePatientList';

@@ -13,12 +13,12 @@ import { useNow } from '@/ui/useNow';
 
 import { buildListItems, isSectionItem, type PatientListItem } from './list-items';
 import { NoMatchState } from './NoMatchState';
-import { buildRoster } from './patient-roster';
+import { buildRoster } from '@/features/roster/patient-roster';
 import { PatientRow } from './PatientRow';
-import { searchPatients } from './search-patients';
+import { searchPatients } from '@/features/roster/search-patients';
 import { StruckPatientRow } from './StruckPatientRow';
 import { StudyFilter } from './StudyFilter';
-import { useMrnIndex } from './useMrnIndex';
+import { useMrnIndex } from '@/features/roster/useMrnIndex';
 
 interface PatientListProps {
   entries: PatientListEntry[];

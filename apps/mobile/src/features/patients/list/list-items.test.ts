@@ -2,7 +2,7 @@ import type { PatientListEntry } from '@/sync/local-records';
 
 import { buildPatientListEntry as buildEntry } from '../../../../../../dev/testing/patient-fixtures';
 import { buildListItems, isSectionItem } from './list-items';
-import { buildRoster } from './patient-roster';
+import { buildRoster } from '@/features/roster/patient-roster';
 
 function listLines(entries: PatientListEntry[], showsStruck = true) {
   return buildListItems(buildRoster(entries), showsStruck).map((item) =>

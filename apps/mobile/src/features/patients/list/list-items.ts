@@ -1,6 +1,6 @@
 import type { PatientListEntry } from '@/sync/local-records';
 
-import { SECTIONS, type RosterPatient, type Section } from './patient-roster';
+import { SECTIONS, type RosterPatient, type Section } from '@/features/roster/patient-roster';
 
 export interface SectionItem {
   section: Section;

@@ -1,7 +1,7 @@
 import { getSaeDeadline, isActive } from '@graftline/clinical';
 
 import type { AdverseEvent } from '@/features/adverse-events/adverse-event';
-import { buildRoster } from '@/features/patients/list/patient-roster';
+import { buildRoster } from '@/features/roster/patient-roster';
 import type { PatientListEntry } from '@/sync/local-records';
 
 /** Locates a serious event by what the patient summary holds, so that listing the events reads no chart. */

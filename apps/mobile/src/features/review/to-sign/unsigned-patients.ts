@@ -1,4 +1,4 @@
-import { buildRoster } from '@/features/patients/list/patient-roster';
+import { buildRoster } from '@/features/roster/patient-roster';
 import { MAX_REVIEW_EVENT_COUNT } from '@/features/review/review-event';
 import type { PatientListEntry } from '@/sync/local-records';
 

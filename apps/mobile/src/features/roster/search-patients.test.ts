@@ -1,6 +1,6 @@
 import type { Patient } from '@/sync/local-records';
 
-import { buildPatientListEntry } from '../../../../../../dev/testing/patient-fixtures';
+import { buildPatientListEntry } from '../../../../../dev/testing/patient-fixtures';
 import { buildRoster } from './patient-roster';
 import { searchPatients, type PatientSearch } from './search-patients';
 
