@@ -4,10 +4,15 @@ import axeCore from 'axe-core';
 declare const axe: typeof axeCore;
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
-const PHONES = [
-  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
-  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
-];
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+const STANDARD_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+// A change of theme renders every screen again, so this order has only two. It ends where the tests start.
+const VARIANTS = [
+  { ...SMALL_PHONE, colorScheme: 'light' },
+  { ...SMALL_PHONE, colorScheme: 'dark' },
+  { ...STANDARD_PHONE, colorScheme: 'dark' },
+  { ...STANDARD_PHONE, colorScheme: 'light' },
+] as const;
 const LAYOUT_DELAY_MS = 300;
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
@@ -21,16 +26,12 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 /** Saves the screen at both phone sizes in both themes, and fails the test on a serious axe finding. */
 export async function captureScene(page: Page, sceneName: string): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
-  for (const { viewport, insets } of PHONES) {
+  for (const { viewport, insets, colorScheme } of VARIANTS) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
-    for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      await page.screenshot({
-        path: `${OUTPUT_DIRECTORY}/${sceneName}.${viewport.width}.${colorScheme}.png`,
-      });
-    }
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${sceneName}.${viewport.width}.${colorScheme}.png` });
   }
   expect.soft(await findSeriousViolations(page), `axe findings in ${sceneName}`).toEqual([]);
 }
