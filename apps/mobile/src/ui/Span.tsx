@@ -4,6 +4,8 @@ import { Text } from 'react-native';
 import { fonts, type ColorName } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 
+import { preventDateWrapping } from './no-break-space';
+
 interface SpanProps {
   isBold?: boolean;
   isMono?: boolean;
@@ -24,7 +26,7 @@ export function Span({ isBold, isMono, isStruck, color, children }: SpanProps): 
         color && { color: colors[color] },
       ]}
     >
-      {children}
+      {typeof children === 'string' ? preventDateWrapping(children) : children}
     </Text>
   );
 }

@@ -4,6 +4,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { typography, type ColorName } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 
+import { preventDateWrapping } from './no-break-space';
+
 type TextVariant = keyof typeof typography;
 
 interface TextProps extends NativeTextProps {
@@ -22,6 +24,7 @@ export function Text({
   isStruck,
   isCentered,
   style,
+  children,
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
@@ -38,6 +41,8 @@ export function Text({
         isCentered && { textAlign: 'center' },
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? preventDateWrapping(children) : children}
+    </NativeText>
   );
 }

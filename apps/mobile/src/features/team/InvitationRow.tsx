@@ -33,7 +33,7 @@ export function InvitationRow({ invitation }: { invitation: Schemas['Invitation'
   const expiry = isExpired ? (
     <Span color="error">Expired</Span>
   ) : (
-    `Expires ${formatDate(toCalendarDate(expiresAt))}`
+    <Span>{`Expires ${formatDate(toCalendarDate(expiresAt))}`}</Span>
   );
 
   return (

@@ -1,0 +1,10 @@
+import { NO_BREAK_SPACE, preventDateWrapping } from './no-break-space';
+
+test.each([
+  ['Onset 03 Jan 2027', 'Onset 03_Jan_2027'],
+  ['05 Dec – 27 Dec 2026', '05_Dec – 27_Dec_2026'],
+  ['S-024 · EB · Day −4', 'S-024 · EB · Day_−4'],
+  ['Due 09 Jan 2027, 14:05 UTC−5', 'Due 09_Jan_2027, 14:05_UTC−5'],
+])('"%s" can wrap only outside its dates', (text, expected) => {
+  expect(preventDateWrapping(text).replaceAll(NO_BREAK_SPACE, '_')).toBe(expected);
+});
