@@ -33,6 +33,12 @@ test.each([
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
+test('a server error names the server as the cause', async () => {
+  renderQuery(undefined, new ApiError(500, { code: 'internal_error', message: 'failed', field: null }));
+
+  expect(await screen.findByText(/^The server ran into a problem/)).toBeOnTheScreen();
+});
+
 test('Try again refetches the query', async () => {
   const refetch = renderQuery(undefined, new Error('storage read failed'));
 

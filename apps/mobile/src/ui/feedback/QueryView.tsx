@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ApiError, ConnectionError } from '@/api/api-errors';
+import { describeError } from '@/api/error-messages';
 
 import { EmptyState } from './EmptyState';
 import { NoPermissionState } from './NoPermissionState';
@@ -40,7 +41,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
     <EmptyState
       icon="error"
       title="Could not load this"
-      message="Try again. If it keeps happening, restart the app."
+      message={error instanceof ApiError ? describeError(error) : 'Let this phone sync, then try again.'}
       action={retryAction}
     />
   );
