@@ -7,6 +7,7 @@ import { Column } from './Column';
 import { Icon } from './Icon';
 import { OptionalPressable } from './OptionalPressable';
 import { Text } from './Text';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface HeroCardProps {
   title: string;
@@ -28,11 +29,13 @@ export function HeroCard({
   isStruck,
 }: HeroCardProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
+  const largeVariant = isNarrow ? 'heading' : 'title';
   return (
-    <OptionalPressable onPress={onPress} style={styles.card}>
+    <OptionalPressable onPress={onPress} style={[styles.card, isNarrow && styles.narrow]}>
       {leading}
       <Column isFlexible>
-        <Text variant={isCompact ? 'header' : 'title'} color="onHero" isStruck={isStruck}>
+        <Text variant={isCompact ? 'header' : largeVariant} color="onHero" isStruck={isStruck}>
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -59,4 +62,5 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
       ? `inset 0 3px 0 ${colors.primary}, inset 0 0 0 1px ${colors.border}`
       : `inset -170px -30px 150px -50px ${colors.primaryPressed}`,
   },
+  narrow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

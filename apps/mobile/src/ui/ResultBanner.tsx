@@ -8,6 +8,7 @@ import { fonts, radius, spacing } from '@/ui/theme/tokens';
 
 import { ResultScale } from './ResultScale';
 import { Text } from './Text';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface ResultBannerProps {
   label: string;
@@ -29,36 +30,47 @@ export function ResultBanner({
 }: ResultBannerProps): ReactNode {
   const { fill: backgroundColor, text: color } = useSeverityColors(isStruck ? null : severity);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isNarrow = useIsNarrowWindow();
   useAnnouncement(result);
 
+  const accessibleName = `${isStruck ? 'Struck. ' : ''}${label}: ${result}. ${explanation}`;
+  const resultProps = { maxFontSizeMultiplier: 1.3, isStruck, style: [styles.result, { color }] };
+  const explanationStyle = [styles.explanation, { color }];
+
+  if (isKeyboardVisible) {
+    return (
+      <View
+        accessible
+        role="status"
+        aria-label={accessibleName}
+        style={[styles.compactBanner, { backgroundColor }]}
+      >
+        <Text variant="header" {...resultProps}>
+          {result}
+        </Text>
+        <Text variant="detail" numberOfLines={1} style={explanationStyle}>
+          {explanation}
+        </Text>
+      </View>
+    );
+  }
   return (
     <View
       accessible
       role="status"
-      aria-label={`${isStruck ? 'Struck. ' : ''}${label}: ${result}. ${explanation}`}
-      style={[isKeyboardVisible ? styles.compactBanner : styles.banner, { backgroundColor }]}
+      aria-label={accessibleName}
+      style={[styles.banner, isNarrow && styles.narrowBanner, { backgroundColor }]}
     >
-      {!isKeyboardVisible && (
-        <Text variant="label" style={{ color }}>
-          {label}
-        </Text>
-      )}
-      <Text
-        variant={isKeyboardVisible ? 'header' : 'display'}
-        maxFontSizeMultiplier={1.3}
-        isStruck={isStruck}
-        style={[styles.result, { color }]}
-      >
+      <Text variant={isNarrow ? 'caption' : 'label'} style={{ color }}>
+        {label}
+      </Text>
+      <Text variant={isNarrow ? 'title' : 'display'} {...resultProps}>
         {result}
       </Text>
-      <Text
-        variant="detail"
-        numberOfLines={isKeyboardVisible ? 1 : undefined}
-        style={[styles.explanation, { color }]}
-      >
+      <Text variant={isNarrow ? 'meta' : 'detail'} style={explanationStyle}>
         {explanation}
       </Text>
-      {!isKeyboardVisible && <ResultScale labels={scale} currentIndex={severity} color={color} />}
+      <ResultScale labels={scale} currentIndex={severity} color={color} />
     </View>
   );
 }
@@ -70,6 +82,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     borderRadius: radius.hero,
   },
+  narrowBanner: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
   compactBanner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles } from '@/ui/theme/themed-styles';
 import { sizes, spacing } from '@/ui/theme/tokens';
@@ -8,14 +8,13 @@ import { describeTabPosition } from './describe-tab-position';
 import type { Option } from './option';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface SegmentTabsProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }
-
-const NARROW_WINDOW_WIDTH = 360;
 
 /** Tabs that share the width, and scroll only when enlarged text does not fit. */
 export function SegmentTabs<Value extends string>({
@@ -24,7 +23,7 @@ export function SegmentTabs<Value extends string>({
   onChange,
 }: SegmentTabsProps<Value>): ReactNode {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <ScrollView
       horizontal

@@ -12,6 +12,7 @@ import { SyncMark } from '@/ui/feedback/SyncMark';
 import { ListRow } from '@/ui/ListRow';
 import { SeverityBadge } from '@/ui/SeverityBadge';
 import { Text } from '@/ui/Text';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import type { RecentEdit } from './recent-edits';
 import { findEditHref, findEditResult, getEditHeadline } from './summarize-edit';
@@ -31,6 +32,7 @@ function PatientEditRow({ edit, patientId }: { edit: RecentEdit; patientId: stri
 
 function EditRow({ edit, chart }: { edit: RecentEdit; chart: PatientChart | null }): ReactNode {
   const directory = useSiteDirectory();
+  const isNarrow = useIsNarrowWindow();
   const description = describeAuditEntry(edit, { directory, chart, omitsStruckText: false });
   const { title, subject } = getEditHeadline(edit, description);
   const result = findEditResult(edit);
@@ -45,7 +47,7 @@ function EditRow({ edit, chart }: { edit: RecentEdit; chart: PatientChart | null
 
   return (
     <ListRow
-      leading={<Avatar name={author} />}
+      leading={!isNarrow && <Avatar name={author} />}
       title={title}
       subtitle={byline}
       trailing={result && <SeverityBadge {...result} />}

@@ -7,6 +7,7 @@ import { useIsKeyboardVisible } from '@/ui/keyboard/useIsKeyboardVisible';
 import { Text } from '@/ui/Text';
 import type { IconName } from '@/ui/theme/icons';
 import { spacing } from '@/ui/theme/tokens';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -18,11 +19,12 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactNode {
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isNarrow = useIsNarrowWindow();
   return (
-    <View style={[styles.container, isKeyboardVisible && styles.aboveKeyboard]}>
-      <IconCircle icon={icon} size={96} />
+    <View style={[styles.container, isNarrow && styles.narrow, isKeyboardVisible && styles.aboveKeyboard]}>
+      <IconCircle icon={icon} size={isNarrow ? 56 : 96} />
       <View style={styles.texts}>
-        <Text role="heading" variant="heading" isCentered>
+        <Text role="heading" variant={isNarrow ? 'header' : 'heading'} isCentered>
           {title}
         </Text>
         {message !== undefined && (
@@ -45,6 +47,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xl,
   },
+  narrow: { gap: spacing.md, padding: spacing.md },
   aboveKeyboard: { justifyContent: 'flex-start' },
   texts: { gap: spacing.sm, maxWidth: 290 },
 });

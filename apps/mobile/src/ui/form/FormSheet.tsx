@@ -4,11 +4,13 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/feedback/Notice';
 import { useIsKeyboardVisible } from '@/ui/keyboard/useIsKeyboardVisible';
+import { Row } from '@/ui/Row';
 import { ConfirmationHost } from '@/ui/sheets/ConfirmationHost';
 import { SheetBody } from '@/ui/sheets/SheetBody';
 import { SheetModal } from '@/ui/sheets/SheetModal';
 import { useConfirm } from '@/ui/sheets/useConfirm';
 import { useSheetPresentation } from '@/ui/sheets/useSheetPresentation';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import { DISCARD_CONFIRMATION } from './discard-confirmation';
 import type { FormProps } from './form-props';
@@ -32,6 +34,7 @@ export function FormSheet<Values extends FieldValues, Output>(
   const { isDirty } = useFormState({ control: form.control });
   const presentation = useSheetPresentation();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isNarrow = useIsNarrowWindow();
   const confirm = useConfirm();
   const { status, errorMessage, scope, scrollRefs } = useFormSubmission(props);
 
@@ -47,6 +50,18 @@ export function FormSheet<Values extends FieldValues, Output>(
     if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) presentation.dismiss(onClose);
   }
 
+  const submitButton = (
+    <Button
+      variant={isDestructive ? 'destructive' : 'primary'}
+      label={submitLabel}
+      icon={submitIcon}
+      isFlexible={isNarrow}
+      isLoading={status !== 'editing'}
+      onPress={scope.submitForm}
+    />
+  );
+  const cancelButton = !isKeyboardVisible && <Button variant="tonal" label="Cancel" onPress={requestClose} />;
+
   return (
     <SheetModal
       label={title}
@@ -55,14 +70,17 @@ export function FormSheet<Values extends FieldValues, Output>(
       footer={
         <>
           {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
-          <Button
-            variant={isDestructive ? 'destructive' : 'primary'}
-            label={submitLabel}
-            icon={submitIcon}
-            isLoading={status !== 'editing'}
-            onPress={scope.submitForm}
-          />
-          {!isKeyboardVisible && <Button variant="tonal" label="Cancel" onPress={requestClose} />}
+          {isNarrow ? (
+            <Row gap={10}>
+              {cancelButton}
+              {submitButton}
+            </Row>
+          ) : (
+            <>
+              {submitButton}
+              {cancelButton}
+            </>
+          )}
         </>
       }
     >

@@ -43,7 +43,8 @@ export function Chip({
         isOnSurface && styles.nested,
         isSelected && styles.selected,
         isFlexible && styles.flexible,
-        isDisabled && styles.disabled,
+        // A locked choice still has to be read.
+        isDisabled && !isSelected && styles.disabled,
       ]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}

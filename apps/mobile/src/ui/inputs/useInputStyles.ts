@@ -19,7 +19,8 @@ export const useInputStyles = createThemedStyles(({ colors }) => ({
   invalidBox: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
   readOnlyBox: { borderColor: colors.border, backgroundColor: colors.surfaceNested },
   text: { flex: 1, fontFamily: fonts.regular, fontSize: 16, color: colors.text },
-  monoText: { fontFamily: fonts.mono, fontSize: 18 },
+  // The taller line would grow the box at the first keystroke, so it has less padding.
+  monoText: { fontFamily: fonts.mono, fontSize: 18, paddingVertical: spacing.sm },
   placeholderText: { color: colors.textSecondary },
   input: {
     alignSelf: 'stretch',

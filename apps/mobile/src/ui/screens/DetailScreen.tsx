@@ -34,7 +34,7 @@ export function DetailScreen({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="meta" numberOfLines={2}>
+            <Text variant="meta" numberOfLines={3}>
               {subtitle}
             </Text>
           )}
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: 56,
     paddingHorizontal: spacing.sm,
-    paddingTop: spacing.xs,
+    paddingVertical: spacing.xs,
   },
   titles: { flex: 1, paddingHorizontal: spacing.xs },
 });

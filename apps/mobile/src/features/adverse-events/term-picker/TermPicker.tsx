@@ -59,7 +59,7 @@ export function TermPicker({ patient, onSelect, onCancel }: TermPickerProps): Re
         <ScreenSection>
           <SearchField
             label="Search terms"
-            placeholder="Term, synonym or abbreviation"
+            placeholder="Term or abbreviation"
             value={query}
             onChange={setQuery}
           />

@@ -9,6 +9,7 @@ import { Row } from '@/ui/Row';
 import { Span } from '@/ui/Span';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme/tokens';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import { formatDefinedGrades } from './term-list-items';
 
@@ -16,6 +17,7 @@ const SYNONYM_PREFIXES = { equivalent: 'Also called', related: 'Suggested for' }
 
 export function TermRow({ match, onPress }: { match: CtcaeMatch; onPress: () => void }): ReactNode {
   const { term, termSegments, synonym } = match;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card onPress={onPress} style={{ paddingVertical: spacing.md }}>
       <Row>
@@ -25,7 +27,7 @@ export function TermRow({ match, onPress }: { match: CtcaeMatch; onPress: () => 
             {synonym && (
               <>
                 {SYNONYM_PREFIXES[synonym.kind]} {highlightMatches(synonym.segments)}
-                {' · '}
+                {isNarrow ? '\n' : ' · '}
               </>
             )}
             {preventWrapping(formatDefinedGrades(term))}

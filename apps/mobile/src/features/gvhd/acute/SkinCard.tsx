@@ -28,7 +28,7 @@ export function SkinCard({ control, input, criteria, onEstimate }: SkinCardProps
         control={control}
         name="skinBsaPct"
         label="Rash area"
-        unit="% body surface with rash"
+        unit="rash, % body surface"
         nextField="bilirubinMgDl"
         isLabelHidden
       />

@@ -9,6 +9,7 @@ import type { Patient } from '@/sync/local-records';
 import { HeroCard } from '@/ui/HeroCard';
 import { preventWrapping } from '@/ui/no-break-space';
 import { Text } from '@/ui/Text';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 import { useNow } from '@/ui/useNow';
 
 // A longer label would wrap in the large type, and the card does not scroll away.
@@ -17,6 +18,8 @@ const LARGE_LABEL_MAX_LENGTH = 14;
 export function PatientHero({ patient }: { patient: Patient }): ReactNode {
   const study = useStudy(patient);
   const today = toCalendarDate(useNow());
+  const isNarrow = useIsNarrowWindow();
+  const separator = isNarrow ? '\n' : ' · ';
   const { transplantDate } = patient;
   const label = formatPatientLabel(patient);
   const transplant =
@@ -25,7 +28,7 @@ export function PatientHero({ patient }: { patient: Patient }): ReactNode {
   return (
     <HeroCard
       title={label}
-      subtitle={study ? `${formatStudyLabel(study)} · ${preventWrapping(transplant)}` : transplant}
+      subtitle={study ? `${formatStudyLabel(study)}${separator}${preventWrapping(transplant)}` : transplant}
       isCompact={label.length > LARGE_LABEL_MAX_LENGTH}
       isStruck={!isActive(patient)}
       trailing={
@@ -34,7 +37,7 @@ export function PatientHero({ patient }: { patient: Patient }): ReactNode {
             <Text variant="label" color="onHeroSecondary">
               Day
             </Text>
-            <Text variant="numberLarge" color="onHero" style={styles.dayNumber}>
+            <Text variant="numberLarge" color="onHero" style={!isNarrow && styles.largeDayNumber}>
               {formatSignedDay(getTransplantDay(transplantDate, today))}
             </Text>
           </View>
@@ -46,5 +49,5 @@ export function PatientHero({ patient }: { patient: Patient }): ReactNode {
 
 const styles = StyleSheet.create({
   day: { alignItems: 'flex-end' },
-  dayNumber: { fontSize: 28, lineHeight: 34 },
+  largeDayNumber: { fontSize: 28, lineHeight: 34 },
 });
