@@ -2,6 +2,7 @@ import {
   ATTRIBUTION_LABELS,
   findInconsistencies,
   formatDate,
+  formatDateRange,
   formatGrade,
   formatSaeCountdown,
   getSaeDeadline,
@@ -9,6 +10,7 @@ import {
 } from '@graftline/clinical';
 import { type ReactNode } from 'react';
 
+import { useStrikeDescription } from '@/features/records/strike/useStrikeDescription';
 import { getWorstSyncState } from '@/features/records/worst-sync-state';
 import { type Toxicity } from '@/sync/local-records';
 import { Badge } from '@/ui/Badge';
@@ -29,6 +31,7 @@ interface Flag {
 
 export function AdverseEventRow({ event, now }: { event: AdverseEvent; now: Date }): ReactNode {
   const { toxicity, displayTerm, latestGrade, displayGrade } = event;
+  const describeStrike = useStrikeDescription();
   const syncState = getWorstSyncState([toxicity, ...event.scores, ...event.comments]);
   const isStruck = !isActive(toxicity);
   const flags = isStruck ? [] : listFlags(event, now);
@@ -46,7 +49,7 @@ export function AdverseEventRow({ event, now }: { event: AdverseEvent; now: Date
             ))}
           </Row>
           <Text variant="meta" numberOfLines={2}>
-            {describeToxicity(toxicity)}
+            {isStruck ? describeStrike(toxicity) : describeToxicity(toxicity)}
           </Text>
           <SyncMark state={syncState} />
         </Column>
@@ -56,12 +59,10 @@ export function AdverseEventRow({ event, now }: { event: AdverseEvent; now: Date
   );
 }
 
-function describeToxicity(toxicity: Toxicity): string {
-  if (!isActive(toxicity)) return `Struck: ${toxicity.struckReason}`;
-  const onset = formatDate(toxicity.onsetDate);
+function describeToxicity({ attribution, onsetDate, resolvedDate }: Toxicity): string {
   const dates =
-    toxicity.resolvedDate === null ? `Onset ${onset}` : `${onset} to ${formatDate(toxicity.resolvedDate)}`;
-  return `${ATTRIBUTION_LABELS[toxicity.attribution]} · ${dates}`;
+    resolvedDate === null ? `Onset ${formatDate(onsetDate)}` : formatDateRange(onsetDate, resolvedDate);
+  return `${ATTRIBUTION_LABELS[attribution]} · ${dates}`;
 }
 
 function listFlags({ toxicity, scores }: AdverseEvent, now: Date): Flag[] {

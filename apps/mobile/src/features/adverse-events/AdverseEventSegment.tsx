@@ -5,10 +5,11 @@ import { ShowStruckSwitch } from '@/features/records/strike/ShowStruckSwitch';
 import { useCanEdit } from '@/features/records/useCanEdit';
 import { type PatientChart } from '@/sync/local-records';
 import { useSyncEngine } from '@/sync/useSyncEngine';
-import { Button } from '@/ui/Button';
+import { Button, type ButtonAction } from '@/ui/Button';
 import { EmptyState } from '@/ui/feedback/EmptyState';
 import { Notice } from '@/ui/feedback/Notice';
 import { ScreenList } from '@/ui/screens/ScreenList';
+import { ScreenScroll } from '@/ui/screens/ScreenScroll';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { useNow } from '@/ui/useNow';
 
@@ -16,14 +17,6 @@ import { AdverseEventRow } from './AdverseEventRow';
 import { buildEventListItems, type EventListItem, type EventSection } from './event-list-items';
 import { useAdverseEvents } from './useAdverseEvents';
 import { useSaeAlertWarning } from './useSaeAlertWarning';
-
-const NO_EVENTS_STATE = (
-  <EmptyState
-    icon="adverseEvent"
-    title="No adverse events"
-    message="Each event recorded for this patient appears here with its latest CTCAE grade."
-  />
-);
 
 export function AdverseEventSegment({ chart }: { chart: PatientChart }): ReactNode {
   const engine = useSyncEngine();
@@ -33,9 +26,27 @@ export function AdverseEventSegment({ chart }: { chart: PatientChart }): ReactNo
   const now = useNow();
   const [showsStruck, setShowsStruck] = useState(false);
 
-  const openForm = (): void => router.navigate(`/forms/adverse-event?patientId=${chart.patient.id}`);
+  const addAction: ButtonAction = {
+    label: 'Add AE',
+    icon: 'add',
+    onPress: () => router.navigate(`/forms/adverse-event?patientId=${chart.patient.id}`),
+  };
+
+  if (events.length === 0) {
+    return (
+      <ScreenScroll onRefresh={() => engine.syncNow()}>
+        <EmptyState
+          icon="adverseEvent"
+          title="No adverse events"
+          message="Each event appears here with its latest CTCAE grade."
+          action={canEdit ? addAction : undefined}
+        />
+      </ScreenScroll>
+    );
+  }
+
   const sectionActions: Record<EventSection, ReactNode> = {
-    Open: canEdit && <Button label="Add AE" icon="add" variant="tonal" isCompact onPress={openForm} />,
+    Open: canEdit && <Button {...addAction} variant="tonal" isCompact />,
     Resolved: null,
     Struck: <ShowStruckSwitch isOn={showsStruck} onChange={setShowsStruck} />,
   };
@@ -54,7 +65,6 @@ export function AdverseEventSegment({ chart }: { chart: PatientChart }): ReactNo
       ListHeaderComponent={
         alertWarning === null ? null : <Notice tone="error" icon="warning" message={alertWarning} />
       }
-      ListFooterComponent={events.length === 0 ? NO_EVENTS_STATE : null}
       onRefresh={() => engine.syncNow()}
     />
   );

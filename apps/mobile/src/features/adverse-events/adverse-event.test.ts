@@ -33,7 +33,7 @@ describe('a struck toxicity', () => {
 test('an event that improved names its worst grade', () => {
   const scores = [buildScoreEntry(4, '2026-12-13'), buildScoreEntry(1, '2026-12-17')];
 
-  expect(describeEarlierWorstGrade(scores)).toBe('Worst: grade 4');
+  expect(describeEarlierWorstGrade(scores)).toBe('Worst: Grade 4');
 });
 
 test('an event at its worst grade does not repeat it', () => {

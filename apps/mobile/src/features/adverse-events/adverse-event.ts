@@ -59,10 +59,10 @@ function getGradeAtStrike(toxicity: Toxicity, scores: ScoreEntry[]): number | nu
   return sortLatestFirst(listScoresAtStrike(toxicity, scores), (score) => score.assessedOn)[0]?.grade ?? null;
 }
 
-/** `Worst: grade 4`, or null when the latest grade is also the worst. */
+/** `Worst: Grade 4`, or null when the latest grade is also the worst. */
 export function describeEarlierWorstGrade(scores: ScoreEntry[]): string | null {
   const worstGrade = getWorstGrade(scores);
-  return worstGrade === getLatestGrade(scores) ? null : `Worst: grade ${worstGrade}`;
+  return worstGrade === getLatestGrade(scores) ? null : `Worst: ${formatGrade(worstGrade)}`;
 }
 
 /** `Grade 2 · Onset 13 Dec 2026` */

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { type ReactNode } from 'react';
 
 import { getRecordHref } from '@/features/records/record-routes';
+import { useStrikeDescription } from '@/features/records/strike/useStrikeDescription';
 import { getWorstSyncState } from '@/features/records/worst-sync-state';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
@@ -27,9 +28,13 @@ interface CourseCardProps {
 
 export function CourseCard({ course, canEdit, onStop }: CourseCardProps): ReactNode {
   const { courseId, state, displayEntry } = course;
+  const describeStrike = useStrikeDescription();
   const periods = listCardPeriods(course);
   const syncState = getWorstSyncState(course.periods.map(({ entry }) => entry));
-  const footnote = buildFootnote(course, course.periods.length - periods.length);
+  const footnote =
+    state === 'struck'
+      ? describeStrike(getLatestEntry(course))
+      : buildFootnote(course, course.periods.length - periods.length);
   const href = getRecordHref({
     table: 'drugCourses',
     patientId: displayEntry.patientId,
@@ -56,7 +61,6 @@ export function CourseCard({ course, canEdit, onStop }: CourseCardProps): ReactN
 }
 
 function buildFootnote(course: LocalCourse, hiddenEntryCount: number): string {
-  if (course.state === 'struck') return `Struck: ${getLatestEntry(course).struckReason}`;
   return [
     describeStop(course),
     hiddenEntryCount > 0 && formatCount(hiddenEntryCount, 'more entry', 'more entries'),

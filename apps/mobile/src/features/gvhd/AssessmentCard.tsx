@@ -5,13 +5,13 @@ import { useStrikeDescription } from '@/features/records/strike/useStrikeDescrip
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
-import { describeSyncState, SyncMark } from '@/ui/feedback/SyncMark';
+import { SyncMark } from '@/ui/feedback/SyncMark';
 import { Row } from '@/ui/Row';
 import { SeverityBadge } from '@/ui/SeverityBadge';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme/tokens';
 
-import { type AssessmentView, describeResult } from './assessment-view';
+import { type AssessmentView } from './assessment-view';
 import { openAssessment } from './open-assessment';
 
 interface AssessmentCardProps {
@@ -25,16 +25,9 @@ export function AssessmentCard({ view, transplantDate }: AssessmentCardProps): R
   const isStruck = !isActive(record);
   const dateText = formatDateWithTransplantDay(record.date, transplantDate);
   const subtitle = isStruck ? describeStrike(record) : description;
-  const accessibleName = [dateText, subtitle, describeSyncState(record.syncState), describeResult(view)]
-    .filter(Boolean)
-    .join(', ');
 
   return (
-    <Card
-      severity={isStruck ? null : banner.severity}
-      aria-label={accessibleName}
-      onPress={() => openAssessment(view)}
-    >
+    <Card severity={isStruck ? null : banner.severity} onPress={() => openAssessment(view)}>
       <Row>
         <Column gap={2} isFlexible>
           <Text variant="row" isStruck={isStruck}>

@@ -38,11 +38,12 @@ export function AssessmentDetail<Assessment extends AssessmentView['record']>({
   if (record === undefined) return <MissingRecordScreen title={title} />;
 
   const { table, banner, isPartial, organs } = buildView(record);
+  const isStruck = !isActive(record);
   const target = { table, record, title: `${title}: ${banner.result}`, date: record.date };
 
   return (
     <RecordDetailScreen title={title} chart={chart} target={target}>
-      <ResultBanner {...banner} isStruck={!isActive(record)} />
+      <ResultBanner {...banner} isStruck={isStruck} />
       <ListGroup>
         <ListRow
           icon="calendar"
@@ -59,7 +60,7 @@ export function AssessmentDetail<Assessment extends AssessmentView['record']>({
       <SectionHeader title={organsHeading} />
       <ListGroup>
         {organs.map((organ) => (
-          <OrganRow key={organ.label} organ={organ} />
+          <OrganRow key={organ.label} organ={organ} isStruck={isStruck} />
         ))}
       </ListGroup>
     </RecordDetailScreen>

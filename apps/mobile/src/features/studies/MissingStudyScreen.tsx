@@ -12,7 +12,7 @@ export function MissingStudyScreen({ title }: { title: string }): ReactNode {
       {hasCompletedFirstSync || isOffline ? (
         <EmptyState
           icon="study"
-          title="Not on this phone"
+          title="Study not on this phone"
           message="Your site’s studies arrive when this phone syncs."
         />
       ) : (

@@ -45,7 +45,7 @@ export function StudyForm({ study }: { study?: Study }): ReactNode {
 
   return (
     <FormScreen
-      title={study ? 'Edit study' : 'Add study'}
+      title={study ? 'Edit study' : 'New study'}
       form={form}
       submitLabel="Save study"
       successMessage="Study saved"

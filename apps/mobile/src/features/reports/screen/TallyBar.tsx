@@ -53,7 +53,11 @@ export function TallyBar({ label, segments, enrolledCount, hasLegend, isTotal }:
         {segments.map((segment) => (
           <View
             key={segment.label}
-            style={[getFill(segment), { width: `${(100 * segment.patientCount) / enrolledCount}%` }]}
+            style={[
+              styles.segment,
+              getFill(segment),
+              { width: `${(100 * segment.patientCount) / enrolledCount}%` },
+            ]}
           />
         ))}
       </View>
@@ -76,12 +80,15 @@ const useStyles = createThemedStyles(({ severity }) => ({
   label: { flex: 1 },
   percentage: { minWidth: 38, textAlign: 'right' },
   track: {
+    gap: 2,
     flexDirection: 'row',
     height: 6,
     borderRadius: radius.round,
     overflow: 'hidden',
     backgroundColor: severity.unknown.fill,
   },
+  // Shrinks to make room for the track's gaps, which separate grades of a similar color.
+  segment: { flexShrink: 1 },
   totalTrack: { height: 10 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   swatch: { width: 8, height: 8, borderRadius: radius.round },

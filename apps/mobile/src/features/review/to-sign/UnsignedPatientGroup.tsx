@@ -9,13 +9,14 @@ import { listEventsToSign, type ReviewEvent } from '@/features/review/review-eve
 import type { PatientListEntry } from '@/sync/local-records';
 import { usePatientChart } from '@/sync/usePatientChart';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
+import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Column';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
+import { Row } from '@/ui/Row';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { SeverityBadge } from '@/ui/SeverityBadge';
-import { Text } from '@/ui/Text';
 
 export function UnsignedPatientGroup({
   entry: { patient, summary },
@@ -61,7 +62,7 @@ function UnsignedEventRow({ event }: { event: ReviewEvent }): ReactNode {
     toxicity.serious && 'Serious',
     event.signatureState === 'changed' && 'Changed since signing',
     event.shownSequence === null && 'Has unsent changes',
-  ].filter(Boolean);
+  ].filter((flag) => flag !== false);
 
   return (
     <ListRow
@@ -71,9 +72,11 @@ function UnsignedEventRow({ event }: { event: ReviewEvent }): ReactNode {
       onPress={() => openAdverseEvent(toxicity)}
     >
       {flags.length > 0 && (
-        <Text variant="meta" color="info">
-          {flags.join(' · ')}
-        </Text>
+        <Row gap={6} isWrapping>
+          {flags.map((flag) => (
+            <Badge key={flag} label={flag} tone="info" />
+          ))}
+        </Row>
       )}
     </ListRow>
   );

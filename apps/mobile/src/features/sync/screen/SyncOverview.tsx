@@ -15,7 +15,7 @@ import { Column } from '@/ui/Column';
 import { Notice } from '@/ui/feedback/Notice';
 import { ProgressBar } from '@/ui/feedback/ProgressBar';
 import { HeroCard } from '@/ui/HeroCard';
-import { Icon } from '@/ui/Icon';
+import { IconCircle } from '@/ui/IconCircle';
 import { Text } from '@/ui/Text';
 import type { IconName } from '@/ui/theme/icons';
 import { spacing } from '@/ui/theme/tokens';
@@ -31,7 +31,7 @@ export function SyncOverview(): ReactNode {
     <Column gap={spacing.md}>
       <HeroCard
         isCompact
-        leading={<Icon name={getStatusIcon(status)} size={32} color="onHero" />}
+        leading={<IconCircle icon={getStatusIcon(status)} size={52} />}
         title={describeSyncStatus(status)}
         subtitle={lastSyncedAt === null ? 'Not synced yet' : `Last sync ${formatDateTime(lastSyncedAt)}`}
       />
