@@ -1,21 +1,22 @@
 import { getPastDate } from '../dev/seed/chart-builder';
+import { tapButton } from './account-steps';
 import { expect } from './support/fixtures';
 import { getPatientRow, submitPatientForm } from './support/patient-actions';
 import { pullRecords } from './support/site-records';
-import { expectSyncStatus, openTab, pressButton, reconnectPhone, test } from './support/sync-fixtures';
+import { expectSyncStatus, openTab, reconnectPhone, test } from './support/sync-fixtures';
 
 test.describe('a subject ID that two offline phones enrolled', () => {
   test('ends as one patient after the entries are moved', async ({
     duplicatePhone: phone,
     colleaguePhone,
   }) => {
-    await pressButton(phone, 'Move to another patient');
-    await pressButton(phone, 'Move 2 entries');
+    await tapButton(phone, 'Move to another patient');
+    await tapButton(phone, 'Move 2 entries');
 
     await expectSyncStatus(phone, 'Up to date');
     for (const page of [phone, colleaguePhone]) {
       await openTab(page, 'Patients');
-      await pressButton(page, 'Back');
+      await tapButton(page, 'Back');
       await expect(getPatientRow(page, 'S-002')).toHaveText([/1 open AE/]);
     }
   });
@@ -24,22 +25,22 @@ test.describe('a subject ID that two offline phones enrolled', () => {
     duplicatePhone: phone,
     colleaguePhone,
   }) => {
-    await pressButton(phone, 'Correct');
+    await tapButton(phone, 'Correct');
     await submitPatientForm(phone, { 'Subject ID': 'S-003' });
 
     await expectSyncStatus(phone, 'Up to date');
     await openTab(colleaguePhone, 'Patients');
-    await pressButton(colleaguePhone, 'Back');
+    await tapButton(colleaguePhone, 'Back');
     await expect(getPatientRow(colleaguePhone, 'S-003')).toContainText('1 open AE');
   });
 
   test('is discarded after a confirmation that lists its entries', async ({ duplicatePhone: phone }) => {
-    await pressButton(phone, 'Discard');
+    await tapButton(phone, 'Discard');
     await expect(phone.getByRole('dialog')).toContainText(
       /Patient enrolled.*Adverse event added.*Score added/,
     );
 
-    await pressButton(phone, 'Discard 3 changes');
+    await tapButton(phone, 'Discard 3 changes');
 
     await expectSyncStatus(phone, 'Up to date');
   });
@@ -51,7 +52,7 @@ test('a conflict stays listed until it is dismissed', async ({ conflictPhone: ph
     'Possible → Definite',
   );
 
-  await pressButton(phone, 'Dismiss');
+  await tapButton(phone, 'Dismiss');
 
   await expectSyncStatus(phone, 'Up to date');
 });
@@ -63,10 +64,10 @@ test('a grade that a wrong clock dated in the future syncs once corrected', asyn
   await expect(phone.getByRole('alert').filter({ hasText: 'clock is 3 days ahead' })).toBeVisible();
   await phone.clock.setSystemTime(Date.now());
 
-  await pressButton(phone, 'Correct');
-  await pressButton(phone, /^Date:/);
-  await pressButton(phone, 'Today');
-  await pressButton(phone, 'Save and resend');
+  await tapButton(phone, 'Correct');
+  await tapButton(phone, /^Date:/);
+  await tapButton(phone, 'Today');
+  await tapButton(phone, 'Save and resend');
 
   await expectSyncStatus(phone, 'Up to date');
   expect((await pullRecords(coordinator)).scoreEntries.at(-1)).toMatchObject({
@@ -95,10 +96,10 @@ test('the study report waits until a rejected change has been dealt with', async
   await phone.goto(`/settings/studies/${site.study.id}/report`);
   await expect(phone.getByRole('heading', { name: '1 change was not accepted' })).toBeVisible();
 
-  await pressButton(phone, 'Review');
-  await pressButton(phone, 'Move to another patient');
-  await pressButton(phone, 'Move 2 entries');
-  await pressButton(phone, 'Back');
+  await tapButton(phone, 'Review');
+  await tapButton(phone, 'Move to another patient');
+  await tapButton(phone, 'Move 2 entries');
+  await tapButton(phone, 'Back');
 
   await expect(phone.getByText('2 of 2')).toBeVisible();
 });

@@ -59,6 +59,7 @@ test('list and detail', async ({ openPhone, sampleSite }) => {
   await captureScene(phone, 'ae-list');
   await tapButton(phone, /^Headache/);
   await captureScene(phone, 'ae-detail-struck');
+  await captureSheet(phone, 'Enter again', 'ae-enter-again');
   await tapButton(phone, 'Back');
   await tapButton(phone, /^Nausea/);
   await captureSheet(phone, 'Reopen', 'ae-reopen');

@@ -1,4 +1,5 @@
 import { ChartBuilder, getPastDate } from '../../dev/seed/chart-builder';
+import { tapButton } from '../account-steps';
 import { captureScene } from '../support/capture-scene';
 import { expect, test } from '../support/fixtures';
 
@@ -87,6 +88,8 @@ test('a taper with a long name, a change of unit, a struck dose and a planned on
 
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Change dose' }).click();
+  await tapButton(page, /^From/);
+  await tapButton(page, 'Today');
   await page.getByLabel('Dose', { exact: true }).fill('50');
   await captureScene(page, 'drugs-change-before-planned');
   await page.getByRole('button', { name: 'Save dose' }).click();

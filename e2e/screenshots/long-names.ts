@@ -47,7 +47,7 @@ test('long study, subject, member and term names', async ({ site, openPhone }) =
   await tapButton(page, /^Studies/);
   await tapButton(page, new RegExp(LONG_STUDY_NAME));
   await captureScene(page, 'long-study');
-  await tapButton(page, /report/i);
-  await getVisibleText(page, LONG_TERM).waitFor();
+  await tapButton(page, /^Study report/);
+  await page.getByRole('group', { name: LONG_TERM }).waitFor();
   await captureScene(page, 'long-report');
 });

@@ -18,6 +18,10 @@ test('home, profile and about', async ({ openPhone, site }) => {
   await tapButton(page, /^Site Administrator/);
   await captureScene(page, 'settings-profile');
 
+  await tapButton(page, 'Change name');
+  await captureScene(page, 'settings-name');
+  await tapSheetButton(page, 'Cancel');
+
   await tapButton(page, 'Change password');
   await captureScene(page, 'settings-password');
 });

@@ -1,13 +1,7 @@
+import { tapButton } from '../account-steps';
 import { captureScene } from '../support/capture-scene';
 import { expect } from '../support/fixtures';
-import {
-  expectSyncStatus,
-  openPatient,
-  openTab,
-  pressButton,
-  recordFatigue,
-  test,
-} from '../support/sync-fixtures';
+import { expectSyncStatus, openPatient, openTab, recordFatigue, test } from '../support/sync-fixtures';
 
 test('up to date, then offline', async ({ syncedPhone: phone }) => {
   await captureScene(phone, 'sync-up-to-date');
@@ -19,18 +13,22 @@ test('up to date, then offline', async ({ syncedPhone: phone }) => {
   await captureScene(phone, 'sync-offline');
 });
 
-test('a subject ID enrolled twice', async ({ duplicatePhone: phone }) => {
+test('a subject ID enrolled twice', async ({ duplicatePhone: phone, site }) => {
   await captureScene(phone, 'sync-rejected');
-  await pressButton(phone, 'Move to another patient');
+  await tapButton(phone, 'Move to another patient');
   await captureScene(phone, 'sync-move');
-  await pressButton(phone, 'Cancel');
-  await pressButton(phone, 'Discard');
+  await tapButton(phone, 'Cancel');
+  await tapButton(phone, 'Discard');
   await captureScene(phone, 'sync-discard');
-  await pressButton(phone, 'Cancel');
+  await tapButton(phone, 'Cancel');
   await openTab(phone, 'Patients');
-  await pressButton(phone, 'Back');
+  await tapButton(phone, 'Back');
   await expect(phone.getByText('1 change was not accepted')).toBeVisible();
   await captureScene(phone, 'sync-rejected-notice');
+
+  await phone.goto(`/settings/studies/${site.study.id}/report`);
+  await expect(phone.getByRole('heading', { name: '1 change was not accepted' })).toBeVisible();
+  await captureScene(phone, 'report-rejected');
 });
 
 test('a conflict', async ({ conflictPhone: phone }) => {
@@ -39,7 +37,7 @@ test('a conflict', async ({ conflictPhone: phone }) => {
 
 test('a wrong clock', async ({ futureDatePhone: phone }) => {
   await captureScene(phone, 'sync-wrong-clock');
-  await pressButton(phone, 'Correct');
+  await tapButton(phone, 'Correct');
   await captureScene(phone, 'sync-correct-date');
 });
 

@@ -28,6 +28,10 @@ test('team', async ({ openPhone, site }) => {
   await captureScene(page, 'team-deactivate');
   await tapSheetButton(page, 'Cancel');
 
+  await tapButton(page, /^clinical/);
+  await captureScene(page, 'team-invitation-menu');
+  await tapSheetButton(page, 'Close');
+
   await tapButton(page, 'Invite a colleague');
   await captureScene(page, 'team-invitation');
 });

@@ -62,6 +62,8 @@ test('stored records that cannot be parsed', async ({ sampleSite, openPhone }) =
 test('a crash while rendering an invalid date', async ({ sampleSite, openPhone }) => {
   const page = await openPhone(sampleSite.members.coordinator, { path: '/settings' });
   await corruptStoredPatients(page, /\d{4}-\d\d-\d\d(?=")/g);
+  // The preview reports a crash as an uncaught error, which would fail the test.
+  await page.addInitScript(() => window.addEventListener('error', (event) => event.preventDefault()));
 
   await page.goto(`/patients/${sampleSite.getPatientId('S-014')}/timeline`);
   await getVisibleText(page, 'Something went wrong').waitFor();

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { ChartBuilder, getPastDate } from '../../dev/seed/chart-builder';
 import type { TestMember } from '../../dev/seed/test-site';
+import { tapButton } from '../account-steps';
 import { createDatabaseBackup } from './database-backup';
 import { test as baseTest, expect } from './fixtures';
 import { getPatientRow, submitPatientForm } from './patient-actions';
@@ -26,10 +27,6 @@ interface SyncFixtures {
   restoredPhone: Page;
 }
 
-export function pressButton(phone: Page, name: string | RegExp): Promise<void> {
-  return phone.getByRole('button', { name, exact: true }).click();
-}
-
 export async function expectSyncStatus(phone: Page, status: string): Promise<void> {
   await expect(phone.getByText(status, { exact: true }).filter({ visible: true })).toBeVisible();
 }
@@ -45,25 +42,25 @@ export async function openPatient(phone: Page): Promise<void> {
 
 /** Starts on Patient Detail. */
 export async function recordFatigue(phone: Page): Promise<void> {
-  await pressButton(phone, 'Add AE');
-  await pressButton(phone, 'Fatigue');
+  await tapButton(phone, 'Add AE');
+  await tapButton(phone, 'Fatigue');
   await phone.getByRole('radio', { name: /^Grade 2/ }).click();
   await phone.getByRole('radio', { name: 'Unlikely' }).click();
-  await pressButton(phone, 'Save adverse event');
+  await tapButton(phone, 'Save adverse event');
   await expect(phone.getByRole('button', { name: /^Fatigue .*Grade 2/ })).toBeVisible();
 }
 
 export async function reconnectPhone(phone: Page, expectedStatus: string): Promise<void> {
   await openTab(phone, 'Settings');
   await phone.context().setOffline(false);
-  await pressButton(phone, 'Sync now');
+  await tapButton(phone, 'Sync now');
   await expectSyncStatus(phone, expectedStatus);
 }
 
 async function enrollOffline(phone: Page): Promise<void> {
   await phone.context().setOffline(true);
   await openTab(phone, 'Patients');
-  await pressButton(phone, /^Add/);
+  await tapButton(phone, /^Add/);
   await submitPatientForm(phone, { 'Subject ID': 'S-002', Initials: 'MK' });
   await expect(phone.getByText('No adverse events')).toBeVisible();
 }
@@ -71,10 +68,10 @@ async function enrollOffline(phone: Page): Promise<void> {
 async function changeAttributionOffline(phone: Page, attribution: string): Promise<void> {
   await phone.context().setOffline(true);
   await openPatient(phone);
-  await pressButton(phone, /^Nausea .*Grade/);
-  await pressButton(phone, 'Edit');
+  await tapButton(phone, /^Nausea .*Grade/);
+  await tapButton(phone, 'Edit');
   await phone.getByRole('radio', { name: attribution }).click();
-  await pressButton(phone, 'Save changes');
+  await tapButton(phone, 'Save changes');
 }
 
 export const test = baseTest.extend<SyncFixtures, { hasOwnServer: boolean }>({
@@ -118,11 +115,11 @@ export const test = baseTest.extend<SyncFixtures, { hasOwnServer: boolean }>({
   futureDatePhone: async ({ syncedPhone: phone }, provide) => {
     await phone.clock.setSystemTime(Date.now() + THREE_DAYS_MS);
     await openPatient(phone);
-    await pressButton(phone, /^Nausea .*Grade/);
-    await pressButton(phone, 'New grade');
+    await tapButton(phone, /^Nausea .*Grade/);
+    await tapButton(phone, 'New grade');
     await phone.getByRole('radio', { name: /^Grade 3/ }).click();
-    await pressButton(phone, 'Save grade');
-    await pressButton(phone, 'Review');
+    await tapButton(phone, 'Save grade');
+    await tapButton(phone, 'Review');
     await expectSyncStatus(phone, '1 not accepted');
     await provide(phone);
   },
