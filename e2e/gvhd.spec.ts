@@ -24,6 +24,12 @@ const test = baseTest.extend<GvhdFixtures>({
     }),
 });
 
+async function openReplacement(page: Page) {
+  await page.getByRole('switch', { name: 'Show struck' }).click();
+  await tapButton(page, /Struck by/);
+  await tapButton(page, 'Replace');
+}
+
 function getBanner(page: Page) {
   return page.getByRole('status', { name: /Overall|Global severity/ });
 }
@@ -126,6 +132,39 @@ test('striking the latest assessment makes the previous one current', async ({ c
   await expect(page.getByRole('heading', { name: /^Current/ })).toHaveText(
     'Current: Grade I Maximum: Grade I',
   );
+});
+
+test('the replacement of a struck acute assessment has its date', async ({ chart, openSegment }) => {
+  chart.strikeRecord(
+    'acuteAssessments',
+    chart.addAcuteAssessment(getPastDate(7), { bilirubinMgDl: 16 }),
+    'Wrong value',
+  );
+  const page = await openSegment('Acute GVHD');
+
+  await openReplacement(page);
+  await page.getByLabel('Total bilirubin').fill('1.6');
+  await tapButton(page, 'Save assessment');
+  await tapButton(page, 'Save as partial');
+  await tapButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: /Bilirubin 1\.6/ })).toContainText('Day +93');
+});
+
+test('the replacement of a struck chronic assessment has its date', async ({ chart, openSegment }) => {
+  chart.strikeRecord(
+    'chronicAssessments',
+    chart.addChronicAssessment(getPastDate(7), { skin: 3 }),
+    'Wrong value',
+  );
+  const page = await openSegment('Chronic GVHD');
+
+  await openReplacement(page);
+  await tapButton(page, 'Rest are 0');
+  await tapButton(page, 'Save assessment');
+  await tapButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: /^Visit on .* Day \+93\./ })).toBeVisible();
 });
 
 test('a grid of 100 visits opens on the latest and scrolls back to the first', async ({

@@ -13,7 +13,7 @@ export function AcuteSegment({ chart }: { chart: PatientChart }): ReactNode {
       assessments={chart.acuteAssessments}
       summary={summarizeAcuteGvhd(chart.acuteAssessments)}
       buildView={buildAcuteView}
-      formPath="/forms/acute-assessment"
+      table="acuteAssessments"
       emptyTitle="No acute GVHD assessments"
       emptyMessage="Stage the skin, liver and GI tract to follow the overall grade over time."
     />

@@ -1,5 +1,4 @@
 import { type AssessmentSummary, isActive, sortLatestFirst } from '@graftline/clinical';
-import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { ShowStruckSwitch } from '@/features/records/strike/ShowStruckSwitch';
@@ -17,13 +16,14 @@ import { spacing } from '@/ui/theme/tokens';
 import { type AssessmentView, describeResult } from './assessment-view';
 import { AssessmentCard } from './AssessmentCard';
 import { AssessmentGrid } from './grid/AssessmentGrid';
+import { openAssessmentForm } from './open-assessment';
 
 interface AssessmentSegmentProps<Assessment> {
   patient: Patient;
   assessments: readonly Assessment[];
   summary: AssessmentSummary<Assessment> | null;
   buildView: (assessment: Assessment) => AssessmentView;
-  formPath: string;
+  table: AssessmentView['table'];
   emptyTitle: string;
   emptyMessage: string;
 }
@@ -35,7 +35,7 @@ export function AssessmentSegment<Assessment extends AssessmentView['record']>({
   assessments,
   summary,
   buildView,
-  formPath,
+  table,
   emptyTitle,
   emptyMessage,
 }: AssessmentSegmentProps<Assessment>): ReactNode {
@@ -54,7 +54,7 @@ export function AssessmentSegment<Assessment extends AssessmentView['record']>({
   if (showsStruck) items.push(...struckViews);
 
   const assessAction: ButtonAction | undefined = canEdit
-    ? { label: 'Assess', icon: 'add', onPress: () => router.navigate(`${formPath}?patientId=${patient.id}`) }
+    ? { label: 'Assess', icon: 'add', onPress: () => openAssessmentForm(table, { patientId: patient.id }) }
     : undefined;
 
   const header =

@@ -13,7 +13,7 @@ export function ChronicSegment({ chart }: { chart: PatientChart }): ReactNode {
       assessments={chart.chronicAssessments}
       summary={summarizeChronicGvhd(chart.chronicAssessments)}
       buildView={buildChronicView}
-      formPath="/forms/chronic-assessment"
+      table="chronicAssessments"
       emptyTitle="No chronic GVHD assessments"
       emptyMessage="Score eight organs to follow the NIH global severity over time."
     />

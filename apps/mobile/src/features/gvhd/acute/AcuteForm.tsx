@@ -1,5 +1,6 @@
-import { type AcuteCriteria, describeUnassessedAcuteOrgans } from '@graftline/clinical';
+import { type AcuteCriteria, type CalendarDate, describeUnassessedAcuteOrgans } from '@graftline/clinical';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -30,9 +31,11 @@ export function AcuteForm({ chart: { patient, acuteAssessments }, criteria }: Ac
   const recordId = useRecordId();
   const confirm = useConfirm();
   const confirmPartial = usePartialConfirmation();
+  const { date } = useLocalSearchParams<{ date?: CalendarDate }>();
+  const defaults = getAcuteFormDefaults(new Date());
   const form = useForm({
     resolver: zodResolver(acuteFormSchema),
-    defaultValues: getAcuteFormDefaults(new Date()),
+    defaultValues: { ...defaults, date: date ?? defaults.date },
     mode: 'onChange',
   });
   const { control } = form;

@@ -1,10 +1,12 @@
 import {
+  type CalendarDate,
   CHRONIC_ORGANS,
   type ChronicOrgan,
   describeUnassessedChronicOrgans,
   listUnassessedChronicOrgans,
 } from '@graftline/clinical';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -35,9 +37,11 @@ function ChronicForm({ chart: { patient, chronicAssessments } }: { chart: Patien
   const recordId = useRecordId();
   const [collapsedOrgans, setCollapsedOrgans] = useState<readonly ChronicOrgan[]>([]);
   const confirmPartial = usePartialConfirmation();
+  const { date } = useLocalSearchParams<{ date?: CalendarDate }>();
+  const defaults = getChronicFormDefaults(new Date());
   const form = useForm({
     resolver: zodResolver(chronicFormSchema),
-    defaultValues: getChronicFormDefaults(new Date()),
+    defaultValues: { ...defaults, date: date ?? defaults.date },
     mode: 'onChange',
   });
   const input = useWatch({ control: form.control, compute: (values) => values });
