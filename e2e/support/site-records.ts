@@ -16,6 +16,9 @@ export async function createChartWithMrn(
   return new ChartBuilder(site.study.id, { subjectId, mrnEnc, mrnIndex }, patientId);
 }
 
+/** Sorts each table by `sequence`, since the server orders a page by the random `patientId` first. */
 export async function pullRecords(member: TestMember): Promise<Schemas['PulledRecords']> {
-  return (await member.api.get('/sync', { query: { since: 0 } })).records;
+  const { records } = await member.api.get('/sync', { query: { since: 0 } });
+  for (const rows of Object.values(records)) rows.sort((left, right) => left.sequence - right.sequence);
+  return records;
 }
