@@ -17,6 +17,9 @@ interface NoticeProps {
   numberOfLines?: number;
 }
 
+// A longer message would become a tall, narrow column beside its action.
+const INLINE_MESSAGE_MAX_LENGTH = 100;
+
 export function Notice({
   message,
   tone = 'info',
@@ -25,19 +28,22 @@ export function Notice({
   numberOfLines,
 }: NoticeProps): ReactNode {
   const styles = useStyles();
+  const isStacked = message.length > INLINE_MESSAGE_MAX_LENGTH;
   return (
     <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, styles[tone]]}>
       <Icon name={icon} size={20} color={tone} />
-      <Text variant="meta" color={tone} numberOfLines={numberOfLines} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Pressable onPress={action.onPress} style={styles.action}>
-          <Text variant="meta" color={tone} style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
+      <View style={[styles.content, !isStacked && styles.inlineContent]}>
+        <Text variant="meta" color={tone} numberOfLines={numberOfLines} style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Pressable onPress={action.onPress} style={[styles.action, isStacked && styles.stackedAction]}>
+            <Text variant="meta" color={tone} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
     </View>
   );
 }
@@ -52,12 +58,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   info: { backgroundColor: colors.infoSubtle },
   error: { backgroundColor: colors.errorSubtle },
-  message: { flex: 1, paddingVertical: 11, fontFamily: fonts.semibold },
+  content: { flex: 1 },
+  inlineContent: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 10 },
+  message: { paddingVertical: 11, fontFamily: fonts.semibold },
   action: {
     alignItems: 'flex-end',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
   },
+  stackedAction: { alignSelf: 'flex-end', marginTop: -16 },
   actionLabel: { fontFamily: fonts.bold },
 }));
