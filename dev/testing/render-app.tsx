@@ -18,7 +18,11 @@ import { createMockDeviceServices } from './mock-device-services';
 
 const CONFIGURATION = { apiUrl: 'http://127.0.0.1', appVersion: '0.0.0', sentryDsn: null };
 
-// The first query of a suite also waits for Jest to load the screen's modules.
+// Loading the routes at import keeps their transformation, a minute on a cold cache, out of a test's timeout.
+const routeContext = getMockContext('apps/mobile/app');
+for (const routePath of routeContext.keys()) routeContext(routePath);
+
+// React Native loads its own components lazily, during a suite's first query.
 configure({ asyncUtilTimeout: 20_000 });
 
 /** FlashList sets state in an animation frame, which React reports unless it runs inside `act`. */
@@ -71,7 +75,7 @@ export async function renderApp({
 
   render(
     <AppProviders services={services} configuration={CONFIGURATION}>
-      <ExpoRoot context={getMockContext('apps/mobile/app')} location={path} />
+      <ExpoRoot context={routeContext} location={path} />
     </AppProviders>,
   );
   return { server, services };
