@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 
 from graftline.audit.models import audit_events
 from graftline.audit.schemas import AuditAction, EntityType
+from graftline.database.bulk_insert import insert_rows
 from graftline.database.columns import generate_id
 from graftline.records.fields import format_timestamp
 from graftline.sites.models import Site
@@ -98,6 +99,6 @@ def append_audit_events(session: Session, site: Site, changes: Sequence[AuditCha
         }
         chain_hash = event["chain_hash"] = compute_chain_hash(chain_hash, event)
         events.append(event)
-    session.execute(audit_events.insert(), events)
+    insert_rows(session, audit_events, events)
     site.sequence += len(events)
     site.last_chain_hash = chain_hash

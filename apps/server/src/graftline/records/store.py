@@ -3,10 +3,10 @@ from collections.abc import Collection, Iterable
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Insert, Select, Table, bindparam
-from sqlalchemy.dialects.mysql import insert
+from sqlalchemy import Select, Table, bindparam
 from sqlalchemy.orm import Session
 
+from graftline.database.bulk_insert import insert_rows
 from graftline.records.json_rows import build_rows, select_json
 from graftline.records.record_type import RecordT, RecordType
 from graftline.records.rules import MissingRecordError
@@ -17,13 +17,6 @@ RecordsById = dict[str, Any]
 @cache
 def build_lookup(table: Table, column_name: str) -> Select[str]:
     return select_json(table, bindparam("site_id")).where(table.c[column_name].in_(bindparam("values")))
-
-
-@cache
-def build_upsert(table: Table) -> Insert:
-    """PyMySQL sends many rows of an INSERT at once, but each row of an UPDATE in its own round trip."""
-    statement = insert(table)
-    return statement.on_duplicate_key_update(statement.inserted)
 
 
 class RecordStore:
@@ -73,7 +66,9 @@ class RecordStore:
     def save_changed_records(self, record_types: Iterable[RecordType[Any]]) -> None:
         for record_type in record_types:
             if records := self.list_changed_records(record_type):
-                self._session.execute(build_upsert(record_type.table), build_rows(record_type.table, records))
+                rows = build_rows(record_type.table, records)
+                # PyMySQL sends many rows of an INSERT at once, but each row of an UPDATE on its own.
+                insert_rows(self._session, record_type.table, rows, updates_duplicates=True)
 
     def _index_record(self, record_type: RecordType[RecordT], record: RecordT) -> None:
         self._by_table[record_type.name][record.id] = record
