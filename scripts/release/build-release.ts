@@ -8,7 +8,8 @@ import { findReleaseBlockers } from './find-release-blockers';
 
 const APP_DIRECTORY = 'apps/mobile';
 
-const { GRAFTLINE_API_URL: apiUrl, GRAFTLINE_SENTRY_DSN: sentryDsn = '' } = process.env;
+const apiUrl = process.env.GRAFTLINE_API_URL;
+const sentryDsn = process.env.GRAFTLINE_SENTRY_DSN ?? '';
 
 const blockers = findReleaseBlockers({ apiUrl, definitionSource: getCtcaeDefinitionSource() });
 if (blockers.length > 0) {
