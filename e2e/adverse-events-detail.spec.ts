@@ -2,8 +2,8 @@ import { type Page } from '@playwright/test';
 
 import { getPastDate } from '../dev/seed/chart-builder';
 import { type TestMember } from '../dev/seed/test-site';
-import { tapButton } from './account-steps';
-import { test as baseTest, expect } from './support/fixtures';
+import { expect, test as baseTest } from './support/fixtures';
+import { tapButton } from './support/page-steps';
 import { createChartWithMrn, pullRecords } from './support/site-records';
 
 const MRN = '7700014';

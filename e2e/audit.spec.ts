@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 
 import { getPastDate } from '../dev/seed/chart-builder';
 import { updateToxicity } from '../dev/seed/review-steps';
-import { fillFields, getVisibleText, readStorage, tapButton, tapSheetButton } from './account-steps';
 import { expect } from './support/fixtures';
+import { fillFields, getVisibleText, readStorage, tapButton, tapSheetButton } from './support/page-steps';
 import { getAuditEntry, test } from './support/review-fixtures';
 
 async function strikeScoreByLongPress(phone: Page) {

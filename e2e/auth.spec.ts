@@ -3,20 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { ChartBuilder } from '../dev/seed/chart-builder';
 import { readMailedCode } from '../dev/stack/mail-catcher';
 import { TEST_PASSWORD } from '../dev/test-logins';
+import { readUnlockCode, signIn, submitAccount, submitSite, submitUnlockCode } from './support/account-steps';
+import { expect, test } from './support/fixtures';
 import {
   fillFields,
   getField,
   getVisibleText,
   readStorage,
-  readUnlockCode,
-  signIn,
-  submitAccount,
-  submitSite,
-  submitUnlockCode,
   tapButton,
   tapSheetButton,
-} from './account-steps';
-import { expect, test } from './support/fixtures';
+} from './support/page-steps';
 
 const NEW_PASSWORD = 'another-test-password';
 

@@ -1,11 +1,10 @@
 import { type Page } from '@playwright/test';
 
 import { ChartBuilder, getPastDate } from '../dev/seed/chart-builder';
-import { getVisibleText, tapButton, tapSheetButton } from './account-steps';
 import { expect } from './support/fixtures';
+import { getVisibleText, openTab, tapButton, tapSheetButton } from './support/page-steps';
 import { test } from './support/review-fixtures';
 import { pullRecords } from './support/site-records';
-import { openTab } from './support/sync-fixtures';
 
 async function enterAgainForSecondPatient(phone: Page) {
   await tapButton(phone, 'Enter again');

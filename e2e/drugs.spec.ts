@@ -2,8 +2,8 @@ import { formatDate } from '@graftline/clinical';
 import { type Page } from '@playwright/test';
 
 import { ChartBuilder, getPastDate } from '../dev/seed/chart-builder';
-import { chooseDate, chooseOption } from './account-steps';
-import { test as baseTest, expect } from './support/fixtures';
+import { expect, test as baseTest } from './support/fixtures';
+import { chooseDate, chooseOption } from './support/page-steps';
 
 /** The patient takes tacrolimus, 2 mg, since ten days ago. `phone` shows the Drugs segment. */
 const test = baseTest.extend<{ patientPath: string; phone: Page }>({

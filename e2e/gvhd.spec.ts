@@ -2,8 +2,8 @@ import { type Page } from '@playwright/test';
 
 import { ChartBuilder, getPastDate } from '../dev/seed/chart-builder';
 import { type TestMember } from '../dev/seed/test-site';
-import { tapButton } from './account-steps';
 import { expect, test as baseTest } from './support/fixtures';
+import { tapButton } from './support/page-steps';
 
 interface GvhdFixtures {
   /** Patient S-001, on Day +100. Records added before `openSegment` are on the server when the app opens. */

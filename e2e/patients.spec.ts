@@ -4,16 +4,9 @@ import { ChartBuilder } from '../dev/seed/chart-builder';
 import type { TestSite } from '../dev/seed/test-site';
 import { dumpTables } from '../dev/stack/database';
 import { TEST_RECOVERY_CODE } from '../dev/test-logins';
-import {
-  fillFields,
-  getField,
-  readStorage,
-  submitAccount,
-  submitSite,
-  submitUnlockCode,
-  tapButton,
-} from './account-steps';
+import { submitAccount, submitSite, submitUnlockCode } from './support/account-steps';
 import { expect, test } from './support/fixtures';
+import { fillFields, getField, readStorage, tapButton } from './support/page-steps';
 import { choosePatientMenuItem, getPatientRow, submitPatientForm } from './support/patient-actions';
 import { createChartWithMrn, pullRecords } from './support/site-records';
 

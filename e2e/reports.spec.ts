@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { ChartBuilder, getPastDate } from '../dev/seed/chart-builder';
-import { getVisibleText, tapButton } from './account-steps';
 import { printDocument, readDocument } from './support/documents';
 import { expect, test as baseTest } from './support/fixtures';
+import { getVisibleText, tapButton } from './support/page-steps';
 
 const getReportPath = (studyId: string) => `/settings/studies/${studyId}/report`;
 

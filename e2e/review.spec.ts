@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { getPastDate } from '../dev/seed/chart-builder';
-import { getVisibleText, tapButton, tapSheetButton } from './account-steps';
 import { expect } from './support/fixtures';
+import { getVisibleText, tapButton, tapSheetButton } from './support/page-steps';
 import { getAuditEntry, submitSignature, test } from './support/review-fixtures';
 
 const WRITE_CONTROL_NAME =

@@ -2,15 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { LINK_REQUEST_RECIPIENT } from '../dev/stack/server-stack';
 import { TEST_RECOVERY_CODE } from '../dev/test-logins';
-import {
-  fillFields,
-  getVisibleText,
-  readUnlockCode,
-  submitUnlockCode,
-  tapButton,
-  tapSheetButton,
-} from './account-steps';
+import { readUnlockCode, submitUnlockCode } from './support/account-steps';
 import { expect, test } from './support/fixtures';
+import { fillFields, getVisibleText, tapButton, tapSheetButton } from './support/page-steps';
 
 const NPI = '1234567893';
 

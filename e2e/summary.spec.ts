@@ -1,9 +1,9 @@
 import { formatDate } from '@graftline/clinical';
 
 import { ChartBuilder, getPastDate } from '../dev/seed/chart-builder';
-import { fillFields, getVisibleText, tapButton } from './account-steps';
 import { getDocumentField, printDocument } from './support/documents';
 import { expect, test } from './support/fixtures';
+import { fillFields, getVisibleText, tapButton } from './support/page-steps';
 
 const SAMPLE_MRN = '7700014';
 

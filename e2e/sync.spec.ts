@@ -1,9 +1,9 @@
 import { getPastDate } from '../dev/seed/chart-builder';
-import { tapButton } from './account-steps';
 import { expect } from './support/fixtures';
+import { openTab, tapButton } from './support/page-steps';
 import { getPatientRow, submitPatientForm } from './support/patient-actions';
 import { pullRecords } from './support/site-records';
-import { expectSyncStatus, openTab, reconnectPhone, test } from './support/sync-fixtures';
+import { expectSyncStatus, reconnectPhone, test } from './support/sync-fixtures';
 
 test.describe('a subject ID that two offline phones enrolled', () => {
   test('ends as one patient after the entries are moved', async ({

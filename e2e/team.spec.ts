@@ -5,20 +5,17 @@ import type { TestSite } from '../dev/seed/test-site';
 import { readMailedCode } from '../dev/stack/mail-catcher';
 import type { ServerStack } from '../dev/stack/server-stack';
 import { TEST_PASSWORD } from '../dev/test-logins';
+import { readUnlockCode, signIn, submitAccount, submitUnlockCode } from './support/account-steps';
+import { expect, test } from './support/fixtures';
 import {
   chooseOption,
   fillFields,
   getField,
   getVisibleText,
   readStorage,
-  readUnlockCode,
-  signIn,
-  submitAccount,
-  submitUnlockCode,
   tapButton,
   tapSheetButton,
-} from './account-steps';
-import { expect, test } from './support/fixtures';
+} from './support/page-steps';
 import { createChartWithMrn } from './support/site-records';
 
 const MRN = '4481207';

@@ -1,8 +1,8 @@
 import { type Page } from '@playwright/test';
 
 import { ChartBuilder } from '../dev/seed/chart-builder';
-import { getVisibleText, tapButton } from './account-steps';
 import { expect, test } from './support/fixtures';
+import { getVisibleText, tapButton } from './support/page-steps';
 
 async function saveOnsetDate(phone: Page, date: string) {
   await tapButton(phone, 'Edit');

@@ -5,25 +5,21 @@ import { type Page } from '@playwright/test';
 import { getPastDate } from '../dev/seed/chart-builder';
 import { readMailedCode } from '../dev/stack/mail-catcher';
 import { TEST_PASSWORD } from '../dev/test-logins';
+import { readUnlockCode, signIn, submitAccount, submitSite, submitUnlockCode } from './support/account-steps';
+import { getDocumentField, readDocument } from './support/documents';
+import { expect, test } from './support/fixtures';
 import {
   chooseDate,
   chooseOption,
   fillFields,
   getVisibleText,
-  readUnlockCode,
-  signIn,
-  submitAccount,
-  submitSite,
-  submitUnlockCode,
+  openTab,
   tapButton,
   tapRadio,
   tapSheetButton,
-} from './account-steps';
-import { getDocumentField, readDocument } from './support/documents';
-import { expect, test } from './support/fixtures';
+} from './support/page-steps';
 import { choosePatientMenuItem, getPatientRow, submitPatientForm } from './support/patient-actions';
 import { getAuditEntry, submitSignature } from './support/review-fixtures';
-import { openTab } from './support/sync-fixtures';
 
 async function tapButtons(phone: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await tapButton(phone, name);

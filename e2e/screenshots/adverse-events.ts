@@ -1,9 +1,9 @@
 import { type Page } from '@playwright/test';
 
 import { ChartBuilder, getPastDate } from '../../dev/seed/chart-builder';
-import { tapButton } from '../account-steps';
 import { captureScene } from '../support/capture-scene';
 import { expect, test } from '../support/fixtures';
+import { tapButton } from '../support/page-steps';
 
 const LONGEST_TERM = 'Neoplasms benign, malignant and unspecified (incl cysts and polyps) - Other, specify';
 
@@ -121,4 +121,14 @@ test('unavailable screens', async ({ openPhone, sampleSite }) => {
   await phone.goto(`/patients/${patientId}/adverse-events/missing`);
   await expect(phone.getByText('Record not on this phone')).toBeVisible();
   await captureScene(phone, 'ae-missing');
+});
+
+test('event entered again', async ({ openPhone, sampleSite }) => {
+  const path = `/patients/${sampleSite.getPatientId('S-014')}`;
+  const phone = await openPhone(sampleSite.members.coordinator, { path });
+  await phone.getByRole('switch', { name: 'Show struck' }).click();
+  await tapButton(phone, /^Headache/);
+  await tapButton(phone, 'Enter again');
+  await tapButton(phone, /^S-001/);
+  await captureScene(phone, 'ae-enter-again-form');
 });

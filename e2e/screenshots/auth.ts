@@ -1,7 +1,8 @@
 import { TEST_PASSWORD } from '../../dev/test-logins';
-import { fillFields, getVisibleText, signIn, submitAccount, submitSite, tapButton } from '../account-steps';
+import { signIn, submitAccount } from '../support/account-steps';
 import { captureScene } from '../support/capture-scene';
 import { test } from '../support/fixtures';
+import { fillFields, getVisibleText, tapButton } from '../support/page-steps';
 
 test('sign-in', async ({ openPhone }) => {
   const page = await openPhone(null);
@@ -32,7 +33,11 @@ test('new account and site', async ({ openPhone }) => {
   await getVisibleText(page, 'Create your site').waitFor();
   await captureScene(page, 'auth-create-site');
 
-  await submitSite(page);
+  await fillFields(page, { 'Site name': 'Transplant Research Unit', 'First study name': 'BMT-2701' });
+  await tapButton(page, 'Create site');
+  await captureScene(page, 'auth-confirm-site');
+
+  await tapButton(page, 'Start a new site');
   await getVisibleText(page, 'Your recovery code').waitFor();
   await captureScene(page, 'auth-recovery-code');
 });

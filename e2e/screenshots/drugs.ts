@@ -1,7 +1,7 @@
 import { ChartBuilder, getPastDate } from '../../dev/seed/chart-builder';
-import { tapButton } from '../account-steps';
 import { captureScene } from '../support/capture-scene';
 import { expect, test } from '../support/fixtures';
+import { tapButton } from '../support/page-steps';
 
 test('drug segment and its forms', async ({ sampleSite, openPhone }) => {
   const page = await openPhone(sampleSite.members.coordinator, {

@@ -1,7 +1,7 @@
 import { ChartBuilder, getPastDate } from '../../dev/seed/chart-builder';
-import { getVisibleText, tapButton } from '../account-steps';
 import { captureScene } from '../support/capture-scene';
 import { test } from '../support/fixtures';
+import { getVisibleText, tapButton } from '../support/page-steps';
 import { getPatientRow } from '../support/patient-actions';
 
 const LONG_SUBJECT_ID = 'BMT-2701-NORTH-CAMPUS-COHORT-B-000001017';

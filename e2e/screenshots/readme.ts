@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { fillFields, getField, getVisibleText, tapButton, tapRadio } from '../account-steps';
 import { captureVariant, STANDARD_PHONE } from '../support/capture-scene';
 import { test } from '../support/fixtures';
+import { fillFields, getField, getVisibleText, tapButton, tapRadio } from '../support/page-steps';
 import { getPatientRow } from '../support/patient-actions';
 
 const ROW_STYLE = `

@@ -1,7 +1,7 @@
-import { tapButton, tapSheetButton } from '../account-steps';
 import { captureScene } from '../support/capture-scene';
 import { printDocument } from '../support/documents';
 import { expect, test } from '../support/fixtures';
+import { tapButton, tapSheetButton } from '../support/page-steps';
 import { submitPatientForm } from '../support/patient-actions';
 
 test('study report', async ({ sampleSite, openPhone }) => {

@@ -1,7 +1,7 @@
 import { getPastDate } from '../../dev/seed/chart-builder';
-import { getVisibleText, tapButton } from '../account-steps';
 import { captureScene } from '../support/capture-scene';
 import { expect } from '../support/fixtures';
+import { getVisibleText, tapButton } from '../support/page-steps';
 import { getAuditEntry, submitSignature, test } from '../support/review-fixtures';
 
 const LONG_TERM = 'Electrocardiogram QT corrected interval prolonged';

@@ -1,6 +1,6 @@
-import { getVisibleText, tapButton } from '../account-steps';
 import { captureScene } from '../support/capture-scene';
 import { test } from '../support/fixtures';
+import { getVisibleText, tapButton } from '../support/page-steps';
 
 const SERVER_ERROR = { status: 500, json: { code: 'internal_error', message: 'injected', field: null } };
 

@@ -1,6 +1,7 @@
-import { fillFields, getVisibleText, readUnlockCode, tapButton, tapSheetButton } from '../account-steps';
+import { readUnlockCode } from '../support/account-steps';
 import { captureScene } from '../support/capture-scene';
 import { test } from '../support/fixtures';
+import { fillFields, getVisibleText, tapButton, tapSheetButton } from '../support/page-steps';
 
 test('home, profile and about', async ({ openPhone, site }) => {
   const page = await openPhone(site.admin, { path: '/settings' });

@@ -2,10 +2,10 @@ import { getDefinedGrades, listCtcaeTerms, requiresVerbatimTerm } from '@graftli
 
 import { ChartBuilder, getPastDate } from '../../dev/seed/chart-builder';
 import { TEST_PASSWORD } from '../../dev/test-logins';
-import { fillFields, tapButton, tapSheetButton } from '../account-steps';
 import { captureScene } from '../support/capture-scene';
 import { printDocument } from '../support/documents';
 import { expect, test } from '../support/fixtures';
+import { fillFields, tapButton, tapSheetButton } from '../support/page-steps';
 
 const LONG_COMMENT = 'ANC <0.5 & falling 🙂; discussed with the attending physician. '.repeat(15);
 

@@ -1,7 +1,7 @@
-import { tapButton } from '../account-steps';
 import { captureScene } from '../support/capture-scene';
 import { expect } from '../support/fixtures';
-import { expectSyncStatus, openPatient, openTab, recordFatigue, test } from '../support/sync-fixtures';
+import { openTab, tapButton } from '../support/page-steps';
+import { expectSyncStatus, openPatient, recordFatigue, test } from '../support/sync-fixtures';
 
 test('up to date, then offline', async ({ syncedPhone: phone }) => {
   await captureScene(phone, 'sync-up-to-date');

@@ -1,6 +1,6 @@
-import { getVisibleText, tapButton, tapSheetButton } from '../account-steps';
 import { captureScene } from '../support/capture-scene';
 import { test } from '../support/fixtures';
+import { getVisibleText, tapButton, tapSheetButton } from '../support/page-steps';
 
 const LONG_EMAIL = 'clinical.research.coordinator@transplant-unit.example.org';
 

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { getVisibleText } from '../account-steps';
 import { captureScene } from '../support/capture-scene';
 import { test } from '../support/fixtures';
+import { getVisibleText } from '../support/page-steps';
 
 /** Replaces `pattern` in every patient's stored records. The app reads them at its next start. */
 async function corruptStoredPatients(page: Page, pattern: RegExp): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { fillFields, tapButton, tapSheetButton } from '../account-steps';
+import { fillFields, tapButton, tapSheetButton } from './page-steps';
 
 export function getPatientRow(page: Page, label: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${label}`) });

@@ -3,8 +3,8 @@ import type { Locator, Page } from '@playwright/test';
 import { ChartBuilder, getPastDate } from '../../dev/seed/chart-builder';
 import type { TestMember } from '../../dev/seed/test-site';
 import { TEST_PASSWORD } from '../../dev/test-logins';
-import { fillFields, tapButton } from '../account-steps';
 import { test as baseTest } from './fixtures';
+import { fillFields, tapButton } from './page-steps';
 
 interface ReviewFixtures {
   /** Nausea, grade 2, possible, which the coordinator recorded for S-001 five days ago. */

@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { ChartBuilder, getPastDate } from '../../dev/seed/chart-builder';
 import type { TestMember } from '../../dev/seed/test-site';
-import { tapButton } from '../account-steps';
 import { createDatabaseBackup } from './database-backup';
-import { test as baseTest, expect } from './fixtures';
+import { expect, test as baseTest } from './fixtures';
+import { openTab, tapButton } from './page-steps';
 import { getPatientRow, submitPatientForm } from './patient-actions';
 
 const SYNC_PATH = '/settings/sync';
@@ -29,10 +29,6 @@ interface SyncFixtures {
 
 export async function expectSyncStatus(phone: Page, status: string): Promise<void> {
   await expect(phone.getByText(status, { exact: true }).filter({ visible: true })).toBeVisible();
-}
-
-export function openTab(phone: Page, name: string): Promise<void> {
-  return phone.getByRole('tab', { name }).click();
 }
 
 export async function openPatient(phone: Page): Promise<void> {

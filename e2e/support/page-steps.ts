@@ -1,6 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { TEST_PASSWORD } from '../dev/test-logins';
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
 
 export function tapButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
@@ -21,31 +23,6 @@ export function getVisibleText(page: Page, text: string | RegExp): Locator {
 
 export async function fillFields(page: Page, textByLabel: Record<string, string>): Promise<void> {
   for (const [label, text] of Object.entries(textByLabel)) await getField(page, label).fill(text);
-}
-
-export async function signIn(page: Page, email: string, password = TEST_PASSWORD): Promise<void> {
-  await fillFields(page, { 'E-mail': email, Password: password });
-  await tapButton(page, 'Sign in');
-}
-
-export async function submitAccount(page: Page, email: string): Promise<void> {
-  await fillFields(page, { 'E-mail': email, Password: TEST_PASSWORD });
-  await tapButton(page, 'Create account');
-}
-
-export async function submitSite(page: Page): Promise<void> {
-  await fillFields(page, { 'Site name': 'Transplant Research Unit', 'First study name': 'BMT-2701' });
-  await tapButton(page, 'Create site');
-  await tapButton(page, 'Start a new site');
-}
-
-export function readUnlockCode(page: Page): Promise<string> {
-  return getVisibleText(page, /^([0-9A-Z]{4} ){4}[0-9A-Z]{4}$/).innerText();
-}
-
-export async function submitUnlockCode(page: Page, code: string): Promise<void> {
-  await fillFields(page, { 'Pairing or recovery code': code });
-  await tapButton(page, 'Unlock');
 }
 
 /** The preview keeps both AsyncStorage and its secure storage stand-in in localStorage. */
