@@ -16,8 +16,9 @@ from graftline.sites.models import Site, Study
 from graftline.sites.tenancy import select_in_site
 from graftline.sync.schemas import PullPageHeader
 
-# No two rows of a site share a sequence, so this also bounds the rows of a page.
-PAGE_SEQUENCE_COUNT = 5000
+# No two rows of a site share a sequence, so this also bounds the rows of a page. Smaller pages compress
+# worse, because each repeats the ids of most current patients.
+PAGE_SEQUENCE_COUNT = 10_000
 
 PULLED_TABLES = {"studies": Study.__table__, "members": User.__table__, **TABLES_BY_API_NAME}
 LAST_SEQUENCES_QUERY = select(
