@@ -1,17 +1,3 @@
-export function groupBy<Element, Key>(
-  elements: readonly Element[],
-  getKey: (element: Element) => Key,
-): Map<Key, Element[]> {
-  const groups = new Map<Key, Element[]>();
-  for (const element of elements) {
-    const key = getKey(element);
-    const group = groups.get(key);
-    if (group) group.push(element);
-    else groups.set(key, [element]);
-  }
-  return groups;
-}
-
 export function splitIntoChunks<Element>(elements: readonly Element[], chunkSize: number): Element[][] {
   return Array.from({ length: Math.ceil(elements.length / chunkSize) }, (_, index) =>
     elements.slice(index * chunkSize, (index + 1) * chunkSize),

@@ -1,4 +1,4 @@
-import { groupBy } from '@/sync/collections';
+import { groupBy } from '@graftline/clinical';
 
 import type { AuditEntry, AuditValues } from './audit-entry';
 import type { AuditEvent } from './fetch-audit-events';

@@ -1,6 +1,5 @@
-import { PATIENT_SUMMARY_VERSION, summarizePatient } from '@graftline/clinical';
+import { groupBy, PATIENT_SUMMARY_VERSION, summarizePatient } from '@graftline/clinical';
 
-import { groupBy } from '../collections';
 import type { PatientListEntry, SyncState } from '../local-records';
 import type { UserStore } from '../storage/user-store';
 import { INDEX_PREFIX } from './copy-names';

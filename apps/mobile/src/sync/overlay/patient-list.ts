@@ -1,4 +1,5 @@
-import { groupBy } from '../collections';
+import { groupBy } from '@graftline/clinical';
+
 import type { LocalCopy } from '../local-copy/local-copy';
 import { buildListEntry } from '../local-copy/patient-index';
 import type { PatientListEntry } from '../local-records';
