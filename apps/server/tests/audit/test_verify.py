@@ -9,6 +9,7 @@ from graftline.audit import paging
 from graftline.audit.verify import verify_sites
 from graftline.database.columns import generate_id
 from graftline.records.models import TABLES_BY_API_NAME
+from tests.support.accounts import add_study, update_member
 from tests.support.items import (
     build_child_create,
     build_confirm,
@@ -65,6 +66,14 @@ def test_every_kind_of_change_verifies_across_pages(
     )
 
     assert {result["outcome"] for result in results} == {"applied", "conflict"}
+    assert verify_sites(database, StringIO()) == 0
+
+
+def test_changes_to_studies_and_members_verify(database, admin_client, coordinator_client, study_id):
+    study = {"name": "Étude 2", "protocolNo": "P-2", "acuteCriteria": "magic"}
+    admin_client.patch(f"/studies/{study_id}", json=study).raise_for_status()
+    update_member(admin_client, coordinator_client, role="monitor", isActive=False).raise_for_status()
+
     assert verify_sites(database, StringIO()) == 0
 
 
@@ -153,3 +162,29 @@ def test_added_record_is_reported(verify_after, database, score):
         row = session.execute(table.select()).one()._asdict() | {"id": generate_id(), "created_sequence": 0}
 
     assert verify_after(table.insert().values(row)) == [f"score_entries row {row['id']} has no audit event"]
+
+
+def test_changed_role_is_reported(verify_after, coordinator_client):
+    problems = verify_after("UPDATE users SET role = 'investigator' WHERE role = 'coordinator'")
+
+    assert problems == [f"users row {coordinator_client.user_id} differs from its audit events in role"]
+
+
+def test_added_member_is_reported(verify_after, admin_client, new_user_client):
+    problems = verify_after(f"UPDATE users SET site_id = '{admin_client.site_id}', role = 'admin'")
+
+    assert problems == [f"users row {new_user_client.user_id} has no audit event"]
+
+
+def test_changed_study_is_reported(verify_after, study_id):
+    problems = verify_after("UPDATE studies SET acute_criteria = 'magic'")
+
+    assert problems == [f"studies row {study_id} differs from its audit events in acuteCriteria"]
+
+
+def test_removed_study_is_reported(verify_after, admin_client):
+    study_id = add_study(admin_client)["id"]
+
+    assert verify_after(f"DELETE FROM studies WHERE id = '{study_id}'") == [
+        f"studies row {study_id} is missing"
+    ]

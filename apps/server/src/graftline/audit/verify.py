@@ -8,8 +8,16 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from graftline.audit.verify_chain import find_chain_problems
 from graftline.audit.verify_records import find_record_problems
+from graftline.auth.models import User
+from graftline.database.columns import Base
 from graftline.records.models import TABLES_BY_API_NAME
-from graftline.sites.models import Site
+from graftline.sites.models import Site, Study
+
+TABLES_BY_ENTITY_TYPE = {
+    **TABLES_BY_API_NAME,
+    "studies": Base.metadata.tables[Study.__tablename__],
+    "members": Base.metadata.tables[User.__tablename__],
+}
 
 
 def find_site_problems(session: Session, site: Site) -> Iterator[str]:
@@ -19,7 +27,7 @@ def find_site_problems(session: Session, site: Site) -> Iterator[str]:
         yield problem
     # The events of a broken chain are no evidence of what the records should hold.
     if is_chain_intact:
-        for entity_type, table in TABLES_BY_API_NAME.items():
+        for entity_type, table in TABLES_BY_ENTITY_TYPE.items():
             yield from find_record_problems(session, site.id, entity_type, table)
 
 

@@ -14,6 +14,8 @@ from graftline.records.fields import format_timestamp
 from graftline.records.json_rows import select_json
 
 CREATING_ACTIONS = ("create", "comment", "sign")
+# These belong to the account, which exists before it joins a site.
+UNAUDITED_FIELDS = {"members": ("email", "passwordHash", "createdAt")}
 
 
 def get_event_values(event: RowMapping) -> dict[str, Any]:
@@ -79,7 +81,10 @@ def find_record_problems(session: Session, site_id: str, entity_type: str, table
     for rows in read_pages(session, select_json(table, site_id).add_columns(table.c.id), table.c.id):
         events = load_applied_events(session, site_id, entity_type, [row["id"] for row in rows])
         for row in rows:
-            for problem in compare_record(json.loads(row["json"]), events.get(row["id"], [])):
+            stored = json.loads(row["json"])
+            for field in UNAUDITED_FIELDS.get(entity_type, ()):
+                del stored[field]
+            for problem in compare_record(stored, events.get(row["id"], [])):
                 yield f"{table.name} row {row['id']} {problem}"
 
     has_row = exists().where(table.c.site_id == site_id, table.c.id == audit_events.c.entity_id)
