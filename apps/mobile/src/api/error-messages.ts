@@ -39,6 +39,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   invalid_value: 'A value is missing or outside its allowed range.',
   record_exists: 'The server already has this record.',
   patient_struck: 'This patient was struck, so nothing can be added to their record.',
+  course_struck: 'This course has been struck. If the patient takes this drug, add it again.',
   unknown_study: 'The study does not exist at this site. Choose another study.',
   duplicate_subject_id: 'Another patient in this study already has this subject ID.',
   future_date: 'A date is in the future. Check it, and this phone’s clock.',

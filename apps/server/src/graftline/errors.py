@@ -38,6 +38,7 @@ class ErrorCode(StrEnum):
     INVALID_VALUE = auto()
     RECORD_EXISTS = auto()
     PATIENT_STRUCK = auto()
+    COURSE_STRUCK = auto()
     UNKNOWN_STUDY = auto()
     DUPLICATE_SUBJECT_ID = auto()
     FUTURE_DATE = auto()

@@ -84,6 +84,16 @@ def test_record_of_a_patient_struck_later_comes_back(
     assert_replay_restores_records(history, admin_client, order)
 
 
+def test_dose_change_comes_back_if_the_earlier_dose_was_struck_later(
+    history, order, admin_client, coordinator_client, patient
+):
+    first_entry = history.save_record(admin_client, build_child_create("drugCourses", patient))
+    history.save_record(coordinator_client, build_dose_change(first_entry, dose=1))
+    history.save_record(admin_client, build_strike(first_entry))
+
+    assert_replay_restores_records(history, admin_client, order)
+
+
 def test_patient_with_a_reused_subject_id_comes_back(
     history, order, admin_client, coordinator_client, study_id
 ):

@@ -1,6 +1,7 @@
 import { type CalendarDate, DRUG_FREQUENCIES, formatDate, takesEffect } from '@graftline/clinical';
 import { z } from 'zod';
 
+import { describeErrorCode } from '@/api/error-messages';
 import { getLatestEntry } from '@/features/drugs/course-entries';
 import { type LocalCourse } from '@/features/drugs/useCourses';
 import { addFieldErrors } from '@/features/records/schemas/add-field-errors';
@@ -41,9 +42,7 @@ export function createDoseChangeSchema(
     .object({ ...createDoseShape(mrnCheck), reason: createOptionalReasonSchema(mrnCheck) })
     .superRefine((values, context) => {
       if (course.state === 'struck') {
-        // The server accepts an entry for a struck course, which would then be active again.
-        const message = 'This course has been struck. If the patient takes this drug, add it again.';
-        addFieldErrors(context, { dose: message });
+        addFieldErrors(context, { dose: describeErrorCode('course_struck') });
       } else if (course.stopDate !== null && values.startDate > course.stopDate) {
         const message = `Choose a date up to the stop date, ${formatDate(course.stopDate)}. To restart the drug, add it again.`;
         addFieldErrors(context, { startDate: message });

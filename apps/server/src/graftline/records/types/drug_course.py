@@ -9,7 +9,7 @@ from sqlalchemy import Column, Date, Index, Numeric, String
 
 from graftline.audit.chain import AuditChange
 from graftline.database.columns import UUID_TYPE
-from graftline.errors import ErrorCode
+from graftline.errors import ApiError, ErrorCode
 from graftline.records.batch import Batch
 from graftline.records.fields import CalendarDate, StrictModel, constrain_text, limit_decimal_places
 from graftline.records.record_type import Edit, RecordType
@@ -92,7 +92,7 @@ def describe_dose_change(batch: Batch, edit: Edit, record: DrugCourse, change: A
         change.old_value = {"dose": replaced.dose, "unit": replaced.unit}
 
 
-def join_course(batch: Batch, record: DrugCourse) -> None:
+def join_course(batch: Batch, edit: Edit, record: DrugCourse) -> None:
     """Check a later entry against its course, and give it the course's stop date."""
     entries = batch.store.list_children(DRUG_COURSE, record.course_id)
     if not entries:
@@ -101,6 +101,9 @@ def join_course(batch: Batch, record: DrugCourse) -> None:
     newest = max(entries, key=lambda entry: (entry.is_active, entry.sequence))
     if (record.patient_id, record.drug) != (newest.patient_id, newest.drug):
         raise RuleError(ErrorCode.INVALID_VALUE, "courseId", "must be a course of the same patient and drug")
+    # A replayed entry existed before the strikes, which another phone happened to replay first.
+    if not newest.is_active and not edit.is_replay:
+        raise ApiError(409, ErrorCode.COURSE_STRUCK, "Every entry of courseId is struck.", "courseId")
     record.stop_date = newest.stop_date or record.stop_date
 
 
@@ -124,7 +127,7 @@ class DrugCourseType(RecordType[DrugCourse]):
     def prepare_create(self, batch: Batch, edit: Edit, record: DrugCourse, change: AuditChange) -> None:
         requested_stop_date = record.stop_date
         if record.course_id != record.id:
-            join_course(batch, record)
+            join_course(batch, edit, record)
             describe_dose_change(batch, edit, record, change)
         check_stop_date(requested_stop_date, [record, *batch.store.list_children(self, record.course_id)])
 
