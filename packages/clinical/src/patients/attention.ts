@@ -24,10 +24,7 @@ export function getPatientSeverity(summary: PatientSummary): number | null {
   return getHighestGrade([highestOpenGrade, latestAcute?.grade ?? null, chronicLevel]);
 }
 
-/** Orders by descending severity. At equal severity, a patient with an open serious AE comes first. */
-export function compareWorstFirst(left: PatientSummary, right: PatientSummary): number {
-  return (
-    (getPatientSeverity(right) ?? -1) - (getPatientSeverity(left) ?? -1) ||
-    Number(right.hasOpenSae) - Number(left.hasOpenSae)
-  );
+/** A worse patient has a higher rank: by severity and, at equal severity, by an open serious AE. */
+export function getAttentionRank(summary: PatientSummary): number {
+  return (getPatientSeverity(summary) ?? -1) + (summary.hasOpenSae ? 0.5 : 0);
 }

@@ -1,4 +1,4 @@
-import { compareWorstFirst, isActive, needsAttention } from '@graftline/clinical';
+import { getAttentionRank, isActive, needsAttention } from '@graftline/clinical';
 
 import type { PatientListEntry } from '@/sync/local-records';
 
@@ -12,6 +12,7 @@ export type Section = (typeof SECTIONS)[number];
 export interface RosterPatient {
   entry: PatientListEntry;
   section: Section;
+  attentionRank: number;
   subjectIdText: string;
   /** The subject ID followed by the initials. */
   searchText: string;
@@ -19,6 +20,9 @@ export interface RosterPatient {
 }
 
 const PADDED_NUMBER_LENGTH = 12;
+
+/** Each save rebuilds the roster, and the engine replaces the entry of only the changed patient. */
+const patientsByEntry = new WeakMap<PatientListEntry, RosterPatient>();
 
 function getSection({ patient, summary }: PatientListEntry): Section {
   if (!isActive(patient)) return 'struck';
@@ -32,11 +36,18 @@ function toRosterPatient(entry: PatientListEntry): RosterPatient {
   return {
     entry,
     section: getSection(entry),
+    attentionRank: getAttentionRank(entry.summary),
     subjectIdText,
     searchText: subjectIdText + toSearchText(initials),
     // Padding sorts S-9 before S-10.
     sortKey: subjectId.toUpperCase().replace(/\d+/g, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, '0')),
   };
+}
+
+function getRosterPatient(entry: PatientListEntry): RosterPatient {
+  const patient = patientsByEntry.get(entry) ?? toRosterPatient(entry);
+  patientsByEntry.set(entry, patient);
+  return patient;
 }
 
 function compareBySubjectId(left: RosterPatient, right: RosterPatient): number {
@@ -46,9 +57,9 @@ function compareBySubjectId(left: RosterPatient, right: RosterPatient): number {
 
 /** Orders the patients who need attention worst first, and everyone else by subject ID. */
 export function buildRoster(entries: readonly PatientListEntry[]): RosterPatient[] {
-  const patients = entries.map(toRosterPatient).sort(compareBySubjectId);
+  const patients = entries.map(getRosterPatient).sort(compareBySubjectId);
   const urgentPatients = patients
     .filter(({ section }) => section === 'needsAttention')
-    .sort((left, right) => compareWorstFirst(left.entry.summary, right.entry.summary));
+    .sort((left, right) => right.attentionRank - left.attentionRank);
   return [...urgentPatients, ...patients.filter(({ section }) => section !== 'needsAttention')];
 }
