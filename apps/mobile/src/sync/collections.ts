@@ -13,6 +13,17 @@ export function subtractElements<Element>(
   return elements.filter((element) => !excludedSet.has(element));
 }
 
+/** Returns both arrays from the first index at which they differ by identity. */
+export function removeCommonPrefix<Element>(
+  first: readonly Element[],
+  second: readonly Element[],
+): [Element[], Element[]] {
+  const maxLength = Math.min(first.length, second.length);
+  let length = 0;
+  while (length < maxLength && first[length] === second[length]) length += 1;
+  return [first.slice(length), second.slice(length)];
+}
+
 /** Compares by identity and order. */
 export function hasSameElements<Element>(first: readonly Element[], second: readonly Element[]): boolean {
   return first.length === second.length && first.every((element, index) => element === second[index]);

@@ -8,7 +8,7 @@ import { getParentId } from './find-dependents';
  */
 export function foldCorrections(items: OutboxItem[], createId: () => string): OutboxItem[] {
   let foldedItems = items;
-  for (const rejectedItem of items.filter(isCorrectable)) {
+  for (const rejectedItem of items.filter(isRejected).filter(isCorrectable)) {
     const index = foldedItems.indexOf(rejectedItem);
     if (index === -1) continue;
     const laterItems = foldedItems.slice(index + 1);
@@ -30,7 +30,7 @@ export function foldCorrections(items: OutboxItem[], createId: () => string): Ou
 function isCorrectable(item: OutboxItem): boolean {
   // The server gives a dose change its course's stop date, which would replace a merged one.
   const isDoseChange = item.table === 'drugCourses' && getParentId(item) !== null;
-  return isRejected(item) && (item.action === 'create' || item.action === 'update') && !isDoseChange;
+  return (item.action === 'create' || item.action === 'update') && !isDoseChange;
 }
 
 /** A confirm writes the attribution that it saw, so it would undo a correction that moves ahead of it. */

@@ -1,4 +1,4 @@
-import { subtractElements } from '../collections';
+import { removeCommonPrefix, subtractElements } from '../collections';
 import type { OutboxItem } from '../outbox-item';
 import type { PushResult } from '../protocol/messages';
 import type { UserStore } from '../storage/user-store';
@@ -94,7 +94,8 @@ function getEntryName(position: number): string {
 }
 
 function listEntryChanges(oldItems: OutboxItem[], newItems: OutboxItem[]): EntryChange[] {
-  const changedItems = [...subtractElements(oldItems, newItems), ...subtractElements(newItems, oldItems)];
+  const [oldTail, newTail] = removeCommonPrefix(oldItems, newItems);
+  const changedItems = [...subtractElements(oldTail, newTail), ...subtractElements(newTail, oldTail)];
   const itemsByPosition = new Map<number, OutboxItem[]>(changedItems.map((item) => [item.position, []]));
   for (const item of newItems) itemsByPosition.get(item.position)?.push(item);
   return [...itemsByPosition].map(([position, items]) => [getEntryName(position), items]);
