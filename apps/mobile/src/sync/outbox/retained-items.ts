@@ -1,12 +1,17 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { OutboxItem } from '../outbox-item';
 import type { UserStore } from '../storage/user-store';
 
 const BATCH_PREFIX = 'retained:';
-const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const RETENTION_MS = 30 * millisecondsInDay;
+/** Appending rewrites the batch, so a batch of this size takes no more items. */
+const FULL_BATCH_ITEM_COUNT = 25;
 
 /** Both values are in the batch's storage name, so that neither launch nor expiry parses a batch. */
 interface Batch {
   index: number;
+  /** The end of the UTC day on which the items were retained. */
   retainedAtMs: number;
 }
 
@@ -17,6 +22,8 @@ interface Batch {
 export class RetainedItems {
   /** Oldest first. */
   private batches: Batch[];
+  /** The items of the last batch, if this instance wrote it and it is not full; otherwise none. */
+  private openBatchItems: OutboxItem[] = [];
 
   constructor(private readonly store: UserStore) {
     this.batches = store
@@ -25,10 +32,16 @@ export class RetainedItems {
       .sort((first, second) => first.index - second.index);
   }
 
-  async addItems(items: OutboxItem[], serverTimeMs: number): Promise<void> {
-    const batch = { index: (this.batches.at(-1)?.index ?? 0) + 1, retainedAtMs: serverTimeMs };
+  /** Appends to the last batch where it can: a key for each sync would be thousands of keys to list at launch. */
+  async addItems(newItems: OutboxItem[], serverTimeMs: number): Promise<void> {
+    const retainedAtMs = Math.ceil(serverTimeMs / millisecondsInDay) * millisecondsInDay;
+    const lastBatch = this.batches.at(-1);
+    const canAppend = lastBatch?.retainedAtMs === retainedAtMs && this.openBatchItems.length > 0;
+    const batch = canAppend ? lastBatch : { index: (lastBatch?.index ?? 0) + 1, retainedAtMs };
+    const items = canAppend ? [...this.openBatchItems, ...newItems] : newItems;
     await this.store.writeValue(formatBatchName(batch), items);
-    this.batches.push(batch);
+    if (!canAppend) this.batches.push(batch);
+    this.openBatchItems = items.length < FULL_BATCH_ITEM_COUNT ? items : [];
   }
 
   /** Oldest first. Skips a corrupt batch, whose records the restore then reports as missing. */
@@ -48,7 +61,10 @@ export class RetainedItems {
   }
 
   private async removeBatches(shouldRemove: (batch: Batch) => boolean): Promise<void> {
-    await this.store.removeValues(this.batches.filter(shouldRemove).map(formatBatchName));
+    const names = this.batches.filter(shouldRemove).map(formatBatchName);
+    if (names.length === 0) return;
+    this.openBatchItems = [];
+    await this.store.removeValues(names);
     this.batches = this.batches.filter((batch) => !shouldRemove(batch));
   }
 }
