@@ -37,17 +37,18 @@ export class LocalCopy {
   static async open(store: UserStore, isMonitor: boolean): Promise<LocalCopy> {
     const records = new RecordStore(store);
     const index = await PatientIndex.open(store);
+    const omittedPatientIds = listOmittedPatientIds(records, index);
     const storedState = await StoredValue.open<CopyState>(store, COPY_STATE_NAME, {
       cursor: 0,
       directory: EMPTY_DIRECTORY,
       lastSyncedAt: null,
       isMonitorCopy: isMonitor,
       // Patients stored without a state are left from an interrupted first pull or sign-out.
-      stalePatientIds: listPatientIds(records, index),
+      stalePatientIds: [...index.entries.keys(), ...omittedPatientIds],
     });
     const missingRecords = await StoredValue.open<MissingRecord[]>(store, MISSING_RECORDS_NAME, []);
     const copy = new LocalCopy(records, index, storedState, missingRecords);
-    await copy.indexOmittedPatients();
+    await copy.indexPatients(omittedPatientIds);
     return copy;
   }
 
@@ -75,9 +76,17 @@ export class LocalCopy {
     throw new UnreadableRecordsError(`The stored records of patientId ${patientId} are unreadable`);
   }
 
+  /** Reads up to `MAX_CACHED_PATIENT_COUNT` patients concurrently, so that `readRecords` finds them in memory. */
+  async prefetchRecords(patientIds: string[]): Promise<void> {
+    await Promise.all(patientIds.map((patientId) => this.records.readRecords(patientId)));
+  }
+
   /** Makes the next pull start from 0 and replace every patient. Until then the stored records stay in use. */
   requestFullPull(isMonitorCopy = this.state.isMonitorCopy): Promise<void> {
-    const stalePatientIds = listPatientIds(this.records, this.index);
+    const stalePatientIds = [
+      ...this.index.entries.keys(),
+      ...listOmittedPatientIds(this.records, this.index),
+    ];
     return this.storedState.writeValue({ ...this.state, cursor: 0, isMonitorCopy, stalePatientIds });
   }
 
@@ -108,9 +117,8 @@ export class LocalCopy {
     await this.storedState.writeValue(state);
   }
 
-  private async indexOmittedPatients(): Promise<void> {
-    for (const patientId of this.records.listPatientIds()) {
-      if (this.index.entries.has(patientId)) continue;
+  private async indexPatients(patientIds: string[]): Promise<void> {
+    for (const patientId of patientIds) {
       // An unreadable patient is indexed by the full pull that readRecords requests.
       const records = await this.readRecords(patientId).catch(() => null);
       if (records) this.index.indexPatient(patientId, records);
@@ -142,6 +150,7 @@ export class LocalCopy {
   }
 }
 
-function listPatientIds(records: RecordStore, index: PatientIndex): string[] {
-  return [...new Set([...records.listPatientIds(), ...index.entries.keys()])];
+/** The patients that have stored records and no index entry. */
+function listOmittedPatientIds(records: RecordStore, { entries }: PatientIndex): string[] {
+  return records.listPatientIds().filter((patientId) => !entries.has(patientId));
 }

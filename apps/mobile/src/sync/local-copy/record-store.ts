@@ -3,7 +3,7 @@ import { PATIENT_PREFIX } from './copy-names';
 import type { PatientRecords } from './patient-records';
 
 /** A save or a pull reads a patient several times in a row; a report must not keep every patient in memory. */
-const MAX_CACHED_PATIENT_COUNT = 25;
+export const MAX_CACHED_PATIENT_COUNT = 25;
 
 /** The confirmed records, stored as one value per patient. */
 export class RecordStore {

@@ -34,9 +34,13 @@ export class UserStore {
     const store = new UserStore(storage, `${KEY_PREFIX}${userId}:`);
     for (const key of await storage.getAllKeys()) {
       if (!key.startsWith(store.prefix)) continue;
-      const [name = '', partNumber] = key.slice(store.prefix.length).split(PART_SEPARATOR);
-      if (partNumber === undefined) store.names.add(name);
-      else store.partNumbersByName.set(name, [...store.getPartNumbers(name), Number(partNumber)]);
+      const suffix = key.slice(store.prefix.length);
+      if (suffix.includes(PART_SEPARATOR)) {
+        const [name = '', partNumber] = suffix.split(PART_SEPARATOR);
+        store.partNumbersByName.set(name, [...store.getPartNumbers(name), Number(partNumber)]);
+      } else {
+        store.names.add(suffix);
+      }
     }
     return store;
   }
