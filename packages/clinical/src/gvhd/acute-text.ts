@@ -56,27 +56,29 @@ export function formatAcuteGradeLabel(overallGrade: number): string {
   return `Grade ${formatAcuteGrade(overallGrade)}`;
 }
 
+type FindingInputs = Omit<AcuteInputs, 'criteria'>;
+
+const FINDING_LISTERS: Record<AcuteOrgan, (inputs: FindingInputs) => (string | false)[]> = {
+  skin: ({ skinBsaPct, hasBullaeOrDesquamation }) => [
+    skinBsaPct !== null && `Rash ${skinBsaPct}%`,
+    hasBullaeOrDesquamation && ACUTE_FINDING_LABELS.hasBullaeOrDesquamation,
+  ],
+  liver: ({ bilirubinMgDl }) => [bilirubinMgDl !== null && `Bilirubin ${bilirubinMgDl} mg/dL`],
+  gi: ({ stoolMlDay, pediatricWeightKg, upperGi, hasSeverePainOrIleus }) => [
+    stoolMlDay !== null && `Stool ${formatNumber(stoolMlDay)} mL/day`,
+    pediatricWeightKg !== null && `Child’s weight ${pediatricWeightKg} kg`,
+    upperGi && ACUTE_FINDING_LABELS.upperGi,
+    hasSeverePainOrIleus && ACUTE_FINDING_LABELS.hasSeverePainOrIleus,
+  ],
+};
+
 /** Lists what was entered for `organ`, such as `Rash 30%`. */
-export function listAcuteFindings(inputs: Omit<AcuteInputs, 'criteria'>, organ: AcuteOrgan): string[] {
-  const { skinBsaPct, bilirubinMgDl, stoolMlDay, pediatricWeightKg } = inputs;
-  const findingsByOrgan: Record<AcuteOrgan, (string | false)[]> = {
-    skin: [
-      skinBsaPct !== null && `Rash ${skinBsaPct}%`,
-      inputs.hasBullaeOrDesquamation && ACUTE_FINDING_LABELS.hasBullaeOrDesquamation,
-    ],
-    liver: [bilirubinMgDl !== null && `Bilirubin ${bilirubinMgDl} mg/dL`],
-    gi: [
-      stoolMlDay !== null && `Stool ${formatNumber(stoolMlDay)} mL/day`,
-      pediatricWeightKg !== null && `Child’s weight ${pediatricWeightKg} kg`,
-      inputs.upperGi && ACUTE_FINDING_LABELS.upperGi,
-      inputs.hasSeverePainOrIleus && ACUTE_FINDING_LABELS.hasSeverePainOrIleus,
-    ],
-  };
-  return findingsByOrgan[organ].filter((finding) => finding !== false);
+export function listAcuteFindings(inputs: FindingInputs, organ: AcuteOrgan): string[] {
+  return FINDING_LISTERS[organ](inputs).filter((finding) => finding !== false);
 }
 
 /** `Rash 30% · Stool 1,200 mL/day` */
-export function describeAcuteInputs(inputs: Omit<AcuteInputs, 'criteria'>): string {
+export function describeAcuteInputs(inputs: FindingInputs): string {
   return ACUTE_ORGANS.flatMap((organ) => listAcuteFindings(inputs, organ)).join(' · ');
 }
 

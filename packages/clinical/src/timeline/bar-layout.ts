@@ -26,21 +26,21 @@ const MAX_SHIFT_DAYS = 3;
  * row is then drawn to scale, where the narrowest bars can overlap: draw the higher severity on top.
  */
 export function layOutBars(bars: readonly TimelineBar[], metrics: TrackMetrics): BarLayout[] {
-  const { trackWidth, characterWidth } = metrics;
-  const boxes = bars.map((bar) => ({ bar, left: bar.start * trackWidth, right: bar.end * trackWidth }));
+  const widenedLayouts = widenBars(bars, metrics);
+  if (widenedLayouts.every((layout) => isNearDates(layout, metrics))) return widenedLayouts;
+  return bars.map((bar) => layOutToScale(bar, metrics));
+}
 
-  const widenedBoxes = widenBoxes(boxes, metrics);
-  if (widenedBoxes.every((box) => isNearDates(box, metrics))) {
-    return widenedBoxes.map((box) => ({ ...box, isLabelVisible: true }));
-  }
-
+function layOutToScale(bar: TimelineBar, { trackWidth, characterWidth }: TrackMetrics): BarLayout {
+  const left = bar.start * trackWidth;
+  const right = bar.end * trackWidth;
   const minimumWidth = characterWidth / 2;
-  return boxes.map(({ bar, left, right }) => ({
+  return {
     bar,
     left: Math.min(left, trackWidth - minimumWidth),
     right: Math.min(Math.max(right, left + minimumWidth), trackWidth),
     isLabelVisible: right - left >= getLabelWidth(bar, characterWidth),
-  }));
+  };
 }
 
 /** Includes the padding around the label. */
@@ -48,24 +48,23 @@ function getLabelWidth({ period }: TimelineBar, characterWidth: number): number 
   return (period.label.length + 0.75) * characterWidth;
 }
 
-/** Widens each box to the right, pushing its successors, then pushes back what overflows the track. */
-function widenBoxes(boxes: readonly BarBox[], { trackWidth, characterWidth }: TrackMetrics): BarBox[] {
-  const widenedBoxes = boxes.map((box) => ({ ...box }));
-
+/** Widens each bar to the right, pushing its successors, then pushes back what overflows the track. */
+function widenBars(bars: readonly TimelineBar[], { trackWidth, characterWidth }: TrackMetrics): BarLayout[] {
   let leftLimit = 0;
-  for (const box of widenedBoxes) {
-    box.left = Math.max(box.left, leftLimit);
-    box.right = Math.max(box.right, box.left + getLabelWidth(box.bar, characterWidth));
-    leftLimit = box.right;
-  }
+  const layouts = bars.map((bar) => {
+    const left = Math.max(bar.start * trackWidth, leftLimit);
+    const right = Math.max(bar.end * trackWidth, left + getLabelWidth(bar, characterWidth));
+    leftLimit = right;
+    return { bar, left, right, isLabelVisible: true };
+  });
 
   let rightLimit = trackWidth;
-  for (const box of [...widenedBoxes].reverse()) {
-    box.right = Math.min(box.right, rightLimit);
-    box.left = Math.min(box.left, box.right - getLabelWidth(box.bar, characterWidth));
-    rightLimit = box.left;
+  for (const layout of [...layouts].reverse()) {
+    layout.right = Math.min(layout.right, rightLimit);
+    layout.left = Math.min(layout.left, layout.right - getLabelWidth(layout.bar, characterWidth));
+    rightLimit = layout.left;
   }
-  return widenedBoxes;
+  return layouts;
 }
 
 function isNearDates({ bar, left, right }: BarBox, { trackWidth, dayCount }: TrackMetrics): boolean {

@@ -22,14 +22,22 @@ export function listDaySpans<Period extends DatedPeriod>(
   originDate: CalendarDate,
   lastDate: CalendarDate,
 ): DaySpan<Period>[] {
-  const sameDayGroups = groupBy(periods, (period) => period.startDate);
-  const starts = [...sameDayGroups].flatMap(([startDate, group]) => {
-    const day = countDaysBetween(originDate, startDate);
-    return group.map((period, index) => ({ period, startDay: day + index / group.length }));
+  const spans = periods.map((period) => {
+    const startDay = countDaysBetween(originDate, period.startDate);
+    const lastDay = Math.max(startDay, countDaysBetween(originDate, period.endDate ?? lastDate));
+    return { period, startDay, endDay: lastDay + 1 };
   });
+  if (spans.length > 1) removeOverlaps(spans);
+  return spans;
+}
 
-  return starts.map(({ period, startDay }, index) => {
-    const lastDay = Math.max(Math.floor(startDay), countDaysBetween(originDate, period.endDate ?? lastDate));
-    return { period, startDay, endDay: Math.min(lastDay + 1, starts[index + 1]?.startDay ?? Infinity) };
+function removeOverlaps(spans: DaySpan<DatedPeriod>[]): void {
+  for (const sameDaySpans of groupBy(spans, (span) => span.startDay).values()) {
+    sameDaySpans.forEach((span, index) => {
+      span.startDay += index / sameDaySpans.length;
+    });
+  }
+  spans.forEach((span, index) => {
+    span.endDay = Math.min(span.endDay, spans[index + 1]?.startDay ?? Infinity);
   });
 }

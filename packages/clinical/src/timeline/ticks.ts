@@ -7,6 +7,7 @@ import {
   formatSignedDay,
   formatTransplantDay,
   getTransplantDay,
+  padWithZeros,
 } from '../values';
 import { type TimelineAxis } from './axis';
 
@@ -82,6 +83,6 @@ function getMonthIndex(date: CalendarDate): number {
 }
 
 function getFirstDateOfMonth(monthIndex: number): CalendarDate {
-  const month = String((monthIndex % MONTHS_PER_YEAR) + 1).padStart(2, '0');
+  const month = padWithZeros((monthIndex % MONTHS_PER_YEAR) + 1, 2);
   return `${Math.floor(monthIndex / MONTHS_PER_YEAR)}-${month}-01`;
 }

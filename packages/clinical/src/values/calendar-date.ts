@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { lightFormat } from 'date-fns/lightFormat';
+
+import { padWithZeros } from './format-number';
 
 /** A day as `YYYY-MM-DD`, with no time zone. Two of them compare correctly as strings. */
 export type CalendarDate = string;
@@ -22,7 +23,10 @@ const MONTH_ABBREVIATIONS = MONTH_NAMES.map((name) => name.slice(0, 3));
 
 /** Returns the day on which `instant` falls in the phone's time zone. */
 export function toCalendarDate(instant: Date): CalendarDate {
-  return lightFormat(instant, 'yyyy-MM-dd');
+  if (Number.isNaN(instant.getTime())) throw new RangeError('instant is an invalid Date');
+  // Documents call this for every row, and date-fns would parse its format string each time.
+  const year = padWithZeros(instant.getFullYear(), 4);
+  return `${year}-${padWithZeros(instant.getMonth() + 1, 2)}-${padWithZeros(instant.getDate(), 2)}`;
 }
 
 export function isFutureDate(date: CalendarDate, now: Date): boolean {

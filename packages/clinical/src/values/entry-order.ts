@@ -20,6 +20,7 @@ export function sortOldestFirst<Entry extends OrderedEntry>(
   entries: readonly Entry[],
   getDate: (entry: Entry) => CalendarDate,
 ): Entry[] {
+  if (entries.length < 2) return [...entries];
   return [...entries].sort((left, right) => {
     const leftDate = getDate(left);
     const rightDate = getDate(right);

@@ -1,7 +1,7 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 import { type CalendarDate, formatDate, toCalendarDate } from './calendar-date';
+import { padWithZeros } from './format-number';
 import { acceptValue, type ParseResult, rejectValue } from './parse-result';
 
 /** A time on the 24-hour clock, as `HH:mm`. */
@@ -22,7 +22,7 @@ export function parseTimeOfDay(text: string): ParseResult<TimeOfDay> {
   if (!isValid) return rejectValue(TIME_MESSAGE);
 
   const hour = meridiem === undefined ? typedHour : (typedHour % 12) + (meridiem === 'p' ? 12 : 0);
-  return acceptValue(`${String(hour).padStart(2, '0')}:${minuteText ?? '00'}`);
+  return acceptValue(`${padWithZeros(hour, 2)}:${minuteText ?? '00'}`);
 }
 
 /** Returns the ISO 8601 UTC timestamp of `time` on `date` in the phone's time zone. */
@@ -36,7 +36,7 @@ export function combineDateAndTime(date: CalendarDate, time: TimeOfDay): ParseRe
 
 /** Returns the clock time of `instant` in the phone's time zone. */
 export function toTimeOfDay(instant: Date): TimeOfDay {
-  return lightFormat(instant, 'HH:mm');
+  return `${padWithZeros(instant.getHours(), 2)}:${padWithZeros(instant.getMinutes(), 2)}`;
 }
 
 /** `UTC`, `UTC−5` or `UTC+5:30`: the phone's offset at `instant`. */

@@ -1,4 +1,4 @@
-import { html } from './html';
+import { createElementRenderer, html, joinHtml } from './html';
 
 test('text is escaped', () => {
   const text = `<b title="x">R&D's</b>`;
@@ -18,4 +18,14 @@ test('each element of a list is escaped', () => {
 
 test('null and false render nothing, and zero renders', () => {
   expect(html`${null}${false}${0}`.markup).toBe('0');
+});
+
+test('an element renderer escapes its content', () => {
+  const renderNote = createElementRenderer('div', 'note');
+
+  expect(renderNote(['<i>', html`<br />`]).markup).toBe('<div class="note">&#60;i&#62;<br /></div>');
+});
+
+test('joined parts are not escaped again', () => {
+  expect(joinHtml([html`<b>${'&'}</b>`, html`<br />`]).markup).toBe('<b>&#38;</b><br />');
 });

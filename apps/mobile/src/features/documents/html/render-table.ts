@@ -1,8 +1,12 @@
 import { splitIntoChunks } from '@/sync/collections';
 
-import { html, type Html, type HtmlContent } from './html';
+import { createElementRenderer, html, type Html, type HtmlContent, joinHtml } from './html';
 
 const UNBROKEN_ROW_COUNT = 15;
+
+const renderCell = createElementRenderer('td');
+const renderNumericCell = createElementRenderer('td', 'numeric');
+const renderNote = createElementRenderer('div', 'note');
 
 export interface TableColumn {
   heading: HtmlContent;
@@ -49,11 +53,11 @@ function renderHeading({ heading, widthPercent, isNumeric = false }: TableColumn
 
 function renderRow({ cells, isStruck = false, notes = [] }: TableRow, columns: TableColumn[]): Html {
   const renderedCells = cells.map((cell, index) =>
-    columns[index]?.isNumeric ? html`<td class="numeric">${cell}</td>` : html`<td>${cell}</td>`,
+    columns[index]?.isNumeric ? renderNumericCell(cell) : renderCell(cell),
   );
   return html`<tbody>
     <tr class="${isStruck && 'struck'}">
-      ${renderedCells}
+      ${joinHtml(renderedCells)}
     </tr>
     ${renderNotes(notes.filter(Boolean), columns.length)}
   </tbody>`;
@@ -63,6 +67,6 @@ function renderNotes(notes: HtmlContent[], columnCount: number): Html | null {
   if (notes.length === 0) return null;
   return html`<tr class="notes">
     <td></td>
-    <td colspan="${columnCount - 1}">${notes.map((note) => html`<div class="note">${note}</div>`)}</td>
+    <td colspan="${columnCount - 1}">${notes.map(renderNote)}</td>
   </tr>`;
 }

@@ -6,7 +6,13 @@ import {
   isActive,
 } from '@graftline/clinical';
 
-import { html, type Html, type HtmlContent } from '@/features/documents/html/html';
+import {
+  createElementRenderer,
+  html,
+  type Html,
+  type HtmlContent,
+  joinHtml,
+} from '@/features/documents/html/html';
 import type { LocalRecord, Member, SyncState } from '@/sync/local-records';
 import { getMemberName } from '@/sync/member-name';
 
@@ -19,18 +25,16 @@ export function joinParts(parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
+const renderLine = createElementRenderer('div');
+
+export const renderSecondaryLine = createElementRenderer('div', 'secondary');
+
+/** Keeps the line breaks of its text. */
+export const renderFreeText = createElementRenderer('span', 'free-text');
+
 /** Omits the null and false lines. */
-export function renderLines(lines: HtmlContent[]): Html[] {
-  return lines.filter(Boolean).map((line) => html`<div>${line}</div>`);
-}
-
-export function renderSecondaryLine(content: HtmlContent): Html {
-  return html`<div class="secondary">${content}</div>`;
-}
-
-/** Keeps the line breaks of `text`. */
-export function renderFreeText(text: string): Html {
-  return html`<span class="free-text">${text}</span>`;
+export function renderLines(lines: HtmlContent[]): Html {
+  return joinHtml(lines.filter(Boolean).map(renderLine));
 }
 
 export function renderBadge(label: string, severity: number | null): Html {

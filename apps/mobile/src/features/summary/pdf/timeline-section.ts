@@ -9,7 +9,7 @@ import {
   toCalendarDate,
 } from '@graftline/clinical';
 
-import { html, type Html } from '@/features/documents/html/html';
+import { html, type Html, joinHtml } from '@/features/documents/html/html';
 import { renderSection } from '@/features/documents/html/render-document';
 import { renderUnbrokenTables, type TableRow } from '@/features/documents/html/render-table';
 import { SECTION_TITLES } from '@/features/summary/summary-sections';
@@ -28,7 +28,9 @@ export function renderTimelineSection({ chart, origin }: SummaryInput): Html {
   const tickLabels = timeline.ticks.map(
     ({ position, label }) => html`<span class="tick" style="left: ${100 * position}%">${label}</span>`,
   );
-  const gridlines = html`${timeline.ticks.map(({ position }) => html`<div class="gridline" style="left: ${100 * position}%"></div>`)}`;
+  const gridlines = joinHtml(
+    timeline.ticks.map(({ position }) => html`<div class="gridline" style="left: ${100 * position}%"></div>`),
+  );
   const tables = timeline.sections.map(({ title, rows }) =>
     renderUnbrokenTables(
       [{ heading: title, widthPercent: 25 }, { heading: html`<div class="track">${tickLabels}</div>` }],
@@ -49,7 +51,7 @@ function toTableRow(row: TimelineRow, { dayCount }: Timeline, gridlines: Html): 
   return {
     cells: [
       [row.label, hasHiddenLabel && renderSecondaryLine(summarizeTimelineRow(row))],
-      html`<div class="track">${gridlines}${layouts.map(renderBar)}</div>`,
+      html`<div class="track">${gridlines}${joinHtml(layouts.map(renderBar))}</div>`,
     ],
   };
 }
