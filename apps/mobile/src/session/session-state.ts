@@ -1,4 +1,4 @@
-import type { Session } from '@/api/api-types';
+import type { Session, User } from '@/api/api-types';
 import type { AuthorizedClient } from '@/api/authorized-client';
 import type { ApiConnection } from '@/api/send-request';
 import type { Bytes } from '@/crypto/bytes';
@@ -11,11 +11,17 @@ export interface SessionDependencies {
   secureStorage: SecureStorage;
   cryptoPrimitives: CryptoPrimitives;
   createId(): string;
-  /** Removes the user's local copy and query cache, and keeps the outbox. */
+  /** Removes the user's local copy, query cache and documents, and keeps the outbox. */
   removeLocalData(userId: string): Promise<void>;
 }
 
-export type SessionEndReason = 'signedOut' | 'expired' | 'deactivated';
+export const SESSION_END_REASONS = ['signedOut', 'expired', 'deactivated'] as const;
+export type SessionEndReason = (typeof SESSION_END_REASONS)[number];
+
+export interface SessionEnd {
+  reason: SessionEndReason;
+  user: Pick<User, 'id' | 'siteId' | 'email'>;
+}
 
 export interface SiteSecrets {
   /** Null, like `cipher`, while identifiers are locked. */

@@ -1,9 +1,18 @@
+import { z } from 'zod';
+
 import type { Session, User } from '@/api/api-types';
 import { sessionSchema } from '@/api/session-schema';
 import { encodeHex, encodeUtf8 } from '@/crypto/bytes';
 import type { SecureStorage } from '@/device/device-services';
 
+import { SESSION_END_REASONS, type SessionEnd } from './session-state';
+
 const SESSION_KEY = 'session';
+
+const sessionEndSchema = z.object({
+  reason: z.enum(SESSION_END_REASONS),
+  user: z.object({ id: z.string(), siteId: z.string().nullable(), email: z.string() }),
+});
 
 export type UserReference = Pick<User, 'id' | 'siteId'>;
 
@@ -17,11 +26,16 @@ export async function storeSession(secureStorage: SecureStorage, session: Sessio
   await secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
 }
 
+/** Overwrites the tokens, so that an app killed while it removes the user's data finishes that at its next launch. */
+export function storeSessionEnd(secureStorage: SecureStorage, sessionEnd: SessionEnd): Promise<void> {
+  return secureStorage.setItem(SESSION_KEY, JSON.stringify(sessionEnd));
+}
+
 /** Resolves to null for an absent or unreadable session: signing in again recovers from both. */
-export async function readSession(secureStorage: SecureStorage): Promise<Session | null> {
+export async function readSession(secureStorage: SecureStorage): Promise<Session | SessionEnd | null> {
   try {
     const text = await secureStorage.getItem(SESSION_KEY);
-    return text === null ? null : sessionSchema.parse(JSON.parse(text));
+    return text === null ? null : sessionSchema.or(sessionEndSchema).parse(JSON.parse(text));
   } catch {
     return null;
   }

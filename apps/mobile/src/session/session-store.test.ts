@@ -1,57 +1,16 @@
-import { randomUUID } from 'node:crypto';
-
-import type { User } from '@/api/api-types';
 import { expoCryptoPrimitives } from '@/crypto/expo-crypto-primitives';
 import { readSiteKey, storeSiteKey } from '@/crypto/site-key';
-import { unwrapSiteKey, type WrappedSiteKey, wrapSiteKey } from '@/crypto/unlock-code';
+import { wrapSiteKey } from '@/crypto/unlock-code';
 
 import { buildErrorResponse } from '../../../../dev/in-memory-server/error-response';
-import {
-  buildSession,
-  createScriptedApi,
-  type RecordedRequest,
-} from '../../../../dev/stand-ins/scripted-api';
-import type { SignedInState } from './session-state';
-import { storeSession } from './session-storage';
-import { SessionStore } from './session-store';
+import { buildSession } from '../../../../dev/stand-ins/scripted-api';
+import { createPhone, KEY_OWNER, SITE_KEY, waitForStateChange } from '../../../../dev/testing/session-phone';
+import type { SessionStore } from './session-store';
 
-const KEY_OWNER = { userId: 'user-1', siteId: 'site-1' };
-const SITE_KEY = new Uint8Array(32).fill(7);
 const UNLOCK_CODE = '0123456789ABCDEFGHJK';
 
-/** A phone with a stored session and site key. It is offline until a test adds handlers to `api`. */
-async function createPhone(user: Partial<User> = {}) {
-  const values = new Map<string, string>();
-  const secureStorage = {
-    getItem: jest.fn(async (key: string) => values.get(key) ?? null),
-    setItem: jest.fn(async (key: string, value: string) => void values.set(key, value)),
-    removeItem: async (key: string) => void values.delete(key),
-  };
-  await storeSession(secureStorage, buildSession('stored', user));
-  await storeSiteKey(secureStorage, KEY_OWNER, SITE_KEY);
-  const api = createScriptedApi();
-  const removeLocalData = jest.fn();
-
-  async function launchApp() {
-    const store = new SessionStore({
-      connection: api,
-      secureStorage,
-      cryptoPrimitives: expoCryptoPrimitives,
-      createId: randomUUID,
-      removeLocalData,
-    });
-    await store.restoreSession();
-    return store;
-  }
-  return { api, values, secureStorage, removeLocalData, launchApp };
-}
-
-const getSignedInState = (store: SessionStore) => store.getState() as SignedInState;
-
-const waitForStateChange = (store: SessionStore) => new Promise<void>((resolve) => store.subscribe(resolve));
-
 async function refreshUntilStateChange(store: SessionStore) {
-  await Promise.allSettled([waitForStateChange(store), getSignedInState(store).api.refreshSession()]);
+  await Promise.allSettled([waitForStateChange(store), store.requireSignedInState().api.refreshSession()]);
 }
 
 describe('launch', () => {
@@ -91,7 +50,7 @@ describe('launch', () => {
 
     await store.unlockIdentifiers(UNLOCK_CODE);
 
-    expect(getSignedInState(store).siteKey).toEqual(SITE_KEY);
+    expect(store.requireSignedInState().siteKey).toEqual(SITE_KEY);
   });
 });
 
@@ -119,6 +78,40 @@ describe('the end of a session', () => {
     await store.signOut();
 
     expect(steps).toEqual(['sync stopped', 'data removed']);
+  });
+
+  async function createPhoneKilledDuringSignOut() {
+    const phone = await createPhone();
+    const store = await phone.launchApp();
+    await new Promise<void>((resolve) => {
+      // A listener that never finishes stops the sign-out as a kill would.
+      store.addEndListener(() => new Promise(() => resolve()));
+      void store.signOut();
+    });
+    return phone;
+  }
+
+  test('an app killed during sign-out opens signed out', async () => {
+    const phone = await createPhoneKilledDuringSignOut();
+
+    expect((await phone.launchApp()).getState().status).toBe('signedOut');
+  });
+
+  test('an app killed during sign-out removes the local data at its next launch', async () => {
+    const phone = await createPhoneKilledDuringSignOut();
+
+    await phone.launchApp();
+
+    expect(phone.removeLocalData).toHaveBeenCalledWith('user-1');
+  });
+
+  test('signing out removes the local data even if secure storage cannot be written', async () => {
+    const phone = await createPhone();
+    phone.secureStorage.setItem.mockRejectedValue(new Error('storage is full'));
+
+    await (await phone.launchApp()).signOut();
+
+    expect(phone.removeLocalData).toHaveBeenCalledWith('user-1');
   });
 
   test('expiry keeps local data and the site key', async () => {
@@ -162,7 +155,7 @@ test('becoming a monitor removes the site key', async () => {
 
   await refreshUntilStateChange(store);
 
-  expect(getSignedInState(store).cipher).toBeNull();
+  expect(store.requireSignedInState().cipher).toBeNull();
   expect(await readSiteKey(phone.secureStorage, KEY_OWNER)).toBeNull();
 });
 
@@ -174,7 +167,7 @@ test('becoming a monitor locks identifiers even if storage fails', async () => {
 
   await refreshUntilStateChange(store);
 
-  expect(getSignedInState(store).cipher).toBeNull();
+  expect(store.requireSignedInState().cipher).toBeNull();
 });
 
 test('a refresh keeps identifiers unlocked while secure storage cannot be read', async () => {
@@ -185,7 +178,7 @@ test('a refresh keeps identifiers unlocked while secure storage cannot be read',
 
   await refreshUntilStateChange(store);
 
-  expect(getSignedInState(store).siteKey).toEqual(SITE_KEY);
+  expect(store.requireSignedInState().siteKey).toEqual(SITE_KEY);
 });
 
 test('a site key that arrives after the user became a monitor is not stored', async () => {
@@ -211,75 +204,6 @@ test('of two users whose sign-ins finish together, only the first is signed in',
     store.acceptSession(buildSession('second', { id: 'user-2' })),
   ]);
 
-  const { session, api } = getSignedInState(store);
+  const { session, api } = store.requireSignedInState();
   expect([session.user.id, api.getAccessToken()]).toEqual(['user-1', 'first']);
-});
-
-test('joining again after a lost reply opens the site', async () => {
-  const phone = await createPhone({ siteId: null, role: null });
-  phone.api.handlers['POST /team/join'] = () => buildErrorResponse(409, 'already_member');
-  phone.api.handlers['POST /auth/refresh'] = () => Response.json(buildSession('new'));
-  const store = await phone.launchApp();
-
-  await Promise.all([waitForStateChange(store), store.joinSite('7K2M9QX04HT1')]);
-
-  expect(getSignedInState(store).session.user.siteId).toBe('site-1');
-});
-
-describe('creating a site', () => {
-  const NO_SITE = { siteId: null, role: null };
-  const buildAdminReply = ({ body }: RecordedRequest) =>
-    Response.json(buildSession('new', { siteId: String(body.id), role: 'admin' }));
-
-  async function createSiteWithLostReply() {
-    const phone = await createPhone(NO_SITE);
-    await expect((await phone.launchApp()).createSite('Unit', 'Study')).rejects.toThrow();
-    return { phone, request: phone.api.listRequests('POST /sites')[0]! };
-  }
-
-  test('no request is sent if the site key cannot be stored', async () => {
-    const phone = await createPhone(NO_SITE);
-    phone.secureStorage.setItem.mockRejectedValue(new Error('storage is full'));
-
-    await expect((await phone.launchApp()).createSite('Unit', 'Study')).rejects.toThrow('storage is full');
-
-    expect(phone.api.listRequests('POST /sites')).toEqual([]);
-  });
-
-  test('a retry after a lost reply and a relaunch shows the code that the first request stored', async () => {
-    const { phone, request } = await createSiteWithLostReply();
-    phone.api.handlers['POST /sites'] = buildAdminReply;
-    const store = await phone.launchApp();
-
-    await store.createSite('Unit', 'Study');
-
-    const { session, siteKey, unconfirmedRecoveryCode } = getSignedInState(store);
-    const { wrappedKey } = request.body.recoveryCode as WrappedSiteKey;
-    expect(session.user.siteId).toBe(request.body.id);
-    expect(await unwrapSiteKey(expoCryptoPrimitives, unconfirmedRecoveryCode!, wrappedKey)).toEqual(siteKey);
-  });
-
-  test('signing in again after a lost reply finds the key and the recovery code', async () => {
-    const { phone, request } = await createSiteWithLostReply();
-    phone.api.handlers['POST /auth/login'] = () => buildAdminReply(request);
-    const store = await phone.launchApp();
-    await store.signOut();
-
-    await store.signIn('coordinator@example.org', 'password');
-
-    expect(getSignedInState(store).siteKey).toHaveLength(32);
-    expect(getSignedInState(store).unconfirmedRecoveryCode).toHaveLength(20);
-  });
-
-  test('the recovery code is shown at each launch until it is confirmed', async () => {
-    const phone = await createPhone(NO_SITE);
-    phone.api.handlers['POST /sites'] = buildAdminReply;
-    await (await phone.launchApp()).createSite('Unit', 'Study');
-
-    const store = await phone.launchApp();
-    expect(getSignedInState(store).unconfirmedRecoveryCode).toHaveLength(20);
-    await store.confirmRecoveryCode();
-
-    expect(getSignedInState(await phone.launchApp()).unconfirmedRecoveryCode).toBeNull();
-  });
 });

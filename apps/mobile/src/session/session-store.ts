@@ -6,15 +6,22 @@ import { parseSessionReply } from '@/api/session-schema';
 import { storeSiteKey } from '@/crypto/site-key';
 import { Mutex } from '@/sync/storage/mutex';
 
-import type { SessionDependencies, SessionEndReason, SessionState, SignedInState } from './session-state';
+import type {
+  SessionDependencies,
+  SessionEnd,
+  SessionEndReason,
+  SessionState,
+  SignedInState,
+} from './session-state';
 import {
   readSession,
   readUserReference,
   removeSession,
   storeSession,
+  storeSessionEnd,
   type UserReference,
 } from './session-storage';
-import { prepareSiteRequest, removeSiteDraft } from './site-draft';
+import { removeSiteDraft } from './site-draft';
 import { downloadSiteKey, uploadSiteKey } from './site-key-transfer';
 import { readSiteSecrets, removeSiteSecrets } from './site-secrets';
 
@@ -24,8 +31,8 @@ type EndListener = (reason: SessionEndReason) => Promise<void>;
 export class SessionStore {
   /** The client for the routes that need no session. */
   readonly publicApi: ApiClient;
+  readonly dependencies: SessionDependencies;
 
-  private readonly dependencies: SessionDependencies;
   private readonly stateListeners = new Set<() => void>();
   private readonly endListeners = new Set<EndListener>();
   /** Keeps a slow write from undoing a later sign-out or sign-in. */
@@ -38,6 +45,12 @@ export class SessionStore {
   }
 
   getState = (): SessionState => this.state;
+
+  requireSignedInState(): SignedInState {
+    if (this.state.status !== 'signedIn')
+      throw new Error(`session status is ${this.state.status}; expected signedIn`);
+    return this.state;
+  }
 
   subscribe = (listener: () => void): (() => void) => {
     this.stateListeners.add(listener);
@@ -53,9 +66,10 @@ export class SessionStore {
   /** Resumes the stored session without a request, so that the app opens offline. */
   restoreSession(): Promise<void> {
     return this.transitionMutex.runExclusive(async () => {
-      const session = await readSession(this.dependencies.secureStorage);
-      if (session === null) this.setState({ status: 'signedOut', endedSession: null });
-      else await this.activateSession(session);
+      const storedValue = await readSession(this.dependencies.secureStorage);
+      if (storedValue === null) this.setState({ status: 'signedOut', endedSession: null });
+      else if ('reason' in storedValue) await this.finishSessionEnd(storedValue);
+      else await this.activateSession(storedValue);
     });
   }
 
@@ -85,22 +99,6 @@ export class SessionStore {
     // Signing out works offline too: the phone forgets the token, and it expires on the server.
     this.publicApi.post('/auth/logout', { body: { refreshToken } }).catch(() => undefined);
     return this.endSession('signedOut');
-  }
-
-  async createSite(name: string, studyName: string): Promise<void> {
-    const { api, session } = this.requireSignedInState();
-    const body = { ...(await prepareSiteRequest(this.dependencies, session.user.id)), name, studyName };
-    await this.enterSite(api.post('/sites', { body }));
-  }
-
-  async joinSite(code: string): Promise<void> {
-    await this.enterSite(this.requireSignedInState().api.post('/team/join', { body: { code } }));
-  }
-
-  /** Signs in only if the invitation is accepted, so that a mistyped address can still be corrected. */
-  async signInWithInvitation(session: Session, code: string): Promise<void> {
-    const api = createAuthorizedClient(this.dependencies.connection, session);
-    await this.acceptSession(await api.post('/team/join', { body: { code } }));
   }
 
   confirmRecoveryCode(): Promise<void> {
@@ -133,16 +131,6 @@ export class SessionStore {
     const { api, siteKey } = this.requireSignedInState();
     if (siteKey === null) throw new Error('identifiers are locked on this phone');
     await uploadSiteKey(api, this.dependencies.cryptoPrimitives, { kind, code, siteKey });
-  }
-
-  private async enterSite(reply: Promise<Session>): Promise<void> {
-    try {
-      await this.acceptSession(await reply);
-    } catch (error) {
-      // The account got its site on another phone, or by a request whose reply was lost.
-      if (!hasErrorCode(error, 'already_member')) throw error;
-      await this.requireSignedInState().api.refreshSession();
-    }
   }
 
   private async saveSession(session: Session): Promise<void> {
@@ -180,29 +168,28 @@ export class SessionStore {
 
   private endSession(reason: SessionEndReason): Promise<void> {
     const { api, session } = this.requireSignedInState();
-    const { user } = session;
+    const sessionEnd = { reason, user: session.user };
     api.close();
     return this.transitionMutex.runExclusive(async () => {
-      try {
-        await Promise.all([...this.endListeners].map((listener) => listener(reason)));
-        // The session goes last: if the app is killed first, the next launch learns of a deactivation again.
-        await this.removeUserData(user, reason);
-      } finally {
-        this.setState({ status: 'signedOut', endedSession: { reason, email: user.email } });
-        await removeSession(this.dependencies.secureStorage);
-      }
+      // A failed write must not keep the data and the session from being removed.
+      await storeSessionEnd(this.dependencies.secureStorage, sessionEnd).catch(() => undefined);
+      await this.finishSessionEnd(sessionEnd);
     });
+  }
+
+  private async finishSessionEnd({ reason, user }: SessionEnd): Promise<void> {
+    try {
+      await Promise.all([...this.endListeners].map((listener) => listener(reason)));
+      await this.removeUserData(user, reason);
+    } finally {
+      this.setState({ status: 'signedOut', endedSession: { reason, email: user.email } });
+      await removeSession(this.dependencies.secureStorage);
+    }
   }
 
   private async removeUserData(user: UserReference, reason: SessionEndReason): Promise<void> {
     if (reason === 'deactivated') await removeSiteSecrets(this.dependencies.secureStorage, user);
     if (reason !== 'expired') await this.dependencies.removeLocalData(user.id);
-  }
-
-  private requireSignedInState(): SignedInState {
-    if (this.state.status !== 'signedIn')
-      throw new Error(`session status is ${this.state.status}; expected signedIn`);
-    return this.state;
   }
 
   private setState(state: SessionState): void {

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import { describeError } from '@/api/error-messages';
 import { useSessionState, useSessionStore } from '@/session/SessionContext';
+import { createSite } from '@/session/site-membership';
 import { Button } from '@/ui/Button';
 import { FormCard } from '@/ui/form/FormCard';
 import { TextField } from '@/ui/form/TextField';
@@ -30,14 +31,17 @@ export function CreateSiteScreen(): ReactNode {
     api?.refreshSession().catch(() => undefined);
   }, [api]);
 
-  async function createSite(values: { name: string; studyName: string }): Promise<void | 'keepOpen'> {
+  async function confirmAndCreateSite(values: {
+    name: string;
+    studyName: string;
+  }): Promise<void | 'keepOpen'> {
     const isConfirmed = await confirm({
       title: 'Start a new site?',
       message:
         'If your team already uses Graftline, cancel and join with an invitation from its admin. This account cannot move to their site later.',
       confirmLabel: 'Start a new site',
     });
-    return isConfirmed ? store.createSite(values.name, values.studyName) : 'keepOpen';
+    return isConfirmed ? createSite(store, values.name, values.studyName) : 'keepOpen';
   }
 
   return (
@@ -47,7 +51,12 @@ export function CreateSiteScreen(): ReactNode {
       message="A site holds your team’s studies and patients. You will be its admin."
     >
       <Button variant="tonal" label="I have an invitation code" onPress={() => router.navigate('/join')} />
-      <FormCard form={form} submitLabel="Create site" onSubmit={createSite} getErrorMessage={describeError}>
+      <FormCard
+        form={form}
+        submitLabel="Create site"
+        onSubmit={confirmAndCreateSite}
+        getErrorMessage={describeError}
+      >
         <TextField
           control={form.control}
           name="name"

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { describeError } from '@/api/error-messages';
 import { useSessionStore } from '@/session/SessionContext';
+import { joinSite } from '@/session/site-membership';
 import { CodeField } from '@/ui/form/CodeField';
 import { FormCard } from '@/ui/form/FormCard';
 
@@ -18,7 +19,7 @@ export function SignedInJoinForm({ initialCode }: { initialCode: string }): Reac
     <FormCard
       form={form}
       submitLabel="Join site"
-      onSubmit={({ code }) => store.joinSite(code).catch(throwInvitationError)}
+      onSubmit={({ code }) => joinSite(store, code).catch(throwInvitationError)}
       getErrorMessage={describeError}
     >
       <CodeField control={form.control} name="code" label="Invitation code" submitsForm />

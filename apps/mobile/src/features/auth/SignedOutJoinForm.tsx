@@ -5,6 +5,7 @@ import type { z } from 'zod';
 
 import { describeError } from '@/api/error-messages';
 import { useSessionStore } from '@/session/SessionContext';
+import { signInWithInvitation } from '@/session/site-membership';
 import { CodeField } from '@/ui/form/CodeField';
 import { EmailField } from '@/ui/form/EmailField';
 import { FormCard } from '@/ui/form/FormCard';
@@ -27,7 +28,7 @@ export function SignedOutJoinForm({ initialCode, initialEmail }: SignedOutJoinFo
   });
 
   async function joinSite({ code, ...account }: z.output<typeof joinSchema>): Promise<void> {
-    await store.signInWithInvitation(await signUpOrSignIn(store.publicApi, account), code);
+    await signInWithInvitation(store, await signUpOrSignIn(store.publicApi, account), code);
   }
 
   return (
