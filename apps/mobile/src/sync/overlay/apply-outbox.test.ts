@@ -135,6 +135,20 @@ describe('a drug course', () => {
     expect((await phone.readChart(patient)).drugCourses).toMatchObject([{ stopDate }, { stopDate }]);
   });
 
+  test('stays struck with an unsent dose change', async () => {
+    const { phone, patient } = await createSyncedSite();
+    await phone.saveAndSync([buildDrugEdit(patient)]);
+    const [entry] = (await phone.readChart(patient)).drugCourses;
+    await phone.saveAndSync([buildStrikeEdit('drugCourses', entry!, 'wrong drug')]);
+
+    await phone.engine.saveEdits([buildDrugEdit(patient, { courseId: entry!.courseId })]);
+
+    expect((await phone.readChart(patient)).drugCourses).toMatchObject([
+      { status: 'struck' },
+      { status: 'struck' },
+    ]);
+  });
+
   test('shows the reason of an unsent entry', async () => {
     const { phone, patient } = await createSyncedSite();
 

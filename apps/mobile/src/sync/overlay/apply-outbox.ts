@@ -65,9 +65,12 @@ function getDerivedFields(draft: RecordsDraft, item: OutboxItem, user: SyncUser)
   if (item.table === 'toxicities') return { attributionSetBy: user.id };
   if (toxicityId) return getStrike(draft.getRecord('toxicities', toxicityId) ?? NO_STRIKE);
   if (!courseId) return {};
-  const stoppedEntries = listCourseEntries(draft, courseId).filter((entry) => entry.stopDate !== null);
+  const entries = listCourseEntries(draft, courseId);
+  const stoppedEntries = entries.filter((entry) => entry.stopDate !== null);
   const stoppedEntry = stoppedEntries.find((entry) => entry.status === 'active') ?? stoppedEntries.at(-1);
-  return { changeReason: item.reason, stopDate: stoppedEntry?.stopDate ?? stopDate };
+  // The server rejects a dose for a struck course, which must not look active until the user discards the item.
+  const strike = getStrike(entries.find((entry) => entry.status === 'active') ?? entries.at(-1) ?? NO_STRIKE);
+  return { ...strike, changeReason: item.reason, stopDate: stoppedEntry?.stopDate ?? stopDate };
 }
 
 function getChangedFields(record: LocalRecord, item: OutboxItem, user: SyncUser): Partial<LocalRecord> {
