@@ -1,6 +1,7 @@
 import { ChartBuilder, getPastDate } from '../../dev/seed/chart-builder';
 import { captureScene } from '../support/capture-scene';
 import { expect, test } from '../support/fixtures';
+import { fillFields, tapButton, tapSheetButton } from '../support/page-steps';
 
 test('acute GVHD form', async ({ sampleSite, openPhone }) => {
   const path = `/forms/acute-assessment?patientId=${sampleSite.getPatientId('S-014')}`;
@@ -60,6 +61,12 @@ for (const { kind, subjectId } of [
       .click();
     await expect(page.getByRole('button', { name: 'Strike assessment' })).toBeVisible();
     await captureScene(page, `${kind}-detail`);
+
+    await tapButton(page, 'Strike assessment');
+    await fillFields(page, { Reason: 'Wrong value' });
+    await tapSheetButton(page, 'Strike assessment');
+    await tapButton(page, 'Replace');
+    await captureScene(page, `${kind}-form-replacement`);
   });
 }
 

@@ -53,7 +53,7 @@ export function AssessmentDetail<Assessment extends AssessmentView['record']>({
         <Button
           label="Replace"
           variant="tonal"
-          onPress={() => openAssessmentForm(table, { patientId: record.patientId, date: record.date })}
+          onPress={() => openAssessmentForm(table, { patientId: record.patientId, sourceId: record.id })}
         />
       )}
       <ListGroup>

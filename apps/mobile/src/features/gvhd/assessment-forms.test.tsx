@@ -10,6 +10,14 @@ async function openForm(kind: 'acute' | 'chronic', chart = new ChartBuilder(STUD
   return { listAssessments: () => [...server.tables[`${kind}Assessments`].values()] };
 }
 
+async function openReplacement(kind: 'acute' | 'chronic', chart: ChartBuilder, assessmentId: string) {
+  chart.strikeRecord(`${kind}Assessments`, assessmentId, 'Wrong value');
+  const path = `/patients/${chart.patientId}/${kind}-assessments/${assessmentId}`;
+  const { server } = await renderApp({ path, items: chart.takeItems() });
+  await pressControl('Replace');
+  return { findReplacement: () => [...server.tables[`${kind}Assessments`].values()][1] };
+}
+
 async function typeText(label: string, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
@@ -199,5 +207,35 @@ describe('the chronic form', () => {
     await openForm('chronic', chart);
 
     expect(await screen.findByText('Last visit: 2')).toBeOnTheScreen();
+  });
+});
+
+describe('replacing a struck assessment', () => {
+  const date = getPastDate(3);
+
+  test('an acute one keeps the values that are not corrected', async () => {
+    const chart = new ChartBuilder(STUDY.id);
+    const values = { skinBsaPct: 0, bilirubinMgDl: 1.6, stoolMlDay: 450, upperGi: true };
+    const assessmentId = chart.addAcuteAssessment(date, { ...values, pediatricWeightKg: 81 });
+    const { findReplacement } = await openReplacement('acute', chart, assessmentId);
+    await typeText('Child’s weight', '18');
+
+    await pressControl('Save assessment');
+
+    await waitFor(() => expect(findReplacement()).toMatchObject({ ...values, date, pediatricWeightKg: 18 }));
+  });
+
+  test('a chronic one does not keep the lung score that a mistyped FEV1 set', async () => {
+    const chart = new ChartBuilder(STUDY.id);
+    const assessmentId = chart.addChronicAssessment(date, { eyes: 1, lungs: 3 }, 35);
+    const { findReplacement } = await openReplacement('chronic', chart, assessmentId);
+    await pressControl(/^Score 3, Lungs/);
+    await typeText('FEV1', '85');
+
+    await pressControl('Save assessment');
+
+    await waitFor(() =>
+      expect(findReplacement()).toMatchObject({ date, scores: { eyes: 1, lungs: 0 }, severity: 'mild' }),
+    );
   });
 });

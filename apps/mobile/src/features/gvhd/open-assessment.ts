@@ -1,4 +1,3 @@
-import { type CalendarDate } from '@graftline/clinical';
 import { router } from 'expo-router';
 
 import { getRecordHref } from '@/features/records/record-routes';
@@ -10,10 +9,10 @@ const FORM_PATHS: Record<AssessmentView['table'], string> = {
   chronicAssessments: '/forms/chronic-assessment',
 };
 
-/** Without `date`, the form starts at today. */
+/** With `sourceId`, the form starts with the date and values of that assessment. */
 export function openAssessmentForm(
   table: AssessmentView['table'],
-  parameters: { patientId: string; date?: CalendarDate },
+  parameters: { patientId: string; sourceId?: string },
 ): void {
   router.navigate({ pathname: FORM_PATHS[table], params: parameters });
 }

@@ -1,11 +1,11 @@
-import { type AcuteCriteria, type CalendarDate, describeUnassessedAcuteOrgans } from '@graftline/clinical';
+import { type AcuteCriteria, describeUnassessedAcuteOrgans } from '@graftline/clinical';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { findPreviousAssessment } from '@/features/gvhd/find-previous-assessment';
 import { usePartialConfirmation } from '@/features/gvhd/usePartialConfirmation';
+import { useSourceAssessment } from '@/features/gvhd/useSourceAssessment';
 import { ChartFormScreen } from '@/features/records/forms/ChartFormScreen';
 import { useRecordId } from '@/features/records/forms/useRecordId';
 import { buildCreateEdit } from '@/sync/edits';
@@ -15,7 +15,12 @@ import { ResultBanner } from '@/ui/ResultBanner';
 import { useConfirm } from '@/ui/sheets/useConfirm';
 
 import { buildLiveAcuteBanner } from './acute-banner';
-import { acuteFormSchema, type AcuteFormValues, getAcuteFormDefaults } from './acute-form-schema';
+import {
+  acuteFormSchema,
+  type AcuteFormValues,
+  getAcuteFormDefaults,
+  toAcuteFormInput,
+} from './acute-form-schema';
 import { ACUTE_TITLE } from './acute-view';
 import { buildAcuteFields } from './build-acute-fields';
 import { GiCard } from './GiCard';
@@ -31,11 +36,10 @@ export function AcuteForm({ chart: { patient, acuteAssessments }, criteria }: Ac
   const recordId = useRecordId();
   const confirm = useConfirm();
   const confirmPartial = usePartialConfirmation();
-  const { date } = useLocalSearchParams<{ date?: CalendarDate }>();
-  const defaults = getAcuteFormDefaults(new Date());
+  const source = useSourceAssessment(acuteAssessments);
   const form = useForm({
     resolver: zodResolver(acuteFormSchema),
-    defaultValues: { ...defaults, date: date ?? defaults.date },
+    defaultValues: source ? toAcuteFormInput(source) : getAcuteFormDefaults(new Date()),
     mode: 'onChange',
   });
   const { control } = form;

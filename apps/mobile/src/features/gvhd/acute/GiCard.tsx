@@ -13,7 +13,9 @@ interface GiCardProps extends AcuteCardProps {
 
 export function GiCard({ control, input, criteria, previousWeightKg }: GiCardProps): ReactNode {
   // Hidden until asked for: an adult's weight entered here would change the thresholds.
-  const [isWeightShown, setIsWeightShown] = useState(previousWeightKg !== null);
+  const [isWeightShown, setIsWeightShown] = useState(
+    previousWeightKg !== null || input.pediatricWeightKg !== '',
+  );
   const weightReminder =
     previousWeightKg === null ? 'Leave blank for an adult.' : `Last recorded: ${previousWeightKg} kg.`;
 

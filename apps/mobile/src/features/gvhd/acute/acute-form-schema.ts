@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { pastDateSchema } from '@/features/records/schemas/date-schema';
 import { createNumberSchema } from '@/features/records/schemas/number-schema';
+import { type AcuteAssessment } from '@/sync/local-records';
 
 /** One schema per organ, so that an invalid value in one organ leaves the live stages of the others. */
 export const acuteOrganSchemas = {
@@ -42,5 +43,15 @@ export function getAcuteFormDefaults(now: Date): AcuteFormInput {
     upperGi: false,
     hasSeverePainOrIleus: false,
     pediatricWeightKg: '',
+  };
+}
+
+export function toAcuteFormInput(assessment: AcuteAssessment): AcuteFormInput {
+  return {
+    ...assessment,
+    skinBsaPct: String(assessment.skinBsaPct ?? ''),
+    bilirubinMgDl: String(assessment.bilirubinMgDl ?? ''),
+    stoolMlDay: String(assessment.stoolMlDay ?? ''),
+    pediatricWeightKg: String(assessment.pediatricWeightKg ?? ''),
   };
 }

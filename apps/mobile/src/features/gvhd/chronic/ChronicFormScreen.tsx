@@ -1,18 +1,17 @@
 import {
-  type CalendarDate,
   CHRONIC_ORGANS,
   type ChronicOrgan,
   describeUnassessedChronicOrgans,
   listUnassessedChronicOrgans,
 } from '@graftline/clinical';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { findPreviousAssessment } from '@/features/gvhd/find-previous-assessment';
 import { OrganRow } from '@/features/gvhd/OrganRow';
 import { usePartialConfirmation } from '@/features/gvhd/usePartialConfirmation';
+import { useSourceAssessment } from '@/features/gvhd/useSourceAssessment';
 import { ChartFormLoader } from '@/features/records/forms/ChartFormLoader';
 import { ChartFormScreen } from '@/features/records/forms/ChartFormScreen';
 import { useRecordId } from '@/features/records/forms/useRecordId';
@@ -25,7 +24,12 @@ import { ResultBanner } from '@/ui/ResultBanner';
 
 import { buildChronicFields } from './build-chronic-fields';
 import { buildLiveChronicBanner } from './chronic-banner';
-import { chronicFormSchema, getChronicFormDefaults, parseLiveFindings } from './chronic-form-schema';
+import {
+  chronicFormSchema,
+  getChronicFormDefaults,
+  parseLiveFindings,
+  toChronicFormInput,
+} from './chronic-form-schema';
 import { buildChronicOrganView, CHRONIC_TITLE } from './chronic-view';
 import { ChronicOrganCard } from './ChronicOrganCard';
 
@@ -35,13 +39,14 @@ export function ChronicFormScreen(): ReactNode {
 
 function ChronicForm({ chart: { patient, chronicAssessments } }: { chart: PatientChart }): ReactNode {
   const recordId = useRecordId();
-  const [collapsedOrgans, setCollapsedOrgans] = useState<readonly ChronicOrgan[]>([]);
   const confirmPartial = usePartialConfirmation();
-  const { date } = useLocalSearchParams<{ date?: CalendarDate }>();
-  const defaults = getChronicFormDefaults(new Date());
+  const source = useSourceAssessment(chronicAssessments);
+  const [collapsedOrgans, setCollapsedOrgans] = useState(
+    source ? CHRONIC_ORGANS.filter((organ) => source.scores[organ] !== null) : [],
+  );
   const form = useForm({
     resolver: zodResolver(chronicFormSchema),
-    defaultValues: { ...defaults, date: date ?? defaults.date },
+    defaultValues: source ? toChronicFormInput(source) : getChronicFormDefaults(new Date()),
     mode: 'onChange',
   });
   const input = useWatch({ control: form.control, compute: (values) => values });

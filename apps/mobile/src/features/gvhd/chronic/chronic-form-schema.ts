@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { pastDateSchema } from '@/features/records/schemas/date-schema';
 import { createNumberSchema } from '@/features/records/schemas/number-schema';
+import { type ChronicAssessment } from '@/sync/local-records';
 
 const enteredFindingsSchema = z.object({
   scores: z.record(z.enum(CHRONIC_ORGANS), z.number().nullable()),
@@ -59,4 +60,15 @@ export function getChronicFormDefaults(now: Date): ChronicFormInput {
     fev1Pct: '',
     nonGvhdOrgans: [],
   };
+}
+
+/** A lung score that equals the FEV1 band is left for the band to set, so that correcting FEV1 corrects it too. */
+export function toChronicFormInput({
+  date,
+  scores,
+  fev1Pct,
+  nonGvhdOrgans,
+}: ChronicAssessment): ChronicFormInput {
+  const lungs = scores.lungs === getLungScore(null, fev1Pct) ? null : scores.lungs;
+  return { date, scores: { ...scores, lungs }, fev1Pct: String(fev1Pct ?? ''), nonGvhdOrgans };
 }
