@@ -99,6 +99,15 @@ test('an edit in Activity opens its record', async ({ openPhone, coordinator, na
   await expect(phone.getByRole('tab', { name: 'Activity' })).toHaveAttribute('aria-selected', 'true');
 });
 
+test('Back from a study opened in Activity returns to Activity', async ({ openPhone, coordinator }) => {
+  const phone = await openPhone(coordinator, { path: '/activity' });
+  await tapButton(phone, /^Study added/);
+
+  await tapButton(phone, 'Back');
+
+  await expect(phone).toHaveURL('/activity');
+});
+
 test('scrolling Activity loads the earlier pages', async ({ openPhone, coordinator, nausea }) => {
   for (let index = 0; index < 110; index++) nausea.chart.addComment(nausea.toxicityId, `Note ${index}`);
   await coordinator.pushItems(nausea.chart.takeItems());

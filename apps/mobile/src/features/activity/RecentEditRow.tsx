@@ -37,8 +37,6 @@ function EditRow({ edit, chart }: { edit: RecentEdit; chart: PatientChart | null
   const { title, subject } = getEditHeadline(edit, description);
   const result = findEditResult(edit);
   const href = findEditHref(edit);
-  // A study opens in the Settings tab, whose first screen must be under it.
-  const withAnchor = edit.entityType === 'studies';
   const author = getAuthorName(edit, directory);
   const byline = [chart?.patient.subjectId, author, formatTime(edit.recordedAt)].filter(Boolean).join(' · ');
   // An edit without a patient is in no other trail, so its values are shown here.
@@ -51,7 +49,7 @@ function EditRow({ edit, chart }: { edit: RecentEdit; chart: PatientChart | null
       title={title}
       subtitle={byline}
       trailing={result && <SeverityBadge {...result} />}
-      onPress={href === null ? undefined : () => router.navigate(href, { withAnchor })}
+      onPress={href === null ? undefined : () => router.navigate(href)}
       hasChevron={false}
     >
       {lines.map((line) => (
