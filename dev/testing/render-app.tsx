@@ -1,4 +1,7 @@
+import timers from 'node:timers';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -24,6 +27,12 @@ for (const routePath of routeContext.keys()) routeContext(routePath);
 
 // React Native loads its own components lazily, during a suite's first query.
 configure({ asyncUtilTimeout: 20_000 });
+
+// The query persister cannot cancel its throttled write, which would keep a Jest worker alive for up to a second.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  ...timers,
+  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+});
 
 /** FlashList sets state in an animation frame, which React reports unless it runs inside `act`. */
 function requestAnimationFrame(callback: (time: number) => void): ReturnType<typeof setTimeout> {

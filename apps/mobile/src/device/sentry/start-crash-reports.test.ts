@@ -3,6 +3,12 @@ import * as Sentry from '@sentry/react-native';
 import { redactEvent } from './redact-event';
 import { startCrashReports } from './start-crash-reports';
 
+// The SDK starts intervals at import and in `init` that `close` does not stop. Fake ones end with the suite.
+jest.mock('@sentry/react-native', () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  return jest.requireActual('@sentry/react-native');
+});
+
 const DSN = 'https://key@sentry.example.org/1';
 const MRN = 'MRN7734519';
 
