@@ -167,6 +167,32 @@ test('review: a serious event is mailed to the investigator and counts down unti
   await expect(phone.getByRole('tab', { name: 'Serious', exact: true })).toBeVisible();
 });
 
+test('review: a death after the report ends the event and counts down again', async ({
+  openPhone,
+  coordinator,
+  nausea,
+}) => {
+  const reportedAt = `${getPastDate(4)}T12:00:00Z`;
+  nausea.chart.addAdverseEvent('Sepsis', 4, {
+    onsetDate: getPastDate(4),
+    serious: true,
+    awareAt: reportedAt,
+    reportedAt,
+  });
+  await coordinator.pushItems(nausea.chart.takeItems());
+  const phone = await openPhone(coordinator, { path: `/patients/${nausea.chart.patientId}` });
+  await tapButton(phone, /^Sepsis/);
+  await tapButton(phone, 'New grade');
+  await phone.getByRole('radio', { name: /^Grade 5/ }).click();
+  await tapButton(phone, 'Confirm grade 5');
+
+  await tapButton(phone, 'Save grade');
+
+  const secondPhone = await openPhone(coordinator, { path: `/patients/${nausea.chart.patientId}` });
+  await expect(secondPhone.getByText('Fatal · 1')).toBeVisible();
+  await expect(secondPhone.getByRole('button', { name: /^Sepsis SAE due in 23 h/ })).toBeVisible();
+});
+
 test('review: a monitor reads records and trails and finds no control that writes', async ({
   openPhone,
   sampleSite,

@@ -90,6 +90,31 @@ test('serious event', async ({ openPhone, sampleSite }) => {
   await captureSheet(phone, 'Confirm', 'ae-confirm-attribution');
 });
 
+test('death after a report', async ({ openPhone, site, coordinator }) => {
+  const chart = new ChartBuilder(site.study.id);
+  chart.addAdverseEvent('Fatigue', 2, { onsetDate: getPastDate(9) });
+  chart.addAdverseEvent('Sepsis', 4, {
+    onsetDate: getPastDate(4),
+    serious: true,
+    seriousCriteria: ['hospitalization'],
+    awareAt: `${getPastDate(4)}T12:00:00Z`,
+    reportedAt: `${getPastDate(4)}T16:30:00Z`,
+  });
+  await coordinator.pushItems(chart.takeItems());
+  const phone = await openPhone(coordinator, { path: `/patients/${chart.patientId}` });
+  await tapButton(phone, /^Sepsis/);
+  await tapButton(phone, 'New grade');
+  await phone.getByRole('radio', { name: /^Grade 5/ }).click();
+  await tapButton(phone, 'Confirm grade 5');
+  await captureScene(phone, 'ae-new-grade-death');
+
+  await tapButton(phone, 'Save grade');
+  await captureScene(phone, 'ae-detail-fatal');
+  await captureSheet(phone, /^Strike score: grade 5/, 'ae-strike-grade-5');
+  await tapButton(phone, 'Back');
+  await captureScene(phone, 'ae-list-fatal');
+});
+
 test('long, inconsistent and unsent event', async ({ openPhone, site, coordinator }) => {
   const chart = new ChartBuilder(site.study.id);
   const toxicityId = chart.addAdverseEvent(LONGEST_TERM, 3, {

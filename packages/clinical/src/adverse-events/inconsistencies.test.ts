@@ -34,7 +34,16 @@ test('grade 5 with another outcome than fatal is reported', () => {
   ).toEqual(['fatalGradeWithoutFatalOutcome']);
 });
 
-test('a fatal outcome is reported once its grade 5 score is struck', () => {
+test.each([null, '2027-01-04', '2027-01-06'])(
+  'grade 5 on 2027-01-05 with the resolved date %s is reported',
+  (resolvedDate) => {
+    expect(findInconsistencies({ ...FATAL_TOXICITY, resolvedDate }, [buildScore(5, '2027-01-05')])).toEqual([
+      'resolvedDateNotDeathDate',
+    ]);
+  },
+);
+
+test('a fatal outcome without an active grade 5 is reported', () => {
   expect(findInconsistencies(FATAL_TOXICITY, [buildStruckScore(5, '2027-01-06')])).toEqual([
     'fatalOutcomeWithoutFatalGrade',
   ]);

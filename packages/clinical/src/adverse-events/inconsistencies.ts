@@ -1,6 +1,6 @@
 import { isActive } from '../values';
 import { type ToxicityDates } from './grade-periods';
-import { FATAL_GRADE, getLatestGrade, type GradedScore, hasFatalGrade } from './grades';
+import { FATAL_GRADE, findDeathDate, getLatestGrade, type GradedScore } from './grades';
 import { type Outcome } from './vocabulary';
 
 export type Inconsistency =
@@ -9,6 +9,7 @@ export type Inconsistency =
   | 'scoreAfterFatalGrade'
   | 'fatalGradeNotSerious'
   | 'fatalGradeWithoutFatalOutcome'
+  | 'resolvedDateNotDeathDate'
   | 'fatalOutcomeWithoutFatalGrade';
 
 interface CheckedToxicity extends ToxicityDates {
@@ -18,7 +19,7 @@ interface CheckedToxicity extends ToxicityDates {
 
 /**
  * Lists the ways in which a toxicity contradicts its active scores. Contradictions arise when one phone adds
- * a score while another edits the toxicity, and when a grade 5 score is struck.
+ * a score while another edits the toxicity.
  */
 export function findInconsistencies(
   toxicity: CheckedToxicity,
@@ -26,16 +27,18 @@ export function findInconsistencies(
 ): Inconsistency[] {
   const { onsetDate, resolvedDate, serious, outcome } = toxicity;
   const scoreDates = scores.filter(isActive).map((score) => score.assessedOn);
-  const isFatal = hasFatalGrade(scores);
+  const deathDate = findDeathDate(scores);
+  const isFatal = deathDate !== null;
 
   const inconsistencies: Inconsistency[] = [];
   if (scoreDates.some((date) => date < onsetDate)) inconsistencies.push('scoreBeforeOnset');
-  if (resolvedDate !== null && scoreDates.some((date) => date > resolvedDate)) {
+  if (!isFatal && resolvedDate !== null && scoreDates.some((date) => date > resolvedDate)) {
     inconsistencies.push('scoreAfterResolution');
   }
   if (isFatal && getLatestGrade(scores) !== FATAL_GRADE) inconsistencies.push('scoreAfterFatalGrade');
   if (isFatal && !serious) inconsistencies.push('fatalGradeNotSerious');
   else if (isFatal && outcome !== 'fatal') inconsistencies.push('fatalGradeWithoutFatalOutcome');
+  else if (isFatal && resolvedDate !== deathDate) inconsistencies.push('resolvedDateNotDeathDate');
   if (!isFatal && outcome === 'fatal') inconsistencies.push('fatalOutcomeWithoutFatalGrade');
   return inconsistencies;
 }

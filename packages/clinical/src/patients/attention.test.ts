@@ -17,12 +17,13 @@ function buildAcuteResult(grade: number) {
   return { date: '2027-01-05', grade, isPartial: false };
 }
 
-test.each([
+test.each<[string, Partial<PatientSummary>]>([
   ['an open grade 3 AE', { highestOpenGrade: 3 }],
   ['an open serious AE', { highestOpenGrade: 1, hasOpenSae: true }],
+  ['an unreported serious AE that has ended', { saeDeadlines: ['2027-01-06T08:00:00.000Z'] }],
   ['acute grade II', { latestAcute: buildAcuteResult(2) }],
   ['severe chronic GVHD', { chronicSeverity: 'severe' }],
-] as const)('a patient with %s needs attention', (_description, fields) => {
+])('a patient with %s needs attention', (_description, fields) => {
   expect(needsAttention(buildSummary(fields))).toBe(true);
 });
 

@@ -9,6 +9,7 @@ export function needsAttention(summary: PatientSummary): boolean {
   return (
     (summary.highestOpenGrade ?? 0) >= MIN_AE_GRADE ||
     summary.hasOpenSae ||
+    summary.saeDeadlines.length > 0 ||
     (summary.latestAcute?.grade ?? 0) >= MIN_ACUTE_GRADE ||
     summary.chronicSeverity === 'severe'
   );

@@ -47,6 +47,7 @@ export function AdverseEventSegment({ chart }: { chart: PatientChart }): ReactNo
 
   const sectionActions: Record<EventSection, ReactNode> = {
     Open: canEdit && <Button {...addAction} variant="tonal" isCompact />,
+    Fatal: null,
     Resolved: null,
     Struck: <ShowStruckSwitch isOn={showsStruck} onChange={setShowsStruck} />,
   };

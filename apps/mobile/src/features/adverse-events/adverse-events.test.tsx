@@ -124,6 +124,42 @@ describe('a new adverse event', () => {
   });
 });
 
+describe('a fatal event', () => {
+  function openFatalEvent() {
+    const chart = new ChartBuilder(STUDY.id);
+    const toxicityId = chart.addAdverseEvent('Sepsis', 5, {
+      serious: true,
+      seriousCriteria: ['death', 'hospitalization'],
+      outcome: 'fatal',
+      resolvedDate: getPastDate(0),
+    });
+    const path = `/patients/${chart.patientId}/adverse-events/${toxicityId}`;
+    return renderApp({ path, items: chart.takeItems() });
+  }
+
+  test('it shows the date of death, and cannot be resolved or reopened', async () => {
+    await openFatalEvent();
+    await screen.findByRole('button', { name: 'Edit' });
+
+    expect(screen.getByText('Date of death')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Mark resolved|Reopen/ })).toBeNull();
+  });
+
+  test('striking its grade 5 reopens it without the death', async () => {
+    const { server } = await openFatalEvent();
+    await pressControl('button', /^Strike score: grade 5/);
+    fireEvent.changeText(await screen.findByLabelText('Reason'), 'Wrong grade');
+
+    await pressControl('button', 'Strike score');
+
+    await waitFor(() =>
+      expect([...server.tables.toxicities.values()]).toMatchObject([
+        { resolvedDate: null, outcome: null, serious: true, seriousCriteria: ['hospitalization'] },
+      ]),
+    );
+  });
+});
+
 describe('rights', () => {
   test.each(['coordinator', 'investigator'] as const)(
     "the %s can change the coordinator's attribution",

@@ -32,6 +32,12 @@ test('a resolved event has its own section', () => {
   ]);
 });
 
+test('a fatal event is not listed as resolved', () => {
+  const event = buildEvent('sepsis', 5, { outcome: 'fatal', resolvedDate: '2026-12-20' });
+
+  expect(listKeys([event])).toEqual(['Open', 'Fatal', 'sepsis']);
+});
+
 test('struck events are hidden under their header', () => {
   expect(listKeys([STRUCK_EVENT])).toEqual(['Open', 'Struck']);
 });

@@ -2,7 +2,7 @@ import { countDaysBetween, isActive, isOpenToxicity } from '@graftline/clinical'
 
 import { type AdverseEvent } from './adverse-event';
 
-export type EventSection = 'Open' | 'Resolved' | 'Struck';
+export type EventSection = 'Open' | 'Fatal' | 'Resolved' | 'Struck';
 
 export type EventListItem =
   | { type: 'header'; key: EventSection; eventCount: number }
@@ -16,13 +16,14 @@ export function buildEventListItems(events: AdverseEvent[], showsStruck: boolean
   const openEvents = latestFirst
     .filter(({ toxicity }) => isOpenToxicity(toxicity))
     .sort((left, right) => (right.latestGrade ?? 0) - (left.latestGrade ?? 0));
-  const resolvedEvents = latestFirst.filter(
-    ({ toxicity }) => isActive(toxicity) && !isOpenToxicity(toxicity),
-  );
+  const endedEvents = latestFirst.filter(({ toxicity }) => isActive(toxicity) && !isOpenToxicity(toxicity));
+  const fatalEvents = endedEvents.filter(({ toxicity }) => toxicity.outcome === 'fatal');
+  const resolvedEvents = endedEvents.filter(({ toxicity }) => toxicity.outcome !== 'fatal');
   const struckEvents = latestFirst.filter(({ toxicity }) => !isActive(toxicity));
 
   // The Open header holds the Add button, so it stays when its section is empty.
   const items = [buildHeader('Open', openEvents), ...buildRows(openEvents)];
+  if (fatalEvents.length > 0) items.push(buildHeader('Fatal', fatalEvents), ...buildRows(fatalEvents));
   if (resolvedEvents.length > 0)
     items.push(buildHeader('Resolved', resolvedEvents), ...buildRows(resolvedEvents));
   if (struckEvents.length > 0) items.push(buildHeader('Struck', struckEvents));

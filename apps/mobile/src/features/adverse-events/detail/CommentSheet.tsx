@@ -3,12 +3,11 @@ import { type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { COMMENT_MAX_LENGTH } from '@/features/adverse-events/forms/child-entries';
+import { buildCommentEdit, COMMENT_MAX_LENGTH } from '@/features/adverse-events/forms/child-entries';
 import { CommentField } from '@/features/adverse-events/forms/CommentField';
 import { useMrnCheck } from '@/features/records/forms/useMrnCheck';
 import { useRecordId } from '@/features/records/forms/useRecordId';
 import { createRequiredTextSchema } from '@/features/records/schemas/free-text-schema';
-import { buildCreateEdit } from '@/sync/edits';
 
 import { type EventSheetProps } from './event-props';
 import { EventFormSheet } from './EventFormSheet';
@@ -20,7 +19,6 @@ export function CommentSheet({ patient, event, onClose }: EventSheetProps): Reac
     comment: createRequiredTextSchema(COMMENT_MAX_LENGTH, mrnCheck, 'Write a comment.'),
   });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { comment: '' } });
-  const parentIds = { patientId: patient.id, toxicityId: event.toxicity.id };
 
   return (
     <EventFormSheet
@@ -28,7 +26,7 @@ export function CommentSheet({ patient, event, onClose }: EventSheetProps): Reac
       patient={patient}
       event={event}
       form={form}
-      buildEdits={({ comment }) => [buildCreateEdit('comments', commentId, { ...parentIds, text: comment })]}
+      buildEdits={({ comment }) => [buildCommentEdit(event.toxicity, commentId, comment)]}
       submitLabel="Save comment"
       successMessage="Comment saved"
       onClose={onClose}

@@ -13,8 +13,10 @@ const MESSAGES: Record<Inconsistency, string> = {
     'This event has grade 5 but is not marked serious. Edit and save it to mark it serious and fatal, or strike the score.',
   fatalGradeWithoutFatalOutcome:
     'This event has grade 5 but its outcome is not fatal. Edit and save it to set the outcome, or strike the score.',
+  resolvedDateNotDeathDate:
+    'This event has grade 5 but does not end on the date of death. Edit and save it to set that date, or strike the score.',
   fatalOutcomeWithoutFatalGrade:
-    'The outcome is fatal but there is no grade 5 score. Add that grade, or edit the outcome and the serious criteria.',
+    'The outcome is fatal but there is no grade 5 score. Add that grade, or edit the outcome, the resolved date and the serious criteria.',
 };
 
 export function InconsistencyNotices({ event }: { event: AdverseEvent }): ReactNode {

@@ -1,4 +1,4 @@
-import { hasFatalGrade, OUTCOME_LABELS, toCalendarDate } from '@graftline/clinical';
+import { OUTCOME_LABELS, toCalendarDate } from '@graftline/clinical';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -16,10 +16,9 @@ const OUTCOME_OPTIONS = buildOptions(['recovered', 'recoveredWithSequelae', 'unk
 
 export function ResolveSheet({ patient, event, onClose }: EventSheetProps): ReactNode {
   const [shownToxicity] = useState(event.toxicity);
-  const isFatal = hasFatalGrade(event.scores);
   const form = useForm({
     resolver: zodResolver(createResolveSchema(event)),
-    defaultValues: getResolveDefaults(event, toCalendarDate(new Date())),
+    defaultValues: getResolveDefaults(shownToxicity, toCalendarDate(new Date())),
   });
 
   return (
@@ -33,21 +32,14 @@ export function ResolveSheet({ patient, event, onClose }: EventSheetProps): Reac
       successMessage="Marked resolved"
       onClose={onClose}
     >
-      <DateField
+      <DateField control={form.control} name="resolvedDate" label="Resolved" />
+      <ChoiceField
         control={form.control}
-        name="resolvedDate"
-        label="Resolved"
-        hint={isFatal ? 'For a fatal event, this is the date of death.' : undefined}
+        name="outcome"
+        label="Outcome (optional)"
+        options={OUTCOME_OPTIONS}
+        isClearable
       />
-      {!isFatal && (
-        <ChoiceField
-          control={form.control}
-          name="outcome"
-          label="Outcome (optional)"
-          options={OUTCOME_OPTIONS}
-          isClearable
-        />
-      )}
     </EventFormSheet>
   );
 }

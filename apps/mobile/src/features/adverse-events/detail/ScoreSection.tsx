@@ -17,6 +17,7 @@ import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme/tokens';
 
 import { type EventSectionProps } from './event-props';
+import { findStrikeSideEffect } from './fatal-score-strike';
 
 function getGradeFormHref({ id, patientId }: Toxicity): string {
   return `/forms/grade?patientId=${patientId}&toxicityId=${id}`;
@@ -77,6 +78,7 @@ function ScoreRow({ patient, event, canEdit, score }: EventSectionProps & { scor
         title: `${event.displayTerm}, grade ${grade}`,
         date: assessedOn,
         tile,
+        sideEffect: findStrikeSideEffect(event, score),
       }}
       strikeLabel={`Strike score: grade ${grade}, ${formatDate(assessedOn)}`}
       canEdit={canEdit}

@@ -1,4 +1,4 @@
-import { formatGrade, isActive, isOpenToxicity } from '@graftline/clinical';
+import { formatGrade, hasFatalGrade, isActive, isOpenToxicity } from '@graftline/clinical';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -19,11 +19,12 @@ import { ReopenSheet } from './ReopenSheet';
 import { ResolveSheet } from './ResolveSheet';
 
 export function SummaryCard({ patient, event, canEdit }: EventSectionProps): ReactNode {
-  const { toxicity, displayTerm, latestGrade, displayGrade } = event;
+  const { toxicity, scores, displayTerm, latestGrade, displayGrade } = event;
   const [openSheet, setOpenSheet] = useState<'resolve' | 'reopen' | 'reenter' | null>(null);
   const sheetProps = { patient, event, onClose: () => setOpenSheet(null) };
   const { canWrite } = useCurrentMember();
   const isStruck = !isActive(toxicity);
+  const isOpen = isOpenToxicity(toxicity);
 
   return (
     <Card severity={latestGrade} style={{ gap: spacing.md }}>
@@ -51,15 +52,13 @@ export function SummaryCard({ patient, event, canEdit }: EventSectionProps): Rea
               router.navigate(`/forms/edit-adverse-event?patientId=${patient.id}&toxicityId=${toxicity.id}`)
             }
           />
-          {isOpenToxicity(toxicity) ? (
+          {!hasFatalGrade(scores) && (
             <Button
-              label="Mark resolved"
+              label={isOpen ? 'Mark resolved' : 'Reopen'}
               variant="outline"
               isFlexible
-              onPress={() => setOpenSheet('resolve')}
+              onPress={() => setOpenSheet(isOpen ? 'resolve' : 'reopen')}
             />
-          ) : (
-            <Button label="Reopen" variant="outline" isFlexible onPress={() => setOpenSheet('reopen')} />
           )}
         </Row>
       )}

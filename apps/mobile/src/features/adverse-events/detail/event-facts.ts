@@ -31,7 +31,7 @@ export function listEventFacts({ toxicity, scores }: AdverseEvent): { label: str
     Onset: formatDate(onsetDate),
     Attribution: ATTRIBUTION_LABELS[attribution],
     Worst: worstGrade === null ? null : formatGrade(worstGrade),
-    Resolved: resolvedDate && formatDate(resolvedDate),
+    [outcome === 'fatal' ? 'Date of death' : 'Resolved']: resolvedDate && formatDate(resolvedDate),
     Outcome: outcome && OUTCOME_LABELS[outcome],
     'Action taken': actionTaken && ACTION_TAKEN_LABELS[actionTaken],
     Expectedness: expectedness && EXPECTEDNESS_LABELS[expectedness],

@@ -1,10 +1,4 @@
-import {
-  type CalendarDate,
-  findDeathDate,
-  isOngoingOutcome,
-  type Outcome,
-  OUTCOMES,
-} from '@graftline/clinical';
+import { type CalendarDate, isOngoingOutcome, type Outcome, OUTCOMES } from '@graftline/clinical';
 import { z } from 'zod';
 
 import { type AdverseEvent } from '@/features/adverse-events/adverse-event';
@@ -18,15 +12,8 @@ interface ResolveInput {
   outcome: Outcome | null;
 }
 
-/** A fatal event ends on the date of death. */
-export function getResolveDefaults(
-  { toxicity, scores }: Pick<AdverseEvent, 'toxicity' | 'scores'>,
-  today: CalendarDate,
-): ResolveInput {
-  return {
-    resolvedDate: findDeathDate(scores) ?? today,
-    outcome: isOngoingOutcome(toxicity.outcome) ? null : toxicity.outcome,
-  };
+export function getResolveDefaults({ outcome }: Toxicity, today: CalendarDate): ResolveInput {
+  return { resolvedDate: today, outcome: isOngoingOutcome(outcome) ? null : outcome };
 }
 
 export function createResolveSchema({

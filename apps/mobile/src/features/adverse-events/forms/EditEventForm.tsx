@@ -1,4 +1,4 @@
-import { canChangeAttribution, formatDate, hasFatalGrade } from '@graftline/clinical';
+import { canChangeAttribution, findDeathDate, formatDate } from '@graftline/clinical';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -36,8 +36,9 @@ export function EditEventForm({ patient, event }: { patient: Patient; event: Adv
   const mrnCheck = useMrnCheck(patient);
   const movedScoreId = useRecordId();
   const [shownToxicity] = useState(event.toxicity);
-  const [isFatal] = useState(hasFatalGrade(event.scores));
-  const editedEvent = { toxicity: shownToxicity, isFatal, scores: event.scores };
+  const [deathDate] = useState(findDeathDate(event.scores));
+  const isFatal = deathDate !== null;
+  const editedEvent = { toxicity: shownToxicity, deathDate, scores: event.scores };
   const form = useForm({
     resolver: zodResolver(createEditEventSchema(editedEvent, mrnCheck)),
     defaultValues: getEditEventDefaults(shownToxicity),
@@ -76,7 +77,7 @@ export function EditEventForm({ patient, event }: { patient: Patient; event: Adv
         <AttributionCard
           lockedBy={isAttributionLocked ? getMemberName(shownToxicity.attributionSetBy) : undefined}
         />
-        <DatesCard />
+        <DatesCard isFatal={isFatal} />
         <SeriousnessCard isFatal={isFatal} />
         <MoreDetailsCard isFatal={isFatal} />
         <Card>

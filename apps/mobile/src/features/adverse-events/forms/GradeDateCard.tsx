@@ -9,7 +9,7 @@ import { ChoiceChips } from '@/ui/inputs/ChoiceChips';
 import { Text } from '@/ui/Text';
 import { useNow } from '@/ui/useNow';
 
-import { type NewEventInput, spansSeveralDays } from './new-event-form';
+import { getShownResolvedDate, type NewEventInput, spansSeveralDays } from './new-event-form';
 
 interface GradeDateCardProps {
   openedOn: CalendarDate;
@@ -20,10 +20,11 @@ interface GradeDateCardProps {
 export function GradeDateCard({ openedOn, isFatal }: GradeDateCardProps): ReactNode {
   const today = toCalendarDate(useNow());
   const { control, setValue } = useFormContext<NewEventInput>();
-  const [onsetDate, resolvedDate, assessedOn] = useWatch({
+  const [grade, onsetDate, enteredResolvedDate, assessedOn] = useWatch({
     control,
-    name: ['onsetDate', 'resolvedDate', 'assessedOn'],
+    name: ['grade', 'onsetDate', 'resolvedDate', 'assessedOn'],
   });
+  const resolvedDate = getShownResolvedDate({ grade, resolvedDate: enteredResolvedDate });
   if (onsetDate === null || !spansSeveralDays({ onsetDate, resolvedDate }, openedOn)) return null;
 
   const title = isFatal ? 'Date of death' : 'Date of this grade';

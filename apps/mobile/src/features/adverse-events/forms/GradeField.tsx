@@ -13,7 +13,7 @@ import { describeGradeDefinitions } from './grade-notes';
 const FATAL_GRADE_CONFIRMATION = {
   title: 'Record a death?',
   message:
-    'Grade 5 means that the patient died of this adverse event. The event will be saved as serious, with a fatal outcome.',
+    'Grade 5 means that the patient died of this adverse event. The event will be saved as serious and fatal, ending on the date of death.',
   confirmLabel: 'Confirm grade 5',
   isDestructive: true,
 };

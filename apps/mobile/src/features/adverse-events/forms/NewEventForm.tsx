@@ -73,7 +73,7 @@ export function NewEventForm({ patient, term, openedOn, form, onChangeTerm }: Ne
         <AttributionCard />
         {/* Below the dates, this card would appear off screen when the user picks an earlier onset. */}
         <GradeDateCard openedOn={openedOn} isFatal={isFatal} />
-        <DatesCard />
+        <DatesCard isFatal={isFatal} />
         <SeriousnessCard isFatal={isFatal} />
         <Card>
           <CommentField />

@@ -32,7 +32,7 @@ export function NewGradeForm({
   initialComment = '',
 }: NewGradeFormProps): ReactNode {
   const { toxicity, term } = event;
-  const ids = { scoreId: useRecordId(), commentId: useRecordId() };
+  const ids = { scoreId: useRecordId(), commentId: useRecordId(), reportCommentId: useRecordId() };
   const mrnCheck = useMrnCheck(patient);
   const form = useForm({
     resolver: zodResolver(createNewGradeSchema(event, mrnCheck)),
@@ -62,12 +62,6 @@ export function NewGradeForm({
             <GradeField term={term} />
           )}
         </Card>
-        {isFatal && !toxicity.serious && (
-          <Notice
-            icon="clock"
-            message="Saving makes this event serious and starts its 24-hour reporting period."
-          />
-        )}
         <ListGroup>
           <DateField
             control={form.control}
@@ -77,6 +71,18 @@ export function NewGradeForm({
             placeholder="Choose"
           />
         </ListGroup>
+        {isFatal && !toxicity.serious && (
+          <Notice
+            icon="clock"
+            message="Saving makes this event serious and starts its 24-hour reporting period."
+          />
+        )}
+        {isFatal && toxicity.reportedAt !== null && (
+          <Notice
+            icon="clock"
+            message="A follow-up report is due within 24 hours of saving. Tell an investigator directly: no second e-mail is sent."
+          />
+        )}
         <Card>
           <CommentField />
         </Card>

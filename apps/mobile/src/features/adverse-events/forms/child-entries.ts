@@ -26,6 +26,14 @@ export function buildChildEntryEdits(
 ): Edit[] {
   const parentIds = { patientId: toxicity.patientId, toxicityId: toxicity.id };
   const edits = [buildCreateEdit('scoreEntries', scoreId, { ...parentIds, grade, assessedOn })];
-  if (comment !== null) edits.push(buildCreateEdit('comments', commentId, { ...parentIds, text: comment }));
+  if (comment !== null) edits.push(buildCommentEdit(toxicity, commentId, comment));
   return edits;
+}
+
+export function buildCommentEdit(
+  { id, patientId }: Pick<Toxicity, 'id' | 'patientId'>,
+  commentId: string,
+  text: string,
+): Edit {
+  return buildCreateEdit('comments', commentId, { patientId, toxicityId: id, text });
 }

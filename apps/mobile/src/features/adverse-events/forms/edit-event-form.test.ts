@@ -6,9 +6,9 @@ const SCORES = [buildScoreEntry(1, '2026-12-13'), buildScoreEntry(3, '2026-12-17
 
 async function submitForm(
   input: object,
-  { scores = SCORES, toxicity = buildToxicity(), isFatal = false } = {},
+  { scores = SCORES, toxicity = buildToxicity(), deathDate = null as string | null } = {},
 ) {
-  const event = { toxicity, scores, isFatal };
+  const event = { toxicity, scores, deathDate };
   const schema = createEditEventSchema(event, async () => false);
   const values = await schema.parseAsync({ ...getEditEventDefaults(toxicity), ...input });
   return buildEditEventEdits(event, 'moved score', values);
@@ -36,16 +36,27 @@ test('marking an event serious records when the site became aware', async () => 
   expect(edit?.payload).toEqual({ serious: true, awareAt: expect.any(String) });
 });
 
-test('saving repairs a grade 5 event that a merge left not serious', async () => {
-  const [edit] = await submitForm({}, { scores: [buildScoreEntry(5, '2026-12-13')], isFatal: true });
+test('saving repairs a grade 5 event that a merge left open and not serious', async () => {
+  const [edit] = await submitForm(
+    {},
+    { scores: [buildScoreEntry(5, '2026-12-13')], deathDate: '2026-12-13' },
+  );
 
-  expect(edit?.payload).toMatchObject({ serious: true, outcome: 'fatal' });
+  expect(edit?.payload).toMatchObject({ serious: true, outcome: 'fatal', resolvedDate: '2026-12-13' });
+});
+
+test('a grade 5 that moves with the onset moves the end of the event', async () => {
+  const event = { scores: [buildScoreEntry(5, '2026-12-13')], deathDate: '2026-12-13' };
+
+  const edits = await submitForm({ onsetDate: '2026-12-14' }, event);
+
+  expect(edits.at(-1)?.payload.resolvedDate).toBe('2026-12-14');
 });
 
 test('a grade 5 pulled while the form is open adds nothing to the update', async () => {
   const scores = [buildScoreEntry(5, '2026-12-13')];
 
-  const [edit] = await submitForm({ attribution: 'probable' }, { scores, isFatal: false });
+  const [edit] = await submitForm({ attribution: 'probable' }, { scores, deathDate: null });
 
   expect(edit?.payload).toEqual({ attribution: 'probable' });
 });

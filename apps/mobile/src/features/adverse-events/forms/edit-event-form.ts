@@ -1,4 +1,4 @@
-import { isActive } from '@graftline/clinical';
+import { type CalendarDate, isActive } from '@graftline/clinical';
 import { type z } from 'zod';
 
 import { addFieldErrors } from '@/features/records/schemas/add-field-errors';
@@ -24,10 +24,10 @@ interface EditedEvent {
   /** As the form first showed it. */
   toxicity: Toxicity;
   /**
-   * Whether the event had grade 5 when the form opened. A grade 5 pulled since then came with its own awareness
+   * The date of its grade 5 when the form opened. A grade 5 pulled since then came with its own awareness
    * time and criteria, which this form's values must not overwrite.
    */
-  isFatal: boolean;
+  deathDate: CalendarDate | null;
   /** The current scores, against which the server checks the dates. */
   scores: ScoreEntry[];
 }
@@ -61,16 +61,26 @@ export function createEditEventSchema(
   return toxicityFieldsSchema
     .extend({ reason: createOptionalReasonSchema(mrnCheck) })
     .superRefine((values, context) => {
-      const fields = normalizeToxicityFields(values, event.isFatal);
+      const isFatal = event.deathDate !== null;
+      const fields = normalizeToxicityFields(values, isFatal);
       const movedScore = findMovedScore(event, fields.onsetDate);
       const unmovedScores = event.scores.filter((score) => score !== movedScore);
       addFieldErrors(context, {
         onsetDate: findOnsetDateError(fields.onsetDate, unmovedScores),
-        resolvedDate: findResolvedDateError(fields, unmovedScores),
+        resolvedDate: isFatal ? null : findResolvedDateError(fields, unmovedScores),
         reportedAt: findReportTimeError(fields),
-        ...findDeathErrors(fields, event.isFatal),
+        ...findDeathErrors(fields, isFatal),
       });
     });
+}
+
+/** A fatal event ends on the date of its grade 5 score, which a later onset moves. */
+function getResolvedDate(
+  { deathDate }: EditedEvent,
+  { onsetDate, resolvedDate }: ToxicityFields,
+): CalendarDate | null {
+  if (deathDate === null) return resolvedDate;
+  return deathDate < onsetDate ? onsetDate : deathDate;
 }
 
 /** `movedScoreId` is the id of the replacement, should a score move with the onset. */
@@ -79,7 +89,8 @@ export function buildEditEventEdits(
   movedScoreId: string,
   { reason, ...enteredFields }: EditEventValues,
 ): Edit[] {
-  const fields = normalizeToxicityFields(enteredFields, event.isFatal);
+  const resolvedDate = getResolvedDate(event, enteredFields);
+  const fields = normalizeToxicityFields({ ...enteredFields, resolvedDate }, event.deathDate !== null);
   const updateEdits = buildUpdateEdits('toxicities', event.toxicity, fields, reason);
   const movedScore = findMovedScore(event, fields.onsetDate);
   if (movedScore === undefined) return updateEdits;

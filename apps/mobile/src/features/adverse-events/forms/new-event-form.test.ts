@@ -66,6 +66,15 @@ test('grade 5 makes the event serious and fatal', async () => {
   });
 });
 
+test('grade 5 ends the event on the date of death, whatever the hidden resolved date holds', async () => {
+  const dates = { onsetDate: '2026-12-10', resolvedDate: '2026-12-09', assessedOn: '2026-12-12' };
+
+  expect(await submitForm({ grade: 5, ...dates })).toMatchObject([
+    { payload: { resolvedDate: '2026-12-12' } },
+    { payload: { assessedOn: '2026-12-12' } },
+  ]);
+});
+
 test('serious details are not saved once Serious is switched off', async () => {
   const [toxicityEdit] = await submitForm({ serious: false, seriousCriteria: ['hospitalization'] });
 

@@ -66,6 +66,14 @@ export function getNewEventDefaults(today: CalendarDate): NewEventInput {
   };
 }
 
+/** Grade 5 hides the resolved date. The form keeps its value, in case the grade changes again. */
+export function getShownResolvedDate({
+  grade,
+  resolvedDate,
+}: Pick<NewEventInput, 'grade' | 'resolvedDate'>): CalendarDate | null {
+  return grade === FATAL_GRADE ? null : resolvedDate;
+}
+
 /** An event of one day can only have been graded on that day. For a longer one, the user must give the date. */
 export function spansSeveralDays(
   { onsetDate, resolvedDate }: Pick<ToxicityFields, 'onsetDate' | 'resolvedDate'>,
@@ -96,19 +104,21 @@ export function createNewEventSchema(
       const isFatal = values.grade === FATAL_GRADE;
       const fields = normalizeToxicityFields(values, isFatal);
       addFieldErrors(context, {
-        resolvedDate: findResolvedDateError(fields, []),
+        resolvedDate: isFatal ? null : findResolvedDateError(fields, []),
         reportedAt: findReportTimeError(fields),
         ...findDeathErrors(fields, isFatal),
       });
     })
     .transform((values, context) => {
-      const assessedOn = spansSeveralDays(values, openedOn) ? values.assessedOn : values.onsetDate;
+      const dates = { onsetDate: values.onsetDate, resolvedDate: getShownResolvedDate(values) };
+      const assessedOn = spansSeveralDays(dates, openedOn) ? values.assessedOn : values.onsetDate;
       if (assessedOn === null) {
         addFieldErrors(context, { assessedOn: 'Choose the date of this grade.' });
         return z.NEVER;
       }
-      addFieldErrors(context, { assessedOn: findScoreDateError(assessedOn, values) });
-      return { ...values, assessedOn };
+      addFieldErrors(context, { assessedOn: findScoreDateError(assessedOn, dates) });
+      const resolvedDate = values.grade === FATAL_GRADE ? assessedOn : values.resolvedDate;
+      return { ...values, assessedOn, resolvedDate };
     });
 }
 

@@ -1,3 +1,5 @@
+import { formatDateTime } from '@graftline/clinical';
+
 import { buildScoreEntry, buildToxicity } from '@/features/adverse-events/adverse-event.fixtures';
 import { type ScoreEntry } from '@/sync/local-records';
 
@@ -19,7 +21,11 @@ async function submitForm(
     assessedOn,
     comment: '',
   });
-  return buildNewGradeEdits(toxicity, { scoreId: 'score', commentId: 'comment' }, values);
+  return buildNewGradeEdits(
+    toxicity,
+    { scoreId: 'score', commentId: 'comment', reportCommentId: 'report comment' },
+    values,
+  );
 }
 
 test('a grade under 5 only appends a score', async () => {
@@ -36,7 +42,13 @@ test('grade 5 first makes the toxicity serious and fatal', async () => {
   ]);
 });
 
-test('grade 5 keeps the awareness time and criteria of an event that is already serious', async () => {
+test('grade 5 ends the event on the date of death', async () => {
+  const [updateEdit] = await submitForm(5, '2026-12-14');
+
+  expect(updateEdit?.payload.resolvedDate).toBe('2026-12-14');
+});
+
+test('grade 5 keeps the awareness time and criteria of an unreported serious event', async () => {
   const toxicity = buildToxicity({
     serious: true,
     seriousCriteria: ['hospitalization'],
@@ -45,7 +57,39 @@ test('grade 5 keeps the awareness time and criteria of an event that is already 
 
   const [updateEdit] = await submitForm(5, '2026-12-14', toxicity);
 
-  expect(updateEdit?.payload).toEqual({ outcome: 'fatal', seriousCriteria: ['death', 'hospitalization'] });
+  expect(updateEdit?.payload).toEqual({
+    outcome: 'fatal',
+    resolvedDate: '2026-12-14',
+    seriousCriteria: ['death', 'hospitalization'],
+  });
+});
+
+describe('a serious event that was reported', () => {
+  const awareAt = '2026-12-13T10:00:00Z';
+  const reportedAt = '2026-12-13T11:00:00Z';
+  const toxicity = buildToxicity({ serious: true, awareAt, reportedAt });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('grade 5 starts a new reporting period', async () => {
+    jest.useFakeTimers({ now: new Date('2026-12-16T08:30:00Z') });
+
+    const [updateEdit] = await submitForm(5, '2026-12-15', toxicity);
+
+    expect(updateEdit?.payload).toMatchObject({ awareAt: '2026-12-16T08:30:00.000Z', reportedAt: null });
+  });
+
+  test('grade 5 keeps the times of the earlier report in a comment', async () => {
+    const [, commentEdit] = await submitForm(5, '2026-12-15', toxicity);
+
+    expect(commentEdit?.payload.text).toBe(
+      `Earlier report: site aware ${formatDateTime(awareAt)}, reported ${formatDateTime(reportedAt)}.`,
+    );
+  });
+
+  test('a lower grade leaves the report as it is', async () => {
+    expect(await submitForm(4, '2026-12-15', toxicity)).toMatchObject([{ table: 'scoreEntries' }]);
+  });
 });
 
 test('a score before the onset is refused', async () => {
@@ -78,6 +122,12 @@ describe('after grade 5', () => {
   test('a lower score on the date of death is refused', async () => {
     await expect(submitForm(4, '2026-12-15', buildToxicity(), scores)).rejects.toThrow(
       'Grade 5 is dated 15 Dec 2026',
+    );
+  });
+
+  test('a second grade 5 is refused', async () => {
+    await expect(submitForm(5, '2026-12-16', buildToxicity(), scores)).rejects.toThrow(
+      'A death is already recorded for 15 Dec 2026',
     );
   });
 

@@ -1,4 +1,10 @@
-import { type CalendarDate, FATAL_GRADE, isActive, isOpenToxicity } from '@graftline/clinical';
+import {
+  type CalendarDate,
+  FATAL_GRADE,
+  formatDateTime,
+  isActive,
+  isOpenToxicity,
+} from '@graftline/clinical';
 import { z } from 'zod';
 
 import { type AdverseEvent } from '@/features/adverse-events/adverse-event';
@@ -11,18 +17,23 @@ import { type ScoreEntry, type Toxicity } from '@/sync/local-records';
 
 import {
   buildChildEntryEdits,
+  buildCommentEdit,
   type ChildEntryIds,
   type ChildEntryValues,
   COMMENT_MAX_LENGTH,
   gradeSchema,
 } from './child-entries';
-import { getFatalFields } from './toxicity-fields';
+import { getCurrentMinute, getFatalFields } from './toxicity-fields';
 import { findFatalOrderError, findScoreDateError } from './toxicity-rules';
 
 interface NewGradeInput {
   grade: number | null;
   assessedOn: string | null;
   comment: string;
+}
+
+interface NewGradeIds extends ChildEntryIds {
+  reportCommentId: string;
 }
 
 /** Null when today is unlikely to be meant: the event has resolved, or its scores are being entered again. */
@@ -54,16 +65,30 @@ export function createNewGradeSchema(
     })
     .superRefine((values, context) => {
       addFieldErrors(context, {
-        assessedOn: findScoreDateError(values.assessedOn, toxicity) ?? findFatalOrderError(values, scores),
+        assessedOn: findFatalOrderError(values, scores) ?? findScoreDateError(values.assessedOn, toxicity),
       });
     });
 }
 
-export function buildNewGradeEdits(toxicity: Toxicity, ids: ChildEntryIds, values: ChildEntryValues): Edit[] {
+export function buildNewGradeEdits(toxicity: Toxicity, ids: NewGradeIds, values: ChildEntryValues): Edit[] {
   assertNotStruck(toxicity, 'adverse event');
-  const impliedFields = values.grade === FATAL_GRADE ? getFatalFields(toxicity) : {};
-  return [
-    ...buildUpdateEdits('toxicities', toxicity, impliedFields, 'Grade 5 recorded'),
-    ...buildChildEntryEdits(toxicity, ids, values),
-  ];
+  const deathEdits =
+    values.grade === FATAL_GRADE ? buildDeathEdits(toxicity, ids.reportCommentId, values.assessedOn) : [];
+  return [...deathEdits, ...buildChildEntryEdits(toxicity, ids, values)];
+}
+
+/**
+ * A death after the event was reported needs a follow-up report, so the reporting period starts again. A toxicity
+ * holds the times of one report, and a comment keeps those of the earlier one in the record and the PDF.
+ */
+function buildDeathEdits(toxicity: Toxicity, reportCommentId: string, deathDate: CalendarDate): Edit[] {
+  const { reportedAt } = toxicity;
+  const reportingPeriod = reportedAt === null ? {} : { awareAt: getCurrentMinute(), reportedAt: null };
+  const fields = { ...getFatalFields(toxicity), ...reportingPeriod, resolvedDate: deathDate };
+  const updateEdits = buildUpdateEdits('toxicities', toxicity, fields, 'Grade 5 recorded');
+  if (reportedAt === null) return updateEdits;
+
+  const awareTime = formatDateTime(toxicity.awareAt ?? toxicity.createdAt);
+  const text = `Earlier report: site aware ${awareTime}, reported ${formatDateTime(reportedAt)}.`;
+  return [...updateEdits, buildCommentEdit(toxicity, reportCommentId, text)];
 }

@@ -34,3 +34,9 @@ test('a reported serious event is due again, from its original awareness time', 
     reportedAt: null,
   });
 });
+
+test('a date of death is not copied as the resolved date', () => {
+  const toxicity = { ...TOXICITY, outcome: 'fatal', resolvedDate: '2026-12-15' } as const;
+
+  expect(getReentryDefaults({ toxicity, scores: [buildStruckScore(5)] }).resolvedDate).toBeNull();
+});

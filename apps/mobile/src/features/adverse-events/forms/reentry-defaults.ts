@@ -22,6 +22,7 @@ export function getReentryDefaults({
     verbatimTerm: toxicity.verbatimTerm ?? '',
     grade: copiedScore?.grade ?? null,
     assessedOn: copiedScore?.assessedOn ?? null,
+    resolvedDate: toxicity.outcome === 'fatal' ? null : toxicity.resolvedDate,
     awareAt: toxicity.awareAt ?? getCurrentMinute(),
     reportedAt: null,
     comment: '',

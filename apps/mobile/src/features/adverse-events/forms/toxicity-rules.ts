@@ -47,9 +47,12 @@ export function findFatalOrderError(
   { grade, assessedOn }: Pick<GradedScore, 'grade' | 'assessedOn'>,
   scores: GradedScore[],
 ): string | null {
-  if (grade === FATAL_GRADE) return findLaterScoreError(assessedOn, scores);
   const deathDate = findDeathDate(scores);
-  if (deathDate === null || assessedOn < deathDate) return null;
+  if (deathDate === null) return grade === FATAL_GRADE ? findLaterScoreError(assessedOn, scores) : null;
+  if (grade === FATAL_GRADE) {
+    return `A death is already recorded for ${formatDate(deathDate)}. To change the date, strike that score first.`;
+  }
+  if (assessedOn < deathDate) return null;
   return `Grade 5 is dated ${formatDate(deathDate)}. Choose an earlier date, or strike that score first.`;
 }
 

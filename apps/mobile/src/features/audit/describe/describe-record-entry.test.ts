@@ -164,6 +164,7 @@ describe('an update', () => {
     ['resolvedDate', '2026-12-27', null, 'Event reopened'],
     ['resolvedDate', '2026-12-27', '2026-12-28', 'Resolved date changed'],
     ['reportedAt', null, '2026-12-27T09:00:00Z', 'Marked reported'],
+    ['outcome', null, 'fatal', 'Death recorded'],
   ])('of %s from %s to %s is titled "%s"', (field, oldValue, newValue, expectedTitle) => {
     expect(describeEvents({ field, oldValue, newValue }).title).toBe(expectedTitle);
   });

@@ -9,6 +9,7 @@ import { formatPatientLabel } from '@/features/records/patient-label';
 import { buildStrikeEdit } from '@/sync/edits';
 import { type Patient } from '@/sync/local-records';
 import { Column } from '@/ui/Column';
+import { Notice } from '@/ui/feedback/Notice';
 import { SuggestedTextField } from '@/ui/form/SuggestedTextField';
 import { GradeTile } from '@/ui/GradeTile';
 import { InsetPanel } from '@/ui/InsetPanel';
@@ -38,7 +39,10 @@ export function StrikeSheet({ patient, target, onClose }: StrikeSheetProps): Rea
       title={label}
       message={`${consequence} This cannot be undone.`}
       form={form}
-      buildEdits={({ reason }) => records.map((record) => buildStrikeEdit(target.table, record, reason))}
+      buildEdits={({ reason }) => [
+        ...records.map((record) => buildStrikeEdit(target.table, record, reason)),
+        ...(target.sideEffect?.edits ?? []),
+      ]}
       submitLabel={label}
       submitIcon="strike"
       successMessage="Struck and kept in the audit trail"
@@ -58,6 +62,7 @@ export function StrikeSheet({ patient, target, onClose }: StrikeSheetProps): Rea
           )}
         </Column>
       </InsetPanel>
+      {target.sideEffect && <Notice message={target.sideEffect.description} />}
       <SuggestedTextField
         control={form.control}
         name="reason"

@@ -1,5 +1,6 @@
 import { type CalendarDate } from '@graftline/clinical';
 
+import { type Edit } from '@/sync/edits';
 import { type LocalRecord, type RecordTable } from '@/sync/local-records';
 
 /** A record, with the description by which the user recognizes it before striking it. */
@@ -8,6 +9,8 @@ export interface StrikeTarget {
   record: LocalRecord;
   /** Records of the same table that are struck with `record`, for the same reason. */
   additionalRecords?: LocalRecord[];
+  /** Edits of other records that are saved with the strike, and the sentence that tells the user of them. */
+  sideEffect?: { edits: Edit[]; description: string };
   title: string;
   date?: CalendarDate;
   tile?: { label: string | number; severity: number | null };
