@@ -1,4 +1,5 @@
 import { createApiClient } from '@/api/api-client';
+import { buildNewGradeEdits } from '@/features/adverse-events/forms/new-grade-form';
 import { UNCANCELLED_TASK } from '@/features/reports/report.fixtures';
 import { buildStrikeEdit } from '@/sync/edits';
 
@@ -52,6 +53,17 @@ test('only the last period has the outcome of the event', async () => {
   expect(await exportColumns(phone, 'adverse-events', ['AEOUT'])).toEqual([
     ['NOT RECOVERED/NOT RESOLVED'],
     ['RECOVERED/RESOLVED'],
+  ]);
+});
+
+test('a fatal event ends on the date of death', async () => {
+  const { phone, toxicity } = await createSyncedSite();
+  const ids = { scoreId: 'score', commentId: 'comment', reportCommentId: 'report comment' };
+  const values = { grade: 5, assessedOn: '2026-12-10', comment: null };
+  await phone.saveAndSync(buildNewGradeEdits(await phone.readToxicity(toxicity), ids, values));
+
+  expect(await exportColumns(phone, 'adverse-events', ['AEOUT', 'AEENDTC'])).toEqual([
+    ['FATAL', '2026-12-10'],
   ]);
 });
 
