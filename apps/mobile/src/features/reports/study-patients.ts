@@ -1,6 +1,6 @@
 import { formatCount } from '@graftline/clinical';
 
-import { isEnrolled } from '@/features/records/study-data';
+import { isEnrolled } from '@/features/records/is-enrolled';
 import { type PatientListEntry } from '@/sync/local-records';
 import { isRejected, isUnsent, type OutboxItem } from '@/sync/outbox-item';
 import type { SyncEngine } from '@/sync/sync-engine';

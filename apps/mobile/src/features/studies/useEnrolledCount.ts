@@ -1,4 +1,4 @@
-import { isEnrolled } from '@/features/records/study-data';
+import { isEnrolled } from '@/features/records/is-enrolled';
 import { usePatientList } from '@/sync/usePatientList';
 
 export function useEnrolledCount(studyId: string | undefined): number {

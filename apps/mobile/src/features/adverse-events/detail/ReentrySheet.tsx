@@ -7,7 +7,7 @@ import { buildRoster } from '@/features/roster/patient-roster';
 import { searchPatients } from '@/features/roster/search-patients';
 import { useMrnIndex } from '@/features/roster/useMrnIndex';
 import { formatPatientLabel } from '@/features/records/patient-label';
-import { isEnrolled } from '@/features/records/study-data';
+import { isEnrolled } from '@/features/records/is-enrolled';
 import { usePatientList } from '@/sync/usePatientList';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { Column } from '@/ui/Column';

@@ -1,4 +1,4 @@
-import { isEnrolled } from '@/features/records/study-data';
+import { isEnrolled } from '@/features/records/is-enrolled';
 import type { Patient, PatientListEntry } from '@/sync/local-records';
 
 /** The patients who hold a subject ID: all but the struck ones and those whose enrollment was rejected. */

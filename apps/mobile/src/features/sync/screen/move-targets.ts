@@ -1,5 +1,5 @@
 import { formatPatientLabel } from '@/features/records/patient-label';
-import { isEnrolled } from '@/features/records/study-data';
+import { isEnrolled } from '@/features/records/is-enrolled';
 import type { PatientListEntry, Study } from '@/sync/local-records';
 import type { Option } from '@/ui/option';
 
