@@ -9,6 +9,7 @@ import mobilePackage from '../../apps/mobile/package.json';
 import { PhoneFrame } from './PhoneFrame';
 import { PREVIEW_SETTING_KEYS } from './preview-settings';
 import { browserDeviceServices } from './stand-ins/browser-device-services';
+import { trackFontScale } from './stand-ins/browser-font-scale';
 
 const MAX_PHONE_WIDTH = 500;
 
@@ -24,4 +25,5 @@ function PreviewApp(): ReactElement {
   return <App services={browserDeviceServices} configuration={configuration} />;
 }
 
+trackFontScale();
 registerRootComponent(window.innerWidth > MAX_PHONE_WIDTH ? PhoneFrame : PreviewApp);

@@ -14,7 +14,7 @@ async function captureImageTag(page: Page, colorScheme: 'light' | 'dark'): Promi
   return `<img src="data:image/png;base64,${image.toString('base64')}">`;
 }
 
-test.use({ deviceScaleFactor: 2 });
+test.use({ deviceScaleFactor: 2, isMobile: false });
 
 test('the row of screens in the README', async ({ sampleSite, openPhone, page }) => {
   const patientId = sampleSite.getPatientId('S-014');

@@ -7,6 +7,8 @@ interface Variant {
   viewport: { width: number; height: number };
   insets: { top: number; bottom: number };
   colorScheme: 'light' | 'dark';
+  /** The system's text size, in percent. */
+  textSize?: number;
 }
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
@@ -17,6 +19,7 @@ const VARIANTS: Variant[] = [
   { ...SMALL_PHONE, colorScheme: 'light' },
   { ...SMALL_PHONE, colorScheme: 'dark' },
   { ...STANDARD_PHONE, colorScheme: 'dark' },
+  { ...STANDARD_PHONE, colorScheme: 'light', textSize: 130 },
   { ...STANDARD_PHONE, colorScheme: 'light' },
 ];
 const LAYOUT_DELAY_MS = 300;
@@ -29,25 +32,34 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
-/** Resolves to a PNG of the screen at one phone size in one theme. */
+/** Scales every font size and line height. Unlike a phone, it ignores `maxFontSizeMultiplier`. */
+async function setTextSize(page: Page, textSize: number): Promise<void> {
+  await page.evaluate((percentage) => {
+    document.documentElement.style.setProperty('text-size-adjust', percentage);
+    window.visualViewport?.dispatchEvent(new Event('resize'));
+  }, `${textSize}%`);
+}
+
+/** Resolves to a PNG of the screen in one variant. */
 export async function captureVariant(
   page: Page,
-  { viewport, insets, colorScheme }: Variant,
+  { viewport, insets, colorScheme, textSize = 100 }: Variant,
   path?: string,
 ): Promise<Buffer> {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
+  await setTextSize(page, textSize);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   return page.screenshot({ path });
 }
 
-/** Saves the screen at both phone sizes in both themes, and fails the test on a serious axe finding. */
+/** Saves the screen in every variant, and fails the test on a serious axe finding. */
 export async function captureScene(page: Page, sceneName: string): Promise<void> {
   for (const variant of VARIANTS) {
-    const fileName = `${sceneName}.${variant.viewport.width}.${variant.colorScheme}.png`;
-    await captureVariant(page, variant, `${OUTPUT_DIRECTORY}/${fileName}`);
+    const nameParts = [sceneName, variant.viewport.width, variant.colorScheme, variant.textSize];
+    await captureVariant(page, variant, `${OUTPUT_DIRECTORY}/${nameParts.filter(Boolean).join('.')}.png`);
   }
   expect.soft(await findSeriousViolations(page), `axe findings in ${sceneName}`).toEqual([]);
 }

@@ -1,6 +1,6 @@
 import { SymbolView } from 'expo-symbols';
 import type { ReactNode } from 'react';
-import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { icons, type IconName } from '@/ui/theme/icons';
 import type { ColorName } from '@/ui/theme/tokens';
@@ -17,8 +17,9 @@ const SF_SYMBOL_SCALE = 0.86;
 
 export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   // A Material Symbol is drawn as text, so the system's font scale would make it overflow its box.
-  const symbolSize = Platform.OS === 'ios' ? size * SF_SYMBOL_SCALE : size / PixelRatio.getFontScale();
+  const symbolSize = Platform.OS === 'ios' ? size * SF_SYMBOL_SCALE : size / fontScale;
   const boxSize = Platform.OS === 'ios' ? symbolSize : size;
 
   return (
