@@ -7,6 +7,7 @@ import { CenteredScreen } from '@/ui/screens/CenteredScreen';
 import { Text } from '@/ui/Text';
 import type { IconName } from '@/ui/theme/icons';
 import { spacing } from '@/ui/theme/tokens';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 interface OnboardingScreenProps {
   /** Replaces the logo. */
@@ -18,20 +19,24 @@ interface OnboardingScreenProps {
 
 /** The frame of every screen before a site. */
 export function OnboardingScreen({ icon, title, message, children }: OnboardingScreenProps): ReactNode {
+  const isNarrow = useIsNarrowWindow();
+  const symbolSize = isNarrow ? 56 : 72;
+  const titleVariant = isNarrow ? 'heading' : 'title';
+
   return (
     <CenteredScreen>
-      <View style={styles.header}>
-        {icon ? <IconCircle icon={icon} size={72} /> : <Logo />}
+      <View style={[styles.header, isNarrow && styles.narrowHeader]}>
+        {icon ? <IconCircle icon={icon} size={symbolSize} /> : <Logo size={symbolSize} />}
         <Text
           role="heading"
-          variant={icon ? 'title' : 'display'}
+          variant={icon ? titleVariant : 'display'}
           color="primary"
           isCentered
           style={styles.title}
         >
           {title}
         </Text>
-        <Text color="textSecondary" isCentered style={styles.message}>
+        <Text variant={isNarrow ? 'detail' : 'body'} color="textSecondary" isCentered style={styles.message}>
           {message}
         </Text>
       </View>
@@ -42,6 +47,7 @@ export function OnboardingScreen({ icon, title, message, children }: OnboardingS
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', marginBottom: spacing.lg, paddingHorizontal: spacing.md },
+  narrowHeader: { marginBottom: spacing.xs, paddingHorizontal: 0 },
   title: { marginTop: spacing.md, marginBottom: spacing.xs },
   message: { alignSelf: 'stretch' },
 });

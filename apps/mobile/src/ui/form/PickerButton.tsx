@@ -8,6 +8,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
 import type { IconName } from '@/ui/theme/icons';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 /** `field` is an outlined box, `row` belongs in a `ListGroup`, and `chip` in a form's header. */
 export type PickerVariant = 'field' | 'row' | 'chip';
@@ -34,11 +35,15 @@ export function PickerButton({
   ...pressableProps
 }: PickerButtonProps): ReactNode {
   const styles = useInputStyles();
+  const isNarrow = useIsNarrowWindow();
   const shownText = text ?? placeholder;
   const buttonProps = { ...pressableProps, 'aria-label': `${label}: ${shownText}` };
 
   if (variant === 'chip') return <Chip {...buttonProps} icon={icon} label={shownText} />;
-  if (variant === 'row') return <ListRow {...buttonProps} icon={icon} title={label} value={shownText} />;
+  if (variant === 'row') {
+    const textProps = isNarrow ? { subtitle: shownText } : { value: shownText };
+    return <ListRow {...buttonProps} {...textProps} icon={icon} title={label} />;
+  }
   return (
     <Pressable {...buttonProps} style={[styles.box, isInvalid && styles.invalidBox]}>
       {icon && <Icon name={icon} color="textSecondary" />}

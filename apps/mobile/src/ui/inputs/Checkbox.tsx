@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/ui/Icon';
 import { Pressable } from '@/ui/Pressable';
+import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/themed-styles';
 import { sizes } from '@/ui/theme/tokens';
@@ -15,6 +16,9 @@ interface CheckboxProps {
   isDisabled?: boolean;
   'aria-label'?: string;
 }
+
+const BOX_SIZE = 22;
+const LABEL_GAP = 10;
 
 export function Checkbox({
   label,
@@ -35,25 +39,26 @@ export function Checkbox({
       onPress={() => onChange(!isChecked)}
       style={[styles.target, isDisabled && styles.disabled]}
     >
-      <View style={styles.content}>
+      <Row gap={LABEL_GAP}>
         <View style={[styles.box, isChecked && styles.checkedBox]}>
           {isChecked && <Icon name="check" size={16} color="onPrimary" />}
         </View>
-        <View style={styles.texts}>
-          <Text>{label}</Text>
-          {description !== undefined && <Text variant="caption">{description}</Text>}
-        </View>
-      </View>
+        <Text>{label}</Text>
+      </Row>
+      {description !== undefined && (
+        <Text variant="caption" style={styles.description}>
+          {description}
+        </Text>
+      )}
     </Pressable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
-  content: { flexDirection: 'row', gap: 10 },
+  target: { flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget, paddingVertical: 2 },
   box: {
-    width: 22,
-    height: 22,
+    width: BOX_SIZE,
+    height: BOX_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 7,
@@ -61,6 +66,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.inputBorder,
   },
   checkedBox: { borderColor: colors.primary, backgroundColor: colors.primary },
-  texts: { flexShrink: 1 },
+  description: { marginLeft: BOX_SIZE + LABEL_GAP },
   disabled: { opacity: 0.5 },
 }));

@@ -7,6 +7,7 @@ import { Text } from '@/ui/Text';
 import { SurfaceContext } from '@/ui/theme/SurfaceContext';
 import { createThemedStyles } from '@/ui/theme/themed-styles';
 import { radius, sizes, spacing } from '@/ui/theme/tokens';
+import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 interface ChipProps extends ButtonAction {
   isSelected?: boolean;
@@ -29,6 +30,7 @@ export function Chip({
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const isOnSurface = useContext(SurfaceContext);
+  const isNarrow = useIsNarrowWindow();
   const color = isSelected ? 'onPrimary' : 'text';
 
   return (
@@ -43,6 +45,7 @@ export function Chip({
         isOnSurface && styles.nested,
         isSelected && styles.selected,
         isFlexible && styles.flexible,
+        isFlexible && isNarrow && styles.narrow,
         // A locked choice still has to be read.
         isDisabled && !isSelected && styles.disabled,
       ]}
@@ -74,5 +77,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   nested: { backgroundColor: colors.surfaceNested },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   flexible: { flexGrow: 1 },
+  narrow: { paddingHorizontal: spacing.sm },
   disabled: { opacity: 0.5 },
 }));

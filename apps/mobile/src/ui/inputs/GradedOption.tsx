@@ -39,7 +39,9 @@ export function GradedOption({
       <Text variant="detail" color={isDisabled ? 'textSecondary' : 'text'} style={styles.description}>
         {description}
       </Text>
-      <View style={styles.checkSlot}>{isSelected && <Icon name="checkCircle" color="primary" />}</View>
+      <View style={!isDisabled && styles.checkSlot}>
+        {isSelected && <Icon name="checkCircle" color="primary" />}
+      </View>
     </Pressable>
   );
 }
@@ -57,6 +59,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selected: { borderColor: colors.primary, backgroundColor: colors.primarySubtle },
   disabled: { paddingVertical: 2, opacity: 0.65 },
   description: { flex: 1, marginLeft: 10 },
-  // Always reserved, so that a selection does not rewrap the text and move the other options.
+  // Reserved in advance, so that a selection does not rewrap the text and move the other options.
   checkSlot: { width: 28, alignItems: 'center' },
 }));

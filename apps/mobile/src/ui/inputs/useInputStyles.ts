@@ -20,7 +20,7 @@ export const useInputStyles = createThemedStyles(({ colors }) => ({
   readOnlyBox: { borderColor: colors.border, backgroundColor: colors.surfaceNested },
   text: { flex: 1, fontFamily: fonts.regular, fontSize: 16, color: colors.text },
   // The taller line would grow the box at the first keystroke, so it has less padding.
-  monoText: { fontFamily: fonts.mono, fontSize: 18, paddingVertical: spacing.sm },
+  monoText: { fontFamily: fonts.mono, fontSize: 18, paddingVertical: spacing.xs },
   placeholderText: { color: colors.textSecondary },
   input: {
     alignSelf: 'stretch',
