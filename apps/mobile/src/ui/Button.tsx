@@ -20,7 +20,7 @@ export interface ButtonAction {
   onPress: () => void;
 }
 
-interface ButtonProps extends ButtonAction {
+export interface ButtonProps extends ButtonAction {
   variant?: ButtonVariant;
   isCompact?: boolean;
   isLoading?: boolean;

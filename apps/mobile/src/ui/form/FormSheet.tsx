@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 
-import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/feedback/Notice';
 import { useIsKeyboardVisible } from '@/ui/keyboard/useIsKeyboardVisible';
-import { Row } from '@/ui/Row';
 import { ConfirmationHost } from '@/ui/sheets/ConfirmationHost';
 import { SheetBody } from '@/ui/sheets/SheetBody';
+import { SheetButtons } from '@/ui/sheets/SheetButtons';
 import { SheetModal } from '@/ui/sheets/SheetModal';
 import { useConfirm } from '@/ui/sheets/useConfirm';
 import { useSheetPresentation } from '@/ui/sheets/useSheetPresentation';
-import { useIsNarrowWindow } from '@/ui/useIsNarrowWindow';
 
 import { DISCARD_CONFIRMATION } from './discard-confirmation';
 import type { FormProps } from './form-props';
@@ -34,7 +32,6 @@ export function FormSheet<Values extends FieldValues, Output>(
   const { isDirty } = useFormState({ control: form.control });
   const presentation = useSheetPresentation();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isNarrow = useIsNarrowWindow();
   const confirm = useConfirm();
   const { status, errorMessage, scope, scrollRefs } = useFormSubmission(props);
 
@@ -50,18 +47,6 @@ export function FormSheet<Values extends FieldValues, Output>(
     if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) presentation.dismiss(onClose);
   }
 
-  const submitButton = (
-    <Button
-      variant={isDestructive ? 'destructive' : 'primary'}
-      label={submitLabel}
-      icon={submitIcon}
-      isFlexible={isNarrow}
-      isLoading={status !== 'editing'}
-      onPress={scope.submitForm}
-    />
-  );
-  const cancelButton = !isKeyboardVisible && <Button variant="tonal" label="Cancel" onPress={requestClose} />;
-
   return (
     <SheetModal
       label={title}
@@ -70,17 +55,16 @@ export function FormSheet<Values extends FieldValues, Output>(
       footer={
         <>
           {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
-          {isNarrow ? (
-            <Row gap={10}>
-              {cancelButton}
-              {submitButton}
-            </Row>
-          ) : (
-            <>
-              {submitButton}
-              {cancelButton}
-            </>
-          )}
+          <SheetButtons
+            primaryAction={{
+              variant: isDestructive ? 'destructive' : 'primary',
+              label: submitLabel,
+              icon: submitIcon,
+              isLoading: status !== 'editing',
+              onPress: scope.submitForm,
+            }}
+            closeAction={isKeyboardVisible ? undefined : { label: 'Cancel', onPress: requestClose }}
+          />
         </>
       }
     >

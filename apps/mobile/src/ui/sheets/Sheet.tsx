@@ -4,6 +4,7 @@ import { Button } from '@/ui/Button';
 
 import { ConfirmationHost } from './ConfirmationHost';
 import { SheetBody } from './SheetBody';
+import { SheetButtons } from './SheetButtons';
 import { SheetModal } from './SheetModal';
 import { useSheetPresentation } from './useSheetPresentation';
 
@@ -16,7 +17,7 @@ interface SheetProps {
   /** Called after the sheet has left the screen. The parent then unmounts it. */
   onClose: () => void;
   closeLabel?: string;
-  /** A button above Close. Its `onPress` is called after the sheet has closed. */
+  /** Its `onPress` is called after the sheet has closed. */
   primaryAction?: { label: string; onPress: () => void; isDisabled?: boolean };
   children?: ReactNode | ((closeSheet: CloseSheet) => ReactNode);
 }
@@ -36,6 +37,7 @@ export function Sheet({
       onClose();
       onClosed?.();
     });
+  const closeAction = { label: closeLabel, onPress: () => closeSheet() };
 
   return (
     <SheetModal
@@ -43,10 +45,14 @@ export function Sheet({
       presentation={presentation}
       onRequestClose={() => closeSheet()}
       footer={
-        <>
-          {primaryAction && <Button {...primaryAction} onPress={() => closeSheet(primaryAction.onPress)} />}
-          <Button variant="tonal" label={closeLabel} onPress={closeSheet} />
-        </>
+        primaryAction ? (
+          <SheetButtons
+            primaryAction={{ ...primaryAction, onPress: () => closeSheet(primaryAction.onPress) }}
+            closeAction={closeAction}
+          />
+        ) : (
+          <Button {...closeAction} variant="tonal" />
+        )
       }
     >
       <SheetBody title={title} message={message}>

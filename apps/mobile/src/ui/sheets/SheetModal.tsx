@@ -20,6 +20,9 @@ interface SheetModalProps {
   children: ReactNode;
 }
 
+// Keeps a tall panel under the tallest status bar.
+const BACKDROP_MIN_HEIGHT = 68;
+
 /** The Modal, scrim and panel that every kind of sheet is built on. */
 export function SheetModal({
   label,
@@ -31,6 +34,7 @@ export function SheetModal({
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
+  const [isFullHeight, setIsFullHeight] = useState(false);
 
   // Modal unmounts its content when the dismissal ends. Its onDismiss prop is never called on Android.
   const [contentView, setContentView] = useState<View | null>(null);
@@ -52,7 +56,15 @@ export function SheetModal({
     >
       <View ref={setContentView} style={styles.scrim}>
         <KeyboardSafeArea>
-          <Pressable aria-hidden tabIndex={-1} onPress={onRequestClose} style={styles.backdrop} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onRequestClose}
+            onLayout={({ nativeEvent }) =>
+              setIsFullHeight(Math.round(nativeEvent.layout.height) <= BACKDROP_MIN_HEIGHT)
+            }
+            style={styles.backdrop}
+          />
           <SlideIn
             distance={64}
             onAccessibilityEscape={onRequestClose}
@@ -61,7 +73,7 @@ export function SheetModal({
             <View style={styles.handle} />
             <SurfaceContext value>
               {children}
-              <View style={styles.footer}>{footer}</View>
+              <View style={[styles.footer, isFullHeight && styles.dividedFooter]}>{footer}</View>
             </SurfaceContext>
           </SlideIn>
         </KeyboardSafeArea>
@@ -72,8 +84,7 @@ export function SheetModal({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scrim: { flex: 1, overflow: 'hidden', backgroundColor: colors.scrim },
-  // The minimum height keeps a tall panel under the tallest status bar.
-  backdrop: { flexGrow: 1, minHeight: 68 },
+  backdrop: { flexGrow: 1, minHeight: BACKDROP_MIN_HEIGHT },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
@@ -88,5 +99,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.border,
   },
-  footer: { gap: 10, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+  footer: {
+    gap: 10,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
+  },
+  // The body of a full-height panel scrolls under this line.
+  dividedFooter: { borderTopColor: colors.border },
 }));
