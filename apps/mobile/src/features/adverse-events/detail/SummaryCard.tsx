@@ -7,10 +7,10 @@ import { useCurrentMember } from '@/session/useCurrentMember';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { SyncMark } from '@/ui/feedback/SyncMark';
-import { LabelledValue } from '@/ui/LabelledValue';
 import { Row } from '@/ui/Row';
 import { SeverityBadge } from '@/ui/SeverityBadge';
 import { spacing } from '@/ui/theme/tokens';
+import { ValueGrid } from '@/ui/ValueGrid';
 
 import { describeTerm, listEventFacts } from './event-facts';
 import { type EventSectionProps } from './event-props';
@@ -36,11 +36,7 @@ export function SummaryCard({ patient, event, canEdit }: EventSectionProps): Rea
           <SeverityBadge label={formatGrade(displayGrade)} severity={latestGrade} isStruck={isStruck} />
         }
       />
-      <Row gap={spacing.screen} isWrapping>
-        {listEventFacts(event).map((fact) => (
-          <LabelledValue key={fact.label} {...fact} isStruck={isStruck} />
-        ))}
-      </Row>
+      <ValueGrid items={listEventFacts(event)} isStruck={isStruck} />
       <SyncMark state={toxicity.syncState} />
       {canEdit && (
         <Row>

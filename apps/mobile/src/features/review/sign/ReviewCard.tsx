@@ -19,12 +19,11 @@ import { Column } from '@/ui/Column';
 import { Divider } from '@/ui/Divider';
 import { Notice } from '@/ui/feedback/Notice';
 import { Checkbox } from '@/ui/inputs/Checkbox';
-import { LabelledValue } from '@/ui/LabelledValue';
-import { Row } from '@/ui/Row';
 import { SeverityBadge } from '@/ui/SeverityBadge';
 import { Span } from '@/ui/Span';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme/tokens';
+import { ValueGrid, type ValueGridItem } from '@/ui/ValueGrid';
 
 interface ReviewCardProps {
   event: ReviewEvent;
@@ -57,12 +56,7 @@ export function ReviewCard({
         trailing={<SeverityBadge label={formatGrade(latestGrade)} severity={latestGrade} />}
       />
       {hasChangedDuringReview && <Notice icon="edit" message="Changed during your review" />}
-      <Row gap={spacing.screen} isWrapping>
-        {listEventFacts(event).map((fact) => (
-          <LabelledValue key={fact.label} {...fact} />
-        ))}
-        <SeriousnessValues toxicity={toxicity} />
-      </Row>
+      <ValueGrid items={[...listEventFacts(event), ...listSeriousnessFacts(toxicity)]} />
       <Column gap={2}>
         <Text variant="label">Scores</Text>
         {sortOldestFirst(scores, (score) => score.assessedOn).map((score) => (
@@ -91,18 +85,15 @@ export function ReviewCard({
   );
 }
 
-function SeriousnessValues({ toxicity }: { toxicity: Toxicity }): ReactNode {
-  const { serious, seriousCriteria, awareAt, reportedAt } = toxicity;
-  if (!serious) return <LabelledValue label="Serious" value="No" />;
+function listSeriousnessFacts({ serious, seriousCriteria, awareAt, reportedAt }: Toxicity): ValueGridItem[] {
+  if (!serious) return [{ label: 'Serious', value: 'No' }];
   const criteria = seriousCriteria.map((criterion) => SERIOUS_CRITERION_LABELS[criterion]);
 
-  return (
-    <>
-      <LabelledValue label="Serious" value={['Yes', ...criteria].join(' · ')} />
-      {awareAt !== null && <LabelledValue label="Site became aware" value={formatDateTime(awareAt)} />}
-      <LabelledValue label="Reported" value={reportedAt === null ? 'Not yet' : formatDateTime(reportedAt)} />
-    </>
-  );
+  return [
+    { label: 'Serious', value: ['Yes', ...criteria].join(' · ') },
+    ...(awareAt === null ? [] : [{ label: 'Site became aware', value: formatDateTime(awareAt) }]),
+    { label: 'Reported', value: reportedAt === null ? 'Not yet' : formatDateTime(reportedAt) },
+  ];
 }
 
 function ScoreLine({ score }: { score: ScoreEntry }): ReactNode {
