@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/ui/theme/icons';
 import { fonts, sizes, spacing } from '@/ui/theme/tokens';
 
+import { BadgedLines } from './BadgedLines';
 import { Icon } from './Icon';
 import { OptionalPressable } from './OptionalPressable';
 import { Text } from './Text';
@@ -14,6 +15,7 @@ interface ListRowProps {
   icon?: IconName;
   leading?: ReactNode;
   value?: string | number;
+  badge?: ReactNode;
   trailing?: ReactNode;
   /** A button of its own. It stays outside the row's element, where a screen reader can reach it. */
   action?: ReactNode;
@@ -32,31 +34,37 @@ export function ListRow({
   icon,
   leading,
   value,
+  badge,
   trailing,
   action,
   onPress,
   isStruck,
   isDestructive,
-  hasChevron = onPress !== undefined && !trailing && !action && !isDestructive,
+  hasChevron = onPress !== undefined && !badge && !trailing && !action && !isDestructive,
   'aria-label': accessibleName,
   children,
 }: ListRowProps): ReactNode {
+  const heading = (
+    <Text
+      variant="row"
+      color={isDestructive ? 'error' : undefined}
+      isStruck={isStruck}
+      style={icon && styles.menuTitle}
+    >
+      {title}
+    </Text>
+  );
+
   return (
     <View style={styles.row}>
       <OptionalPressable onPress={onPress} aria-label={accessibleName} style={styles.content}>
         {icon && <Icon name={icon} color={isDestructive ? 'error' : 'primary'} />}
         {leading && <View style={Boolean(children) && styles.topAligned}>{leading}</View>}
         <View style={styles.texts}>
-          <Text
-            variant="row"
-            color={isDestructive ? 'error' : undefined}
-            isStruck={isStruck}
-            style={icon && styles.menuTitle}
-          >
-            {title}
-          </Text>
-          {children}
-          {Boolean(subtitle) && <Text variant="meta">{subtitle}</Text>}
+          <BadgedLines heading={heading} badge={badge} gap={1}>
+            {children}
+            {Boolean(subtitle) && <Text variant="meta">{subtitle}</Text>}
+          </BadgedLines>
         </View>
         {value !== undefined && (
           <Text variant="meta" style={styles.value}>
@@ -82,7 +90,7 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   topAligned: { alignSelf: 'flex-start' },
-  texts: { flex: 1, gap: 1 },
+  texts: { flex: 1 },
   menuTitle: { fontFamily: fonts.medium },
   value: { maxWidth: '50%', textAlign: 'right' },
   action: { marginRight: -spacing.sm },

@@ -48,7 +48,7 @@ function EditRow({ edit, chart }: { edit: RecentEdit; chart: PatientChart | null
       leading={!isNarrow && <Avatar name={author} />}
       title={title}
       subtitle={byline}
-      trailing={result && <SeverityBadge {...result} />}
+      badge={result && <SeverityBadge {...result} />}
       onPress={href === null ? undefined : () => router.navigate(href)}
       hasChevron={false}
     >

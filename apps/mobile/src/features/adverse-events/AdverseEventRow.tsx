@@ -14,8 +14,8 @@ import { useStrikeDescription } from '@/features/records/strike/useStrikeDescrip
 import { getWorstSyncState } from '@/features/records/worst-sync-state';
 import { type Toxicity } from '@/sync/local-records';
 import { Badge } from '@/ui/Badge';
+import { BadgedLines } from '@/ui/BadgedLines';
 import { Card } from '@/ui/Card';
-import { Column } from '@/ui/Column';
 import { SyncMark } from '@/ui/feedback/SyncMark';
 import { Row } from '@/ui/Row';
 import { SeverityBadge } from '@/ui/SeverityBadge';
@@ -38,8 +38,9 @@ export function AdverseEventRow({ event, now }: { event: AdverseEvent; now: Date
 
   return (
     <Card severity={latestGrade} onPress={() => openAdverseEvent(toxicity)}>
-      <Row>
-        <Column gap={2} isFlexible>
+      <BadgedLines
+        gap={2}
+        heading={
           <Row gap={6} isWrapping>
             <Text variant="row" isStruck={isStruck}>
               {displayTerm}
@@ -48,13 +49,14 @@ export function AdverseEventRow({ event, now }: { event: AdverseEvent; now: Date
               <Badge key={flag.label} {...flag} />
             ))}
           </Row>
-          <Text variant="meta" numberOfLines={2}>
-            {isStruck ? describeStrike(toxicity) : describeToxicity(toxicity)}
-          </Text>
-          <SyncMark state={syncState} />
-        </Column>
-        <SeverityBadge label={formatGrade(displayGrade)} severity={latestGrade} isStruck={isStruck} />
-      </Row>
+        }
+        badge={<SeverityBadge label={formatGrade(displayGrade)} severity={latestGrade} isStruck={isStruck} />}
+      >
+        <Text variant="meta" numberOfLines={2}>
+          {isStruck ? describeStrike(toxicity) : describeToxicity(toxicity)}
+        </Text>
+        <SyncMark state={syncState} />
+      </BadgedLines>
     </Card>
   );
 }

@@ -3,10 +3,11 @@ import { type ReactNode } from 'react';
 
 import { useStrikeDescription } from '@/features/records/strike/useStrikeDescription';
 import { Badge } from '@/ui/Badge';
+import { BadgedLines } from '@/ui/BadgedLines';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/Column';
 import { SyncMark } from '@/ui/feedback/SyncMark';
-import { Row } from '@/ui/Row';
+import { preventFindingWrapping } from '@/ui/no-break-space';
 import { SeverityBadge } from '@/ui/SeverityBadge';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme/tokens';
@@ -24,23 +25,27 @@ export function AssessmentCard({ view, transplantDate }: AssessmentCardProps): R
   const describeStrike = useStrikeDescription();
   const isStruck = !isActive(record);
   const dateText = formatDateWithTransplantDay(record.date, transplantDate);
-  const subtitle = isStruck ? describeStrike(record) : description;
+  const subtitle = isStruck ? describeStrike(record) : preventFindingWrapping(description);
 
   return (
     <Card severity={isStruck ? null : banner.severity} onPress={() => openAssessment(view)}>
-      <Row>
-        <Column gap={2} isFlexible>
+      <BadgedLines
+        gap={2}
+        heading={
           <Text variant="row" isStruck={isStruck}>
             {dateText}
           </Text>
-          <Text variant="meta">{subtitle}</Text>
-          <SyncMark state={record.syncState} />
-        </Column>
-        <Column gap={spacing.xs} isCentered>
-          <SeverityBadge label={banner.result} severity={banner.severity} isStruck={isStruck} />
-          {isPartial && <Badge label="Partial" />}
-        </Column>
-      </Row>
+        }
+        badge={
+          <Column gap={spacing.xs} isCentered>
+            <SeverityBadge label={banner.result} severity={banner.severity} isStruck={isStruck} />
+            {isPartial && <Badge label="Partial" />}
+          </Column>
+        }
+      >
+        <Text variant="meta">{subtitle}</Text>
+        <SyncMark state={record.syncState} />
+      </BadgedLines>
     </Card>
   );
 }

@@ -52,7 +52,7 @@ function LoadedRow({ patient, event }: { patient: Patient; event: AdverseEvent }
     <ListRow
       title={displayTerm}
       subtitle={subtitle}
-      trailing={<SeverityBadge label={formatGrade(latestGrade)} severity={latestGrade} />}
+      badge={<SeverityBadge label={formatGrade(latestGrade)} severity={latestGrade} />}
       onPress={() => openAdverseEvent(toxicity)}
     >
       <Text variant="detail">{summary}</Text>

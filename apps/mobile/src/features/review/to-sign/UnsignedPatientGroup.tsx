@@ -68,7 +68,7 @@ function UnsignedEventRow({ event }: { event: ReviewEvent }): ReactNode {
     <ListRow
       title={displayTerm}
       subtitle={subtitle}
-      trailing={<SeverityBadge label={formatGrade(latestGrade)} severity={latestGrade} />}
+      badge={<SeverityBadge label={formatGrade(latestGrade)} severity={latestGrade} />}
       onPress={() => openAdverseEvent(toxicity)}
     >
       {flags.length > 0 && (
