@@ -23,7 +23,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   invalid_token: 'Your session has expired. Sign in again.',
   invalid_credentials: 'The e-mail or password is not correct.',
   account_deactivated: 'This account was deactivated. Ask a site admin to reactivate it.',
-  wrong_password: 'The password is not correct.',
+  wrong_password: 'The password is not correct. Type it again.',
   email_taken: 'This address already has an account. Sign in, or reset its password.',
   invalid_code: 'This code is not correct, has expired or was already used.',
   site_required: 'Create or join a site first.',

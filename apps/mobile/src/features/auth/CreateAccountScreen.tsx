@@ -43,7 +43,7 @@ export function CreateAccountScreen(): ReactNode {
           control={form.control}
           name="displayName"
           label="Name (optional)"
-          hint="Shown on your entries in place of your address."
+          hint="Replaces your e-mail on your entries."
           icon="person"
           autoCapitalize="words"
           autoComplete="name"

@@ -24,7 +24,9 @@ export function ReplaceRecoveryCodeScreen(): ReactNode {
   const form = useRecoveryCodeForm();
   const [code] = useState(() => generateUnlockCode(expoCryptoPrimitives));
   if (!isAdmin || isLocked)
-    return <NoPermissionScreen title={TITLE} message="Only an admin can do this, on an unlocked phone." />;
+    return (
+      <NoPermissionScreen isForm title={TITLE} message="Only an admin can do this, on an unlocked phone." />
+    );
 
   return (
     <FormScreen

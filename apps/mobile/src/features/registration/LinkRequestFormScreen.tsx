@@ -41,7 +41,13 @@ export function LinkRequestFormScreen(): ReactNode {
     },
   });
   if (!canWrite)
-    return <NoPermissionScreen title={TITLE} message="A monitor cannot request a link for the site." />;
+    return (
+      <NoPermissionScreen
+        isForm
+        title={TITLE}
+        message="A monitor cannot request a link for the site. Ask an admin to send the request."
+      />
+    );
 
   async function sendLinkRequest(values: LinkRequestValues): Promise<void> {
     const timeoutMs = values.attachment === null ? undefined : UPLOAD_TIMEOUT_MS;

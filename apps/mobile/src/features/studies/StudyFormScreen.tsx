@@ -11,7 +11,8 @@ export function StudyFormScreen(): ReactNode {
   const { isAdmin } = useCurrentMember();
   const { studyId, study } = useRouteStudy();
 
-  if (!isAdmin) return <NoPermissionScreen title="Study" message="Only an admin can add or edit a study." />;
+  if (!isAdmin)
+    return <NoPermissionScreen isForm title="Study" message="Only an admin can add or edit a study." />;
   if (studyId !== undefined && study === undefined) return <MissingStudyScreen title="Edit study" />;
   return <StudyForm study={study} />;
 }

@@ -35,7 +35,8 @@ export function InvitationFormScreen(): ReactNode {
     defaultValues: { email: earlierInvitation?.email ?? '', role: earlierInvitation?.role ?? 'coordinator' },
   });
   const role = useWatch({ control: form.control, name: 'role' });
-  if (!isAdmin) return <NoPermissionScreen title={TITLE} message="Only an admin can invite colleagues." />;
+  if (!isAdmin)
+    return <NoPermissionScreen isForm title={TITLE} message="Only an admin can invite colleagues." />;
 
   return (
     <FormScreen

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from './EmptyState';
 
-const DEFAULT_MESSAGE = 'Your role does not include this. Ask a site administrator if you need it.';
+const DEFAULT_MESSAGE = 'Your role does not include this. Ask an admin if you need it.';
 
 export function NoPermissionState({ message = DEFAULT_MESSAGE }: { message?: string }): ReactNode {
   return <EmptyState icon="lock" title="No access" message={message} />;

@@ -51,7 +51,7 @@ function PatientFormLoader({ title, patient }: { title: string; patient: Patient
       {canWrite ? (
         <FirstSyncProgress />
       ) : (
-        <NoPermissionState message="Monitors can read records, but not enroll patients." />
+        <NoPermissionState message="Monitors can read records, but not enroll patients. Ask an admin if you need another role." />
       )}
     </DetailScreen>
   );

@@ -29,7 +29,7 @@ function EditGuard({ title, chart, children }: ChartLoaderProps & { chart: Patie
           message="Their records can be read, but not added to or changed."
         />
       ) : (
-        <NoPermissionState message="Monitors can read records, but not add to or change them." />
+        <NoPermissionState message="Monitors can read records, but not add to or change them. Ask an admin if you need another role." />
       )}
     </DetailScreen>
   );

@@ -108,7 +108,7 @@ export function SignForm({ snapshot: { events, historyId }, onReload }: SignForm
       ))}
       <FieldGroup title="Your signature">
         <Text color="textSecondary">
-          Signing records that you, {displayName}, reviewed and approved each selected event as shown. A later
+          It records that you, {displayName}, reviewed and approved each selected event as shown. A later
           change needs a new signature.
         </Text>
         <PasswordField control={form.control} name="password" label="Password" submitsForm />
