@@ -6,7 +6,7 @@ import { Card } from '@/ui/Card';
 import { CardHeader } from '@/ui/CardHeader';
 import { Notice } from '@/ui/feedback/Notice';
 import { CheckboxGroupField } from '@/ui/form/CheckboxGroupField';
-import { IconCircle } from '@/ui/IconCircle';
+import { Icon } from '@/ui/Icon';
 
 import type { SummaryFormControl } from './summary-form';
 import { SECTION_TITLES, SUMMARY_SECTIONS } from './summary-sections';
@@ -26,7 +26,7 @@ export function SectionFields({ control }: { control: SummaryFormControl }): Rea
       <CardHeader
         title="In the PDF"
         subtitle="Subject ID and initials only, never the MRN or date of birth."
-        trailing={<IconCircle icon="document" />}
+        trailing={<Icon name="document" color="primary" />}
       />
       <CheckboxGroupField
         control={control}

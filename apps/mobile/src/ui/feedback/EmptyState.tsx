@@ -33,7 +33,11 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
           </Text>
         )}
       </View>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
       {children}
     </View>
   );
@@ -50,4 +54,5 @@ const styles = StyleSheet.create({
   narrow: { gap: spacing.md, padding: spacing.md },
   aboveKeyboard: { justifyContent: 'flex-start' },
   texts: { gap: spacing.sm, maxWidth: 290 },
+  action: { minWidth: 150, maxWidth: '100%', marginTop: spacing.xs },
 });

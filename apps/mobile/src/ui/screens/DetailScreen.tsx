@@ -29,7 +29,7 @@ export function DetailScreen({
     <Screen>
       <View style={styles.header}>
         <IconButton icon={backIcon} label={backIcon === 'back' ? 'Back' : 'Close'} onPress={onBack} />
-        <View style={styles.titles}>
+        <View style={[styles.titles, !actions && styles.withoutActions]}>
           <Text role="heading" variant="header" numberOfLines={2}>
             {title}
           </Text>
@@ -55,4 +55,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   titles: { flex: 1, paddingHorizontal: spacing.xs },
+  withoutActions: { paddingRight: spacing.screen - spacing.sm },
 });

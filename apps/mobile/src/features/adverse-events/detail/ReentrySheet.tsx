@@ -11,6 +11,7 @@ import { isEnrolled } from '@/features/records/is-enrolled';
 import { usePatientList } from '@/sync/usePatientList';
 import { useSiteDirectory } from '@/sync/useSiteDirectory';
 import { Column } from '@/ui/Column';
+import { DividedRows } from '@/ui/DividedRows';
 import { Notice } from '@/ui/feedback/Notice';
 import { SearchField } from '@/ui/inputs/SearchField';
 import { ListRow } from '@/ui/ListRow';
@@ -57,16 +58,18 @@ export function ReentrySheet({ patient: sourcePatient, event, onClose }: EventSh
             onChange={setQuery}
           />
           <Column>
-            {matches.slice(0, MAX_LISTED_PATIENT_COUNT).map(({ entry: { patient } }) => (
-              <ListRow
-                key={patient.id}
-                icon="person"
-                title={formatPatientLabel(patient)}
-                subtitle={studies.find(({ id }) => id === patient.studyId)?.name}
-                value={patient.id === sourcePatient.id ? 'Same patient' : undefined}
-                onPress={() => closeSheet(() => openForm(patient.id))}
-              />
-            ))}
+            <DividedRows>
+              {matches.slice(0, MAX_LISTED_PATIENT_COUNT).map(({ entry: { patient } }) => (
+                <ListRow
+                  key={patient.id}
+                  icon="person"
+                  title={formatPatientLabel(patient)}
+                  subtitle={studies.find(({ id }) => id === patient.studyId)?.name}
+                  value={patient.id === sourcePatient.id ? 'Same patient' : undefined}
+                  onPress={() => closeSheet(() => openForm(patient.id))}
+                />
+              ))}
+            </DividedRows>
           </Column>
           {matches.length === 0 && (
             <Text variant="meta">No matching patient. Check the subject ID or initials.</Text>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/ui/Text';
 import { type Severity, useSeverityColors } from '@/ui/theme/severity';
-import { radius } from '@/ui/theme/tokens';
+import { fonts, radius } from '@/ui/theme/tokens';
 
 interface GridCellProps {
   label: string;
@@ -17,7 +17,11 @@ export function GridCell({ label, accessibleName, severity, height, variant }: G
   const { fill, text } = useSeverityColors(severity);
   return (
     <View role="img" aria-label={accessibleName} style={[styles.cell, { height, backgroundColor: fill }]}>
-      <Text variant={variant} numberOfLines={1} style={{ color: text }}>
+      <Text
+        variant={variant}
+        numberOfLines={1}
+        style={[{ color: text }, variant === 'control' && styles.result]}
+      >
         {label}
       </Text>
     </View>
@@ -26,4 +30,5 @@ export function GridCell({ label, accessibleName, severity, height, variant }: G
 
 const styles = StyleSheet.create({
   cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.badge },
+  result: { fontFamily: fonts.extraBold },
 });

@@ -1,5 +1,6 @@
 import { isActive } from '@graftline/clinical';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { type Patient } from '@/sync/local-records';
 import { Column } from '@/ui/Column';
@@ -40,7 +41,9 @@ export function StrikableRow({
           <Column isFlexible>{children}</Column>
           <SyncMark state={target.record.syncState} isIconOnly />
           {canStrike && (
-            <IconButton icon="strike" label={strikeLabel} color="textSecondary" onPress={openSheet} />
+            <View style={styles.button}>
+              <IconButton icon="strike" label={strikeLabel} color="textSecondary" onPress={openSheet} />
+            </View>
           )}
         </Row>
       </LongPressArea>
@@ -48,3 +51,8 @@ export function StrikableRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the icon, rather than its touch target, with the row's edge.
+  button: { marginRight: -spacing.sm },
+});

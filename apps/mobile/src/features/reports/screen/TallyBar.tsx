@@ -1,6 +1,6 @@
 import { formatCount, formatNumber, formatPercentage } from '@graftline/clinical';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { BarSegment } from '@/features/reports/bar-segments';
 import { Row } from '@/ui/Row';
@@ -19,6 +19,8 @@ interface TallyBarProps {
   isTotal?: boolean;
 }
 
+const PERCENTAGE_WIDTH = 38;
+
 const describeSegment = ({ label, patientCount }: BarSegment): string =>
   `${label}: ${formatNumber(patientCount)}`;
 
@@ -26,6 +28,7 @@ const describeSegment = ({ label, patientCount }: BarSegment): string =>
 export function TallyBar({ label, segments, enrolledCount, hasLegend, isTotal }: TallyBarProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
   const patientCount = segments.reduce((sum, segment) => sum + segment.patientCount, 0);
   const percentage = formatPercentage(patientCount, enrolledCount);
   const getFill = ({ severity }: BarSegment): { backgroundColor: string } => ({
@@ -45,7 +48,7 @@ export function TallyBar({ label, segments, enrolledCount, hasLegend, isTotal }:
           {label}
         </Text>
         <Text variant="number">{formatNumber(patientCount)}</Text>
-        <Text variant="meta" style={styles.percentage}>
+        <Text variant="meta" style={[styles.percentage, { minWidth: PERCENTAGE_WIDTH * fontScale }]}>
           {percentage}
         </Text>
       </Row>
@@ -66,7 +69,7 @@ export function TallyBar({ label, segments, enrolledCount, hasLegend, isTotal }:
           {segments.map((segment) => (
             <Row key={segment.label} gap={spacing.xs}>
               <View style={[styles.swatch, getFill(segment)]} />
-              <Text variant="caption">{describeSegment(segment)}</Text>
+              <Text variant="caption">{`${segment.label} (n=${formatNumber(segment.patientCount)})`}</Text>
             </Row>
           ))}
         </View>
@@ -78,7 +81,7 @@ export function TallyBar({ label, segments, enrolledCount, hasLegend, isTotal }:
 const useStyles = createThemedStyles(({ severity }) => ({
   container: { gap: 6, paddingVertical: spacing.md },
   label: { flex: 1 },
-  percentage: { minWidth: 38, textAlign: 'right' },
+  percentage: { textAlign: 'right' },
   track: {
     gap: 2,
     flexDirection: 'row',
