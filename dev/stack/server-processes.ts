@@ -41,6 +41,8 @@ export async function startApi(host: string, port: number, options: ProcessOptio
       `--host=${host}`,
       `--port=${port}`,
       '--no-access-log',
+      // With the default of 5 s, a client that was busy meanwhile reuses a connection that is already closed.
+      '--timeout-keep-alive=75',
     ],
     options,
   );
