@@ -12,6 +12,8 @@ import { type ItemValidator, pullPage, pushItems } from './sync-calls';
 export interface InMemoryServerOptions {
   /** The number of sequences in a page of a pull. */
   pageSize?: number;
+  /** Whether the reply to a push has the page that follows it, as the real server's has if that is small. */
+  repliesWithPage?: boolean;
   /** Lets a test reject items, since the server has no clinical or role rules of its own. */
   validateItem?: ItemValidator;
 }
@@ -27,7 +29,8 @@ export interface InMemoryServer {
 }
 
 /** A stand-in for the API, with fixed users, one site and no database. */
-export function createInMemoryServer({ pageSize, validateItem }: InMemoryServerOptions = {}): InMemoryServer {
+export function createInMemoryServer(options: InMemoryServerOptions = {}): InMemoryServer {
+  const { pageSize, repliesWithPage, validateItem } = options;
   const sessions = new SessionRegistry();
   let data = createSiteData();
 
@@ -55,7 +58,9 @@ export function createInMemoryServer({ pageSize, validateItem }: InMemoryServerO
     if (body.userId !== user.id)
       return buildErrorResponse(403, 'forbidden', 'userId is not the session’s user');
     if (isStaleHistory(body.historyId)) return buildErrorResponse(409, 'history_changed');
-    return Response.json(pushItems(data, body, validateItem));
+    const reply = pushItems(data, body, validateItem);
+    const page = repliesWithPage ? pullPage(data, body.since ?? 0, pageSize) : null;
+    return Response.json({ ...reply, page });
   }
 
   function handlePull(query: URLSearchParams): Response {

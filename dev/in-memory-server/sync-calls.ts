@@ -18,7 +18,7 @@ export function pushItems(
   data: SiteData,
   { userId, items }: Schemas['PushRequest'],
   validateItem?: ItemValidator,
-): Schemas['PushReply'] {
+): Omit<Schemas['PushReply'], 'page'> {
   const serverTime = new Date().toISOString();
   const failedRecordIds = new Set<string>();
 
@@ -54,6 +54,7 @@ export function pullPage(data: SiteData, since: number, pageSize = Infinity): Sc
   return {
     historyId: data.historyId,
     serverTime: new Date().toISOString(),
+    since,
     cursor,
     siteSequence: data.sequence,
     hasMore: cursor < data.sequence,

@@ -1,6 +1,30 @@
 // Generated from apps/server/openapi.json by `npm run generate`.
 
 export interface paths {
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Pull Changes
+         * @description Return one page of what changed after the sequence `since`.
+         */
+        get: operations["pullChanges"];
+        put?: never;
+        /**
+         * Push Changes
+         * @description Apply outbox items in order. An item that was accepted before changes nothing.
+         */
+        post: operations["pushChanges"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/signup": {
         parameters: {
             query?: never;
@@ -389,30 +413,6 @@ export interface paths {
         put?: never;
         /** Create Link Request */
         post: operations["createLinkRequest"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/sync": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /**
-         * Pull Changes
-         * @description Return one page of what changed after the sequence `since`.
-         */
-        get: operations["pullChanges"];
-        put?: never;
-        /**
-         * Push Changes
-         * @description Apply outbox items in order. An item that was accepted before changes nothing.
-         */
-        post: operations["pushChanges"];
         delete?: never;
         options?: never;
         head?: never;
@@ -1566,6 +1566,8 @@ export interface components {
              * Format: date-time
              */
             serverTime: string;
+            /** Since */
+            since: number;
             /**
              * Cursor
              * @description The next request's `since`.
@@ -1634,6 +1636,8 @@ export interface components {
              * @description In the order of the request's items.
              */
             results: components["schemas"]["ItemResult"][];
+            /** @description What a pull from `since` returns after this push. Null if that is over 200 changes. */
+            page: components["schemas"]["PullPage"] | null;
         };
         /** PushRequest */
         PushRequest: {
@@ -1643,6 +1647,11 @@ export interface components {
             historyId: string | null;
             /** Items */
             items: (components["schemas"]["PatientCreateItem"] | components["schemas"]["PatientStrikeItem"] | components["schemas"]["PatientUpdateItem"] | components["schemas"]["ToxicityCreateItem"] | components["schemas"]["ToxicityStrikeItem"] | components["schemas"]["ToxicityUpdateItem"] | components["schemas"]["ToxicityConfirmItem"] | components["schemas"]["ScoreEntryCreateItem"] | components["schemas"]["ScoreEntryStrikeItem"] | components["schemas"]["CommentCreateItem"] | components["schemas"]["CommentStrikeItem"] | components["schemas"]["AcuteAssessmentCreateItem"] | components["schemas"]["AcuteAssessmentStrikeItem"] | components["schemas"]["ChronicAssessmentCreateItem"] | components["schemas"]["ChronicAssessmentStrikeItem"] | components["schemas"]["DrugCourseCreateItem"] | components["schemas"]["DrugCourseStrikeItem"] | components["schemas"]["DrugCourseUpdateItem"])[];
+            /**
+             * Since
+             * @description The cursor of the pull that will follow.
+             */
+            since?: number | null;
         };
         /** RedemptionReply */
         RedemptionReply: {
@@ -2333,6 +2342,71 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    pullChanges: {
+        parameters: {
+            query?: {
+                since?: number;
+                historyId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PullPage"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
+    pushChanges: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PushRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PushReply"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorReply"];
+                };
+            };
+        };
+    };
     signUp: {
         parameters: {
             query?: never;
@@ -3094,71 +3168,6 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["LinkRequest"];
-                };
-            };
-            /** @description Error */
-            default: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["ErrorReply"];
-                };
-            };
-        };
-    };
-    pullChanges: {
-        parameters: {
-            query?: {
-                since?: number;
-                historyId?: string | null;
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description Successful Response */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["PullPage"];
-                };
-            };
-            /** @description Error */
-            default: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["ErrorReply"];
-                };
-            };
-        };
-    };
-    pushChanges: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["PushRequest"];
-            };
-        };
-        responses: {
-            /** @description Successful Response */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["PushReply"];
                 };
             };
             /** @description Error */

@@ -36,5 +36,5 @@ function isReplyTo(request: PushRequest, reply: Partial<PushReply> | null): bool
 }
 
 function isPageAfter(since: number, page: Partial<PullPage> | null): boolean {
-  return typeof page?.historyId === 'string' && typeof page.cursor === 'number' && page.cursor >= since;
+  return typeof page?.historyId === 'string' && page.since === since;
 }

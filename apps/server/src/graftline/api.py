@@ -21,14 +21,15 @@ from graftline.sync.router import router as sync_router
 from graftline.team.router import router as team_router
 from graftline.unlock_codes.router import router as unlock_codes_router
 
+# A request is matched against them in this order, and most requests are syncs.
 ROUTERS = [
+    sync_router,
     auth_router,
     sites_router,
     unlock_codes_router,
     team_router,
     registration_router,
     link_requests_router,
-    sync_router,
     live_router,
     audit_router,
     signatures_router,

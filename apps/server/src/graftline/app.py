@@ -21,10 +21,13 @@ from graftline.settings import Settings, load_settings
 
 GZIP_LEVEL = 5
 QUERY_TIMEOUT_SECONDS = 30
+# More objects than a full push holds, so that a collection does not traverse a batch that is still in use.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def create_app(settings: Settings, npi_registry: NpiRegistry, clock: Clock = get_system_time) -> FastAPI:
     engine = create_database_engine(str(settings.database_url), QUERY_TIMEOUT_SECONDS)
+    read_engine = create_database_engine(str(settings.database_url), QUERY_TIMEOUT_SECONDS, is_read_only=True)
     database = create_session_factory(engine)
     redis = create_redis_client(str(settings.redis_url))
     live_hub = LiveHub()
@@ -37,11 +40,13 @@ def create_app(settings: Settings, npi_registry: NpiRegistry, clock: Clock = get
             yield
         await redis.aclose()
         engine.dispose()
+        read_engine.dispose()
 
     app = build_api(run_lifespan)
     app.state.settings = settings
     app.state.clock = clock
     app.state.database = database
+    app.state.read_engine = read_engine
     app.state.redis = redis
     app.state.live_hub = live_hub
     app.state.mail_queue = MailQueue(settings)
@@ -59,4 +64,5 @@ def create_production_app() -> FastAPI:
     app = create_app(load_settings(), CmsNpiRegistry(httpx.AsyncClient()))
     # Otherwise each full collection traverses every module and schema, and stalls all requests meanwhile.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app

@@ -50,6 +50,7 @@ def run_serve(arguments: Namespace) -> None:
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
         timeout_worker_healthcheck=PROCESS_HEALTH_TIMEOUT_SECONDS,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
     )
 
 

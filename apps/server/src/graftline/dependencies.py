@@ -9,6 +9,7 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from redis.asyncio import Redis
+from sqlalchemy import Engine
 from sqlalchemy.orm import Session, sessionmaker
 
 from graftline.clock import Clock
@@ -26,6 +27,11 @@ async def get_settings(connection: HTTPConnection) -> Settings:
 async def get_database(connection: HTTPConnection) -> sessionmaker[Session]:
     database: sessionmaker[Session] = connection.app.state.database
     return database
+
+
+async def get_read_engine(connection: HTTPConnection) -> Engine:
+    read_engine: Engine = connection.app.state.read_engine
+    return read_engine
 
 
 async def get_mail_queue(connection: HTTPConnection) -> MailQueue:
@@ -70,3 +76,5 @@ CurrentTime = Annotated[datetime, Depends(get_current_time)]
 # A handler commits with `with database.begin() as session`. A dependency that yielded a session would
 # hold its connection and locks while it waits for a thread, and starve the pool under load.
 Database = Annotated[sessionmaker[Session], Depends(get_database)]
+# For the queries that every sync makes. It spares them a session and the round trip of a rollback.
+ReadEngine = Annotated[Engine, Depends(get_read_engine)]

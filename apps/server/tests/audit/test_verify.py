@@ -85,7 +85,7 @@ def test_push_during_verification_is_not_a_problem(admin_client, database, toxic
             with ThreadPoolExecutor() as executor:
                 executor.submit(apply_items, admin_client, unsent_items.pop()).result()
 
-    with watch_statements(database, push_before_events_are_read):
+    with watch_statements(push_before_events_are_read):
         assert (verify_sites(database, StringIO()), unsent_items) == (0, [])
 
 

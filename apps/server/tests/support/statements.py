@@ -1,25 +1,24 @@
 from contextlib import contextmanager
 
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 
 
 @contextmanager
-def watch_statements(database, on_statement):
+def watch_statements(on_statement):
     """Call `on_statement` with the SQL of each statement, before the app runs it."""
-    engine = database.kw["bind"]
 
     def handle_statement(statement, **_details):
         on_statement(statement)
 
-    event.listen(engine, "before_cursor_execute", handle_statement, named=True)
+    event.listen(Engine, "before_cursor_execute", handle_statement, named=True)
     try:
         yield
     finally:
-        event.remove(engine, "before_cursor_execute", handle_statement)
+        event.remove(Engine, "before_cursor_execute", handle_statement)
 
 
-def list_statements(database, action):
+def list_statements(action):
     statements = []
-    with watch_statements(database, statements.append):
+    with watch_statements(statements.append):
         action()
     return statements

@@ -4,8 +4,9 @@ from tests.support.clients import PASSWORD
 from tests.support.items import build_child_create
 
 
-def post_items(client, items, history_id=None):
-    return client.post("/sync", json={"userId": client.user_id, "historyId": history_id, "items": items})
+def post_items(client, items, history_id=None, since=None):
+    body = {"userId": client.user_id, "historyId": history_id, "items": items, "since": since}
+    return client.post("/sync", json=body)
 
 
 def push_items(client, *items):

@@ -37,10 +37,10 @@ def test_pull_with_nothing_new_keeps_the_cursor(admin_client, toxicity):
     assert (list_record_ids(page), page["cursor"], page["hasMore"]) == ([], cursor, False)
 
 
-def test_pull_with_nothing_new_reads_only_the_user_and_the_site(admin_client, database, toxicity):
+def test_pull_with_nothing_new_reads_only_the_user_and_the_site(admin_client, toxicity):
     cursor = pull_page(admin_client)["cursor"]
 
-    assert len(list_statements(database, lambda: pull_page(admin_client, since=cursor))) == 2
+    assert len(list_statements(lambda: pull_page(admin_client, since=cursor))) == 2
 
 
 def test_pages_together_hold_each_record_once(monkeypatch, admin_client, patient, toxicity):
@@ -59,22 +59,22 @@ def test_pages_together_hold_each_record_once(monkeypatch, admin_client, patient
     assert max(len(list_record_ids(page)) for page in pages) == 3
 
 
-def test_page_is_not_the_last_if_a_record_changes_while_it_is_read(admin_client, database, toxicity):
+def test_page_is_not_the_last_if_a_record_changes_while_it_is_read(admin_client, toxicity):
     unsent_items = [build_update(toxicity, expectedness="expected")]
 
     def push_before_toxicities_are_read(statement):
-        if "FROM toxicities" in statement and unsent_items:
+        if "ORDER BY toxicities" in statement and unsent_items:
             with ThreadPoolExecutor() as executor:
                 executor.submit(apply_items, admin_client, unsent_items.pop()).result()
 
-    with watch_statements(database, push_before_toxicities_are_read):
+    with watch_statements(push_before_toxicities_are_read):
         page = pull_page(admin_client)
 
     assert page["hasMore"]
     assert list_record_ids(pull_page(admin_client, since=page["cursor"])) == [toxicity["id"]]
 
 
-def test_record_that_is_uncommitted_during_a_pull_is_in_the_next_one(admin_client, database, toxicity):
+def test_record_that_is_uncommitted_during_a_pull_is_in_the_next_one(admin_client, toxicity):
     item = build_child_create("scoreEntries", toxicity)
     pages = []
 
@@ -83,7 +83,7 @@ def test_record_that_is_uncommitted_during_a_pull_is_in_the_next_one(admin_clien
             with ThreadPoolExecutor() as executor:
                 pages.append(executor.submit(pull_page, admin_client).result())
 
-    with watch_statements(database, pull_before_commit):
+    with watch_statements(pull_before_commit):
         apply_items(admin_client, item)
 
     assert list_record_ids(pull_page(admin_client, since=pages[0]["cursor"])) == [item["recordId"]]

@@ -115,23 +115,23 @@ def test_another_users_outbox_is_refused(admin_client, coordinator_client):
     assert (response.status_code, response.json()["field"]) == (403, "userId")
 
 
-def test_record_is_not_stored_if_its_audit_event_fails(admin_client, database, patient):
+def test_record_is_not_stored_if_its_audit_event_fails(admin_client, patient):
     def fail_audit_insert(statement):
         if statement.startswith("INSERT INTO audit_events"):
             raise RuntimeError("injected failure")
 
-    with watch_statements(database, fail_audit_insert):
+    with watch_statements(fail_audit_insert):
         response = post_items(admin_client, [build_child_create("toxicities", patient)])
 
     assert (response.status_code, pull_records(admin_client, "toxicities")) == (500, [])
 
 
-def test_time_of_a_push_is_read_after_the_wait_for_the_site_lock(admin_client, database, clock, toxicity):
+def test_time_of_a_push_is_read_after_the_wait_for_the_site_lock(admin_client, clock, toxicity):
     def delay_lock(statement):
         if "FOR UPDATE" in statement:
             clock.advance(timedelta(seconds=1))
 
-    with watch_statements(database, delay_lock):
+    with watch_statements(delay_lock):
         [result] = push_items(admin_client, build_update(toxicity, expectedness="expected"))
 
     assert datetime.fromisoformat(result["firstAppliedAt"]) == clock.now
@@ -153,9 +153,9 @@ def build_chart_items(study_id):
     ]
 
 
-def test_statement_count_does_not_grow_with_the_batch(admin_client, database, study_id):
+def test_statement_count_does_not_grow_with_the_batch(admin_client, study_id):
     def count_statements(chart_count):
         items = [item for _ in range(chart_count) for item in build_chart_items(study_id)]
-        return len(list_statements(database, lambda: apply_items(admin_client, *items)))
+        return len(list_statements(lambda: apply_items(admin_client, *items)))
 
     assert count_statements(chart_count=50) == count_statements(chart_count=1)

@@ -22,6 +22,7 @@ export class PullSupersededError extends Error {}
 export async function pullChanges(
   database: LocalDatabase,
   api: SyncApi,
+  repliedPage: PullPage | null,
   onProgress: (fraction: number) => void,
 ): Promise<string> {
   let state = database.copy.state;
@@ -33,7 +34,11 @@ export async function pullChanges(
   let storedRecordCount = 0;
 
   if (isFullPull) onProgress(0);
-  let page = await api.pullPage(state.cursor, database.historyId.value);
+  // The page that came with a push is of no use if the cursor was reset during that request.
+  let page =
+    repliedPage?.since === state.cursor
+      ? repliedPage
+      : await api.pullPage(state.cursor, database.historyId.value);
   await database.runExclusive(() => adoptHistory(database, page.historyId));
 
   while (page.hasMore) {

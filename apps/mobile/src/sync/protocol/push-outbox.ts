@@ -4,13 +4,20 @@ import type { OutboxItem } from '../outbox-item';
 import { foldCorrections } from '../outbox/fold-corrections';
 import type { SyncEnvironment } from '../sync-environment';
 import { adoptHistory } from './history';
-import type { PushReply } from './messages';
+import type { PullPage, PushReply } from './messages';
 import { selectBatch, toPushItem } from './select-batch';
 
-/** Pushes in batches until every item is acknowledged, rejected, blocked or waiting for one that is. */
-export async function pushOutbox(database: LocalDatabase, environment: SyncEnvironment): Promise<void> {
+/**
+ * Pushes in batches until every item is acknowledged, rejected, blocked or waiting for one that is. Resolves
+ * to the page in the last reply, if any, which the server read after it had applied every batch.
+ */
+export async function pushOutbox(
+  database: LocalDatabase,
+  environment: SyncEnvironment,
+): Promise<PullPage | null> {
   const blockedItemIds = new Set<string>();
   let hasAppliedItem = false;
+  let lastPage: PullPage | null = null;
   let batch = selectBatch(database.outbox.items, blockedItemIds);
   while (batch.length > 0) {
     const reply = await sendBatch(database, environment, batch);
@@ -19,10 +26,11 @@ export async function pushOutbox(database: LocalDatabase, environment: SyncEnvir
       if (result.outcome === 'blocked') blockedItemIds.add(result.id);
       if (result.outcome === 'applied') hasAppliedItem = true;
     }
+    lastPage = reply.page;
     batch = selectBatch(database.outbox.items, blockedItemIds);
   }
   // A corrected create can be applied after the batch in which its dependents were blocked.
-  if (hasAppliedItem && blockedItemIds.size > 0) await pushOutbox(database, environment);
+  return hasAppliedItem && blockedItemIds.size > 0 ? pushOutbox(database, environment) : lastPage;
 }
 
 async function sendBatch(
@@ -35,6 +43,7 @@ async function sendBatch(
       userId: user.id,
       historyId: database.historyId.value,
       items: batch.map(toPushItem),
+      since: database.copy.state.cursor,
     });
   } catch (error) {
     await database.runExclusive(() => incrementAttempts(database, batch));

@@ -5,6 +5,7 @@ import type { LocalDatabase } from '../local-database';
 import { isUnsent } from '../outbox-item';
 import type { SyncEnvironment } from '../sync-environment';
 import { isHistoryChangedError, recoverFromRestore } from './history';
+import type { PullPage } from './messages';
 import { pullChanges, PullSupersededError } from './pull-changes';
 import { pushOutbox } from './push-outbox';
 
@@ -49,14 +50,15 @@ async function pushAndPull(
   onProgress: ProgressListener,
 ): Promise<void> {
   let pushError: ApiError | null = null;
+  let repliedPage: PullPage | null = null;
   try {
-    await pushOutbox(database, environment);
+    repliedPage = await pushOutbox(database, environment);
   } catch (error) {
     // A batch that the server cannot process must not keep colleagues' records from this phone.
     if (!(error instanceof ApiError) || error.status === 401 || isHistoryChangedError(error)) throw error;
     pushError = error;
   }
-  const serverTime = await pullChanges(database, environment.api, onProgress);
+  const serverTime = await pullChanges(database, environment.api, repliedPage, onProgress);
   await database.runExclusive(() => retainAcknowledgedItems(database, Date.parse(serverTime)));
   if (pushError) throw pushError;
 }

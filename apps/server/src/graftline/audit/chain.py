@@ -4,6 +4,7 @@ import hashlib
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from operator import itemgetter
 from typing import Any
 
 from pydantic import JsonValue
@@ -42,6 +43,7 @@ HASHED_COLUMNS = (
     "is_conflict",
     "other_user_id",
 )
+get_hashed_values = itemgetter(*HASHED_COLUMNS)
 
 
 @dataclass(kw_only=True)
@@ -76,7 +78,7 @@ def encode_value(value: JsonValue) -> str | None:
 
 
 def compute_chain_hash(previous_hash: str, event: Mapping[Any, Any]) -> str:
-    values = (event[name] for name in HASHED_COLUMNS)
+    values = get_hashed_values(event)
     content = [format_timestamp(value) if isinstance(value, datetime) else value for value in values]
     return hashlib.sha256(previous_hash.encode() + to_json(content)).hexdigest()
 
@@ -99,6 +101,6 @@ def append_audit_events(session: Session, site: Site, changes: Sequence[AuditCha
         }
         chain_hash = event["chain_hash"] = compute_chain_hash(chain_hash, event)
         events.append(event)
-    insert_rows(session, audit_events, events)
+    insert_rows(session.connection(), audit_events, events)
     site.sequence += len(events)
     site.last_chain_hash = chain_hash

@@ -1,6 +1,7 @@
 """Records that the database was restored from a backup."""
 
 from datetime import datetime
+from typing import Protocol
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
@@ -13,6 +14,16 @@ from graftline.sites.models import Site
 from graftline.sites.tenancy import lock_site
 
 HISTORY_FIELD = "historyId"
+
+
+class SiteHistory(Protocol):
+    """A `Site`, or a row with these of its columns."""
+
+    @property
+    def history_id(self) -> str: ...
+
+    @property
+    def sequence(self) -> int: ...
 
 
 def mark_site_restored(session: Session, site_id: str, now: datetime) -> None:
@@ -47,7 +58,7 @@ def find_last_restore_time(session: Session, site_id: str) -> datetime | None:
     return restored_at
 
 
-def check_history(site: Site, history_id: str | None, known_sequence: int = 0) -> None:
+def check_history(site: SiteHistory, history_id: str | None, known_sequence: int = 0) -> None:
     """Refuse a caller whose `history_id` or `known_sequence` stems from before a restore."""
     if history_id not in (None, site.history_id) or known_sequence > site.sequence:
         raise ApiError(

@@ -1,4 +1,5 @@
 from datetime import datetime, timedelta
+from functools import cache
 
 import jwt
 from pydantic import SecretStr
@@ -15,6 +16,7 @@ class InvalidTokenError(ApiError):
         super().__init__(401, ErrorCode.INVALID_TOKEN, "The token is missing, invalid, expired or revoked.")
 
 
+@cache
 def load_signing_key(secret_key: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret_key.get_secret_value(), SIGNING_ALGORITHM)
 

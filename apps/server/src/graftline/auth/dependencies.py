@@ -11,7 +11,7 @@ from graftline.auth import schemas
 from graftline.auth.access_tokens import InvalidTokenError, verify_access_token
 from graftline.auth.models import Role
 from graftline.auth.sessions import get_session_user
-from graftline.dependencies import AppSettings, CurrentTime, Database
+from graftline.dependencies import AppSettings, CurrentTime, ReadEngine
 from graftline.errors import ApiError, ErrorCode
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
@@ -31,14 +31,14 @@ class SiteMember:
 
 
 def get_current_user(
-    credentials: BearerCredentials, database: Database, settings: AppSettings, now: CurrentTime
+    credentials: BearerCredentials, read_engine: ReadEngine, settings: AppSettings, now: CurrentTime
 ) -> schemas.User:
     if credentials is None:
         raise InvalidTokenError
     refresh_token_id = verify_access_token(credentials.credentials, settings.secret_key, now)
     # The connection returns to the pool here, before the handler asks for its own.
-    with database() as session:
-        return schemas.User.model_validate(get_session_user(session, refresh_token_id))
+    with read_engine.connect() as connection:
+        return get_session_user(connection, refresh_token_id)
 
 
 CurrentUser = Annotated[schemas.User, Depends(get_current_user)]

@@ -5,8 +5,8 @@ import secrets
 from datetime import datetime, timedelta
 
 from pydantic import SecretStr
-from sqlalchemy import bindparam, delete, select, update
-from sqlalchemy.orm import Session, load_only
+from sqlalchemy import Connection, bindparam, delete, select, update
+from sqlalchemy.orm import Session
 
 from graftline.auth import schemas
 from graftline.auth.access_tokens import InvalidTokenError, encode_access_token
@@ -18,24 +18,24 @@ SESSION_IDLE_TIMEOUT = timedelta(days=30)
 
 # Every request runs it, and building a query costs about as much as running it.
 SESSION_USER_QUERY = (
-    select(User)
-    .options(load_only(User.email, User.display_name, User.site_id, User.role, User.is_active))
+    select(User.id, User.email, User.display_name, User.site_id, User.role, User.is_active)
     .join(RefreshToken)
     .where(RefreshToken.id == bindparam("refresh_token_id"))
 )
+
+
+class AccountDeactivatedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(401, ErrorCode.ACCOUNT_DEACTIVATED, "The account is deactivated.")
 
 
 def hash_refresh_token(refresh_token: str) -> str:
     return hashlib.sha256(refresh_token.encode()).hexdigest()
 
 
-def require_active_user(user: User) -> None:
-    if not user.is_active:
-        raise ApiError(401, ErrorCode.ACCOUNT_DEACTIVATED, "The account is deactivated.")
-
-
 def start_session(session: Session, user: User, secret_key: SecretStr, now: datetime) -> schemas.Session:
-    require_active_user(user)
+    if not user.is_active:
+        raise AccountDeactivatedError
     refresh_token = secrets.token_urlsafe(32)
     stored_token = RefreshToken(
         id=generate_id(),
@@ -59,7 +59,9 @@ def renew_session(
     if stored_token is None:
         raise InvalidTokenError
     # Deactivation is reported before expiry, because only deactivation makes the phone remove its data.
-    user = get_session_user(session, stored_token.id)
+    user = session.get_one(User, stored_token.user_id)
+    if not user.is_active:
+        raise AccountDeactivatedError
     if stored_token.expires_at <= now:
         raise InvalidTokenError
     session.execute(
@@ -84,9 +86,10 @@ def end_all_sessions(session: Session, user_id: str) -> None:
     session.execute(delete(RefreshToken).filter_by(user_id=user_id))
 
 
-def get_session_user(session: Session, refresh_token_id: str) -> User:
-    user = session.scalar(SESSION_USER_QUERY, {"refresh_token_id": refresh_token_id})
+def get_session_user(connection: Connection, refresh_token_id: str) -> schemas.User:
+    user = connection.execute(SESSION_USER_QUERY, {"refresh_token_id": refresh_token_id}).one_or_none()
     if user is None:
         raise InvalidTokenError
-    require_active_user(user)
-    return user
+    if not user.is_active:
+        raise AccountDeactivatedError
+    return schemas.User.model_validate(user)

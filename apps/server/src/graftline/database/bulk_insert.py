@@ -1,37 +1,58 @@
-"""Inserts many rows at once.
+"""Inserts many rows as one JSON parameter.
 
-`Session.execute` builds several dictionaries for each row, which took a sixth of a large push's CPU time.
+With a VALUES list, PyMySQL escapes each cell in Python, which takes longer than MySQL needs to store it.
 """
 
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Mapping
 from functools import cache
+from operator import itemgetter
 from typing import Any
 
-from sqlalchemy import Column, Dialect, Table
-from sqlalchemy.orm import Session
+from pydantic_core import to_json
+from sqlalchemy import JSON, Boolean, Column, Connection, Integer, Table
 
-Rows = Sequence[Mapping[str, object]]
+from graftline.database.columns import UtcDateTime
+
+
+def define_json_column(column: Column[Any], index: int) -> str:
+    """Read a cell as text where possible, so that only the INSERT converts it and refuses a bad value."""
+    match column.type:
+        case Boolean() | Integer():
+            type_name = "BIGINT"
+        case JSON():
+            type_name = "JSON"
+        case _:
+            type_name = "LONGTEXT"
+    return f"`{column.name}` {type_name} PATH '$[{index}]' ERROR ON ERROR"
+
+
+def build_cell_sql(column: Column[Any]) -> str:
+    cell = f"cells.`{column.name}`"
+    return f"TRIM(TRAILING 'Z' FROM {cell})" if isinstance(column.type, UtcDateTime) else cell
 
 
 @cache
 def build_insert_sql(table: Table, updates_duplicates: bool) -> str:
     names = [f"`{column.name}`" for column in table.columns]
-    sql = f"INSERT INTO {table.name} ({', '.join(names)}) VALUES ({', '.join(['%s'] * len(names))})"
+    definitions = [define_json_column(column, index) for index, column in enumerate(table.columns)]
+    sql = (
+        f"INSERT INTO {table.name} ({', '.join(names)})"
+        f" SELECT {', '.join(map(build_cell_sql, table.columns))}"
+        f" FROM JSON_TABLE(CONVERT(%s USING utf8mb4), '$[*]' COLUMNS ({', '.join(definitions)})) AS cells"
+    )
     if not updates_duplicates:
         return sql
     return f"{sql} ON DUPLICATE KEY UPDATE {', '.join(f'{name} = VALUES({name})' for name in names)}"
 
 
-def convert_column_values(column: Column[Any], rows: Rows, dialect: Dialect) -> Iterable[object]:
-    values = [row[column.name] for row in rows]
-    convert_value = column.type.dialect_impl(dialect).bind_processor(dialect)
-    return map(convert_value, values) if convert_value else values
-
-
-def insert_rows(session: Session, table: Table, rows: Rows, *, updates_duplicates: bool = False) -> None:
-    """Each of `rows` must have every column of `table`."""
-    session.flush()
-    connection = session.connection()
-    values_by_column = [convert_column_values(column, rows, connection.dialect) for column in table.columns]
-    sql = build_insert_sql(table, updates_duplicates)
-    connection.exec_driver_sql(sql, list(zip(*values_by_column, strict=True)))
+def insert_rows(
+    connection: Connection,
+    table: Table,
+    rows: Iterable[Mapping[str, object]],
+    *,
+    updates_duplicates: bool = False,
+) -> None:
+    """Each of `rows` must have every column of `table`, with its times in UTC."""
+    get_cells = itemgetter(*table.columns.keys())
+    rows_json = to_json([get_cells(row) for row in rows])
+    connection.exec_driver_sql(build_insert_sql(table, updates_duplicates), (rows_json,))

@@ -4,22 +4,23 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
 from functools import partial
+from typing import NamedTuple
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
 from pydantic import Field, SecretStr, ValidationError
+from sqlalchemy import Engine
 from sqlalchemy.exc import SQLAlchemyError
-from sqlalchemy.orm import Session, sessionmaker
 
 from graftline.auth.access_tokens import InvalidTokenError, verify_access_token
 from graftline.auth.dependencies import SiteRequiredError
 from graftline.auth.sessions import get_session_user
 from graftline.clock import Clock
-from graftline.dependencies import AppClock, AppLiveHub, AppSettings, Database
+from graftline.dependencies import AppClock, AppLiveHub, AppSettings, ReadEngine
 from graftline.errors import ApiError, ErrorCode
 from graftline.live.hub import LiveHub, Subscription
 from graftline.schemas import ApiModel
-from graftline.sites.models import Site
+from graftline.sites.tenancy import read_site_sequence
 
 router = APIRouter()
 
@@ -28,7 +29,13 @@ RECHECK_INTERVAL_SECONDS = 5
 # A socket closes with this number plus the HTTP status of the same refusal: 4401, 4403 or 4503.
 CLOSE_CODE_BASE = 4000
 
-SiteLoader = Callable[[], Awaitable[Site]]
+
+class SiteState(NamedTuple):
+    id: str
+    sequence: int
+
+
+SiteLoader = Callable[[], Awaitable[SiteState]]
 
 
 class AuthenticationMessage(ApiModel):
@@ -37,14 +44,14 @@ class AuthenticationMessage(ApiModel):
 
 @router.websocket("/sync/live")
 async def serve_live_updates(
-    websocket: WebSocket, hub: AppLiveHub, database: Database, settings: AppSettings, clock: AppClock
+    websocket: WebSocket, hub: AppLiveHub, read_engine: ReadEngine, settings: AppSettings, clock: AppClock
 ) -> None:
     await websocket.accept()
     with suppress(WebSocketDisconnect):
         try:
             access_token = await receive_access_token(websocket)
             load_site = partial(
-                run_in_threadpool, load_authorized_site, database, access_token, settings.secret_key, clock
+                run_in_threadpool, load_authorized_site, read_engine, access_token, settings.secret_key, clock
             )
             await stream_sequences(websocket, hub, load_site)
         except ApiError as error:
@@ -64,14 +71,14 @@ async def receive_access_token(websocket: WebSocket) -> str:
 
 
 def load_authorized_site(
-    database: sessionmaker[Session], access_token: str, secret_key: SecretStr, clock: Clock
-) -> Site:
+    read_engine: Engine, access_token: str, secret_key: SecretStr, clock: Clock
+) -> SiteState:
     refresh_token_id = verify_access_token(access_token, secret_key, clock())
-    with database() as session:
-        user = get_session_user(session, refresh_token_id)
+    with read_engine.connect() as connection:
+        user = get_session_user(connection, refresh_token_id)
         if user.site_id is None:
             raise SiteRequiredError
-        return session.get_one(Site, user.site_id)
+        return SiteState(user.site_id, read_site_sequence(connection, user.site_id))
 
 
 async def stream_sequences(websocket: WebSocket, hub: LiveHub, load_site: SiteLoader) -> None:

@@ -3,6 +3,7 @@ from datetime import datetime
 from functools import cached_property
 
 from pydantic.alias_generators import to_camel
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from graftline.audit.chain import AuditChange
@@ -13,7 +14,8 @@ from graftline.records.history import Write, load_writes
 from graftline.records.record_type import Edit, RecordT, RecordType
 from graftline.records.store import RecordStore
 from graftline.sites.models import Site, Study
-from graftline.sites.tenancy import select_in_site
+
+STUDIES_QUERY = select(Study.id, Study.ctcae_version).filter_by(site_id=bindparam("site_id"))
 
 
 class Batch:
@@ -24,14 +26,15 @@ class Batch:
         self.site = site
         self.author = author
         self.now = now
-        self.store = RecordStore(session, site.id)
+        self.store = RecordStore(session.connection(), site.id)
         self.changes: list[AuditChange] = []
         self._unsaved_writes: defaultdict[str, list[Write]] = defaultdict(list)
         self._last_item_ids: dict[tuple[str, str], str | None] = {}
 
     @cached_property
-    def studies(self) -> dict[str, Study]:
-        return {study.id: study for study in self.session.scalars(select_in_site(Study, self.site.id))}
+    def ctcae_versions_by_study_id(self) -> dict[str, str]:
+        studies = self.session.connection().execute(STUDIES_QUERY, {"site_id": self.site.id})
+        return {study.id: study.ctcae_version for study in studies}
 
     @cached_property
     def _saved_writes(self) -> dict[str, list[Write]]:

@@ -1,9 +1,8 @@
-"""Converts between table rows and the API's JSON.
+"""Selects table rows as the API's JSON.
 
 MySQL builds the JSON text of a row, because PyMySQL decodes each cell in Python, which would dominate a pull.
 """
 
-from collections.abc import Iterable
 from functools import cache
 from typing import Any
 
@@ -22,7 +21,6 @@ from sqlalchemy import (
 )
 
 from graftline.database.columns import UtcDateTime
-from graftline.schemas import ApiModel
 
 
 def build_value_sql(column: Column[Any]) -> str:
@@ -60,11 +58,3 @@ def select_json(
 ) -> Select[str]:
     """Select the site's rows as JSON text, with null in `hidden_fields`."""
     return select(build_json_column(table, hidden_fields)).where(table.c.site_id == site_id)
-
-
-def build_rows(table: Table, records: Iterable[ApiModel]) -> list[dict[str, object]]:
-    """Rename only the top-level keys: the content of a JSON column keeps the API's camelCase."""
-    column_names = {to_camel(column.name): column.name for column in table.columns}
-    return [
-        {column_names[field]: value for field, value in record.model_dump().items()} for record in records
-    ]

@@ -3,11 +3,10 @@ from collections.abc import Collection, Iterable
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Select, Table, bindparam
-from sqlalchemy.orm import Session
+from sqlalchemy import Connection, Select, Table, bindparam
 
 from graftline.database.bulk_insert import insert_rows
-from graftline.records.json_rows import build_rows, select_json
+from graftline.records.json_rows import select_json
 from graftline.records.record_type import RecordT, RecordType
 from graftline.records.rules import MissingRecordError
 
@@ -22,8 +21,8 @@ def build_lookup(table: Table, column_name: str) -> Select[str]:
 class RecordStore:
     """The records of one site that a request works on: loaded in bulk, changed in memory, saved in bulk."""
 
-    def __init__(self, session: Session, site_id: str) -> None:
-        self._session = session
+    def __init__(self, connection: Connection, site_id: str) -> None:
+        self._connection = connection
         self._site_id = site_id
         self._by_table: defaultdict[str, RecordsById] = defaultdict(dict)
         self._by_table_and_parent: defaultdict[tuple[str, str | None], RecordsById] = defaultdict(dict)
@@ -33,7 +32,7 @@ class RecordStore:
         if not values:
             return
         query = build_lookup(record_type.table, column_name)
-        for text in self._session.scalars(query, {"site_id": self._site_id, "values": list(values)}).all():
+        for text in self._connection.scalars(query, {"site_id": self._site_id, "values": list(values)}).all():
             self._index_record(record_type, record_type.record_schema.model_validate_json(text))
 
     def find_record(self, record_type: RecordType[RecordT], record_id: str) -> RecordT | None:
@@ -66,9 +65,7 @@ class RecordStore:
     def save_changed_records(self, record_types: Iterable[RecordType[Any]]) -> None:
         for record_type in record_types:
             if records := self.list_changed_records(record_type):
-                rows = build_rows(record_type.table, records)
-                # PyMySQL sends many rows of an INSERT at once, but each row of an UPDATE on its own.
-                insert_rows(self._session, record_type.table, rows, updates_duplicates=True)
+                insert_rows(self._connection, record_type.table, map(vars, records), updates_duplicates=True)
 
     def _index_record(self, record_type: RecordType[RecordT], record: RecordT) -> None:
         self._by_table[record_type.name][record.id] = record

@@ -8,9 +8,10 @@ from sqlalchemy.orm import Session
 
 from graftline.audit.chain import AuditChange, append_audit_events
 from graftline.auth.dependencies import SiteMember
+from graftline.database.bulk_insert import insert_rows
 from graftline.database.columns import generate_id
 from graftline.errors import ApiError, ErrorCode
-from graftline.records.json_rows import build_rows, select_json
+from graftline.records.json_rows import select_json
 from graftline.records.store import RecordStore
 from graftline.records.types.patient import PATIENT
 from graftline.records.types.score_entry import SCORE_ENTRY, ScoreEntry
@@ -23,7 +24,7 @@ SIGNATURE_MEANING = "Reviewed and approved"
 
 
 def load_signed_content(session: Session, site_id: str, toxicity_ids: set[str]) -> RecordStore:
-    store = RecordStore(session, site_id)
+    store = RecordStore(session.connection(), site_id)
     store.load_records(TOXICITY, "id", toxicity_ids)
     store.load_records(SCORE_ENTRY, "toxicity_id", toxicity_ids)
     store.load_records(PATIENT, "id", {toxicity.patient_id for toxicity in store.list_records(TOXICITY)})
@@ -112,7 +113,7 @@ def sign_toxicities(
         results.append(signatures_by_hash[signature.content_hash])
 
     if new_signatures:
-        session.execute(signatures.insert(), build_rows(signatures, new_signatures))
+        insert_rows(session.connection(), signatures, map(vars, new_signatures))
         append_audit_events(
             session, site, [describe_signature(signature) for signature in new_signatures], now
         )

@@ -2,7 +2,7 @@
 
 from typing import TypeVar
 
-from sqlalchemy import Select, select
+from sqlalchemy import Connection, Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from graftline.database.columns import Base
@@ -11,6 +11,14 @@ from graftline.sites.models import Site
 
 Model = TypeVar("Model", bound=Base)
 
+LOCK_SITE_QUERY = (
+    select(Site)
+    .filter_by(id=bindparam("site_id"))
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
+SITE_SEQUENCE_QUERY = select(Site.sequence).filter_by(id=bindparam("site_id"))
+
 
 def lock_site(session: Session, site_id: str) -> Site:
     """Lock the site's row until the transaction ends, so that sequence order is commit order.
@@ -18,7 +26,11 @@ def lock_site(session: Session, site_id: str) -> Site:
     Call it before any write: an insert that references the site takes a shared lock on the row, and two
     transactions that both upgrade theirs deadlock.
     """
-    return session.get_one(Site, site_id, with_for_update=True, populate_existing=True)
+    return session.scalars(LOCK_SITE_QUERY, {"site_id": site_id}).one()
+
+
+def read_site_sequence(connection: Connection, site_id: str) -> int:
+    return connection.scalars(SITE_SEQUENCE_QUERY, {"site_id": site_id}).one()
 
 
 def select_in_site(model: type[Model], site_id: str) -> Select[Model]:

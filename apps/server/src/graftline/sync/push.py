@@ -46,7 +46,8 @@ def build_rejected_result(item_id: str, error: ApiError) -> ItemResult:
 
 def load_accepted_results(batch: Batch, item_ids: list[str]) -> dict[str, ItemResult]:
     """Return the results of the items that were accepted before. Each of them left an audit event."""
-    rows = batch.session.execute(ACCEPTED_ITEMS_QUERY, {"site_id": batch.site.id, "item_ids": item_ids})
+    parameters = {"site_id": batch.site.id, "item_ids": item_ids}
+    rows = batch.session.connection().execute(ACCEPTED_ITEMS_QUERY, parameters)
     return {row.item_id: build_accepted_result(*row) for row in rows}
 
 

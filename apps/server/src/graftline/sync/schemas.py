@@ -7,7 +7,7 @@ from pydantic import Field, PlainValidator
 
 from graftline.auth.models import Role
 from graftline.errors import ErrorReply
-from graftline.records.fields import Timestamp
+from graftline.records.fields import SequenceNumber, Timestamp
 from graftline.records.types.acute_assessment import AcuteAssessment
 from graftline.records.types.chronic_assessment import ChronicAssessment
 from graftline.records.types.comment import Comment
@@ -32,6 +32,7 @@ class PushRequest(ApiModel):
     user_id: UuidString
     history_id: UuidString | None
     items: Annotated[list[UnvalidatedItem], Field(max_length=MAXIMUM_ITEM_COUNT)]
+    since: SequenceNumber | None = Field(default=None, description="The cursor of the pull that will follow.")
 
 
 class ItemError(ErrorReply):
@@ -45,7 +46,7 @@ class ItemResult(ApiModel):
     first_applied_at: Timestamp | None = Field(description="Set if the outcome is applied or conflict.")
 
 
-class PushReply(ApiModel):
+class PushReplyHeader(ApiModel):
     history_id: str
     server_time: datetime
     results: list[ItemResult] = Field(description="In the order of the request's items.")
@@ -78,6 +79,7 @@ class PulledRecords(ApiModel):
 class PullPageHeader(ApiModel):
     history_id: str
     server_time: datetime
+    since: int
     cursor: int = Field(description="The next request's `since`.")
     site_sequence: int
     has_more: bool
@@ -90,3 +92,9 @@ class PullPage(PullPageHeader):
     """The studies, members and records whose sequence is above `since` and at most `cursor`."""
 
     records: PulledRecords
+
+
+class PushReply(PushReplyHeader):
+    page: PullPage | None = Field(
+        description="What a pull from `since` returns after this push. Null if that is over 200 changes."
+    )

@@ -72,7 +72,7 @@ def was_enrolled_before_restore(batch: Batch, patient: Patient) -> bool:
 
 
 def check_enrollment(batch: Batch, edit: Edit, patient: Patient) -> None:
-    if patient.study_id not in batch.studies:
+    if patient.study_id not in batch.ctcae_versions_by_study_id:
         raise RuleError(ErrorCode.UNKNOWN_STUDY, "studyId", "must be a study of the site")
     enrollment_key = get_enrollment_key(patient)
     for other in batch.store.list_records(PATIENT):

@@ -84,7 +84,7 @@ toxicities = define_record_table(
 
 def get_toxicity_term_rules(batch: Batch, toxicity: Toxicity) -> TermRules:
     patient = batch.store.get_record(PATIENT, toxicity.patient_id)
-    return get_term_rules(batch.studies[patient.study_id].ctcae_version, toxicity.term_code)
+    return get_term_rules(batch.ctcae_versions_by_study_id[patient.study_id], toxicity.term_code)
 
 
 def truncate_to_minute(time: datetime) -> datetime:
