@@ -1,7 +1,6 @@
 import { API_PORT, PHONE_BUNDLER_PORT, PREVIEW_PORT } from '../stack/addresses';
 import { startProcess } from '../stack/child-process';
-import { isPortOpen } from '../stack/ports';
-import { waitUntil } from '../stack/wait-until';
+import { waitForPort } from '../stack/ports';
 import { createLinePrinter, exitWithMessage } from './console-output';
 import { findLanAddress } from './lan-address';
 
@@ -21,7 +20,7 @@ async function startBundler(
   void bundler.exitCode.then((exitCode) =>
     exitWithMessage(`The ${label} bundler exited with code ${exitCode}.`),
   );
-  await waitUntil(`the ${label} bundler on port ${port}`, () => isPortOpen('localhost', port));
+  await waitForPort(`the ${label} bundler`, 'localhost', port);
 }
 
 export async function startBundlers(): Promise<void> {

@@ -1,14 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { appendFileSync, mkdirSync } from 'node:fs';
 import { userInfo } from 'node:os';
 
 import { MYSQL_URL, REDIS_URL } from '../stack/addresses';
 import { startProcess, type RunningProcess } from '../stack/child-process';
-import { isPortOpen } from '../stack/ports';
+import { createLogWriter } from '../stack/log-file';
+import { waitForPort } from '../stack/ports';
 import { startApi } from '../stack/server-processes';
-import { waitUntil } from '../stack/wait-until';
 
-const LOG_DIRECTORY = 'output/logs';
+const writeLogLine = createLogWriter('outages');
 
 /** A process that a test can kill and start again, on the same port and files. */
 export interface Service {
@@ -35,7 +34,7 @@ export function startApiService(port: number, environment: Record<string, string
 async function startService(launchProcess: () => Promise<RunningProcess>): Promise<Service> {
   let runningProcess = await launchProcess();
   return {
-    killService: () => runningProcess.stopProcess('SIGKILL'),
+    killService: () => runningProcess.killProcess(),
     async restartService() {
       runningProcess = await launchProcess();
     },
@@ -45,11 +44,6 @@ async function startService(launchProcess: () => Promise<RunningProcess>): Promi
 async function startListener(command: string, options: string[], url: string): Promise<RunningProcess> {
   const { hostname, port } = new URL(url);
   const listener = startProcess(command, [...options, '--port', port], { onOutputLine: writeLogLine });
-  await waitUntil(`${command} on port ${port}`, () => isPortOpen(hostname, Number(port)));
+  await waitForPort(command, hostname, Number(port));
   return listener;
-}
-
-function writeLogLine(line: string): void {
-  mkdirSync(LOG_DIRECTORY, { recursive: true });
-  appendFileSync(`${LOG_DIRECTORY}/outages.log`, `${line}\n`);
 }

@@ -1,12 +1,11 @@
-import { appendFileSync } from 'node:fs';
-
 import type { Role, Session } from '@/api/api-types';
 
-import { startProcess } from '../stack/child-process';
-import { findFreePort, isPortOpen } from '../stack/ports';
-import { getServerProgramPath } from '../stack/server-processes';
+import { createLogWriter } from '../stack/log-file';
+import { findFreePort } from '../stack/ports';
+import { startApi } from '../stack/server-processes';
 import { startTemporaryStack } from '../stack/server-stack';
-import { waitUntil } from '../stack/wait-until';
+
+const SIMULATION_ENTRY = { directory: 'dev/simulation', factory: 'simulation_app:create_simulation_app' };
 
 export interface SimulatedSite {
   id: string;
@@ -33,21 +32,8 @@ export async function startSimulationServer(): Promise<SimulationServer> {
   const stack = await startTemporaryStack();
   const port = await findFreePort();
   const apiUrl = `http://127.0.0.1:${port}`;
-  const api = startProcess(
-    getServerProgramPath('uvicorn'),
-    [
-      'simulation_app:create_simulation_app',
-      '--factory',
-      '--app-dir=dev/simulation',
-      `--port=${port}`,
-      '--no-access-log',
-    ],
-    {
-      environment: stack.environment,
-      onOutputLine: (line) => appendFileSync(`output/logs/simulation_${port}.log`, `${line}\n`),
-    },
-  );
-  await waitUntil(`the simulation API on port ${port}`, () => isPortOpen('127.0.0.1', port));
+  const options = { environment: stack.environment, onOutputLine: createLogWriter(`simulation_${port}`) };
+  const api = await startApi('127.0.0.1', port, options, SIMULATION_ENTRY);
 
   async function callRoute<Reply>(path: string, body?: unknown): Promise<Reply> {
     const response = await fetch(`${apiUrl}/simulation${path}`, {
@@ -68,7 +54,7 @@ export async function startSimulationServer(): Promise<SimulationServer> {
     restoreSite: (siteId) => callRoute(`/sites/${siteId}/restore`),
     listAuditProblems: (siteId) => callRoute(`/sites/${siteId}/verify`),
     async stopServer() {
-      await api.stopProcess();
+      await api.killProcess();
       await stack.stopStack();
     },
   };

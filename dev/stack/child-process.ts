@@ -11,10 +11,11 @@ export interface RunningProcess {
   processId: number | undefined;
   /** Resolves to the exit code, or to null if a signal ended the process. */
   exitCode: Promise<number | null>;
-  stopProcess(signal?: NodeJS.Signals): Promise<void>;
+  /** Sends SIGKILL to the process and its children. */
+  killProcess(): Promise<void>;
 }
 
-/** Starts a process in its own process group, so that stopping it also stops its children. */
+/** Starts a process in its own process group, so that its children can be killed with it. */
 export function startProcess(command: string, args: string[], options: ProcessOptions): RunningProcess {
   const child = spawn(command, args, {
     env: { ...process.env, ...options.environment },
@@ -23,11 +24,10 @@ export function startProcess(command: string, args: string[], options: ProcessOp
   });
   for (const stream of [child.stdout, child.stderr]) createInterface(stream).on('line', options.onOutputLine);
 
-  function signalGroup(signal: NodeJS.Signals): void {
+  function killGroup(): void {
     const isRunning = child.exitCode === null && child.signalCode === null;
-    if (child.pid !== undefined && isRunning) process.kill(-child.pid, signal);
+    if (child.pid !== undefined && isRunning) process.kill(-child.pid, 'SIGKILL');
   }
-  const killGroup = (): void => signalGroup('SIGKILL');
   process.on('exit', killGroup);
 
   const exitCode = once(child, 'close').then(() => {
@@ -38,8 +38,8 @@ export function startProcess(command: string, args: string[], options: ProcessOp
   return {
     processId: child.pid,
     exitCode,
-    async stopProcess(signal = 'SIGKILL') {
-      signalGroup(signal);
+    async killProcess() {
+      killGroup();
       await exitCode;
     },
   };

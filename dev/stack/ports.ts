@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo } from 'node:net';
 
+import { waitUntil } from './wait-until';
+
 export async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -19,4 +21,8 @@ export async function isPortOpen(host: string, port: number): Promise<boolean> {
   } finally {
     socket.destroy();
   }
+}
+
+export async function waitForPort(listenerName: string, host: string, port: number): Promise<void> {
+  await waitUntil(`${listenerName} on port ${port}`, () => isPortOpen(host, port));
 }

@@ -2,8 +2,15 @@ import { execFileSync } from 'node:child_process';
 import { dirname, join } from 'node:path';
 
 import { startProcess, type ProcessOptions, type RunningProcess } from './child-process';
-import { isPortOpen } from './ports';
-import { waitUntil } from './wait-until';
+import { waitForPort } from './ports';
+
+/** A Python function that returns the FastAPI app: `factory` is `module:function`, in `directory`. */
+interface ApiEntry {
+  directory: string;
+  factory: string;
+}
+
+const DEVELOPMENT_ENTRY: ApiEntry = { directory: 'dev/server', factory: 'dev_app:create_dev_app' };
 
 let scriptDirectory: string | undefined;
 
@@ -30,14 +37,19 @@ export async function runServerCommand(args: string[], environment: Record<strin
   return output;
 }
 
-/** Starts the API through its dev entry and waits until it accepts connections. */
-export async function startApi(host: string, port: number, options: ProcessOptions): Promise<RunningProcess> {
+/** Starts the API through `entry` and waits until it accepts connections. */
+export async function startApi(
+  host: string,
+  port: number,
+  options: ProcessOptions,
+  entry = DEVELOPMENT_ENTRY,
+): Promise<RunningProcess> {
   const api = startProcess(
     getServerProgramPath('uvicorn'),
     [
-      'dev_app:create_dev_app',
+      entry.factory,
       '--factory',
-      '--app-dir=dev/server',
+      `--app-dir=${entry.directory}`,
       `--host=${host}`,
       `--port=${port}`,
       '--no-access-log',
@@ -46,7 +58,7 @@ export async function startApi(host: string, port: number, options: ProcessOptio
     ],
     options,
   );
-  await waitUntil(`the API on port ${port}`, () => isPortOpen('127.0.0.1', port));
+  await waitForPort('the API', '127.0.0.1', port);
   return api;
 }
 

@@ -1,15 +1,14 @@
 import { randomBytes } from 'node:crypto';
-import { appendFileSync, mkdirSync } from 'node:fs';
 
 import { REDIS_URL } from './addresses';
 import type { RunningProcess } from './child-process';
 import { createDatabase, dropDatabase, getDatabaseUrl } from './database';
+import { createLogWriter } from './log-file';
 import { startMailCatcher, type CaughtMail, type MailCatcher } from './mail-catcher';
 import { findFreePort } from './ports';
 import { runServerCommand, startApi, startWorker } from './server-processes';
 
 export const LINK_REQUEST_RECIPIENT = 'integrations@example.org';
-const LOG_DIRECTORY = 'output/logs';
 
 interface ServerStackOptions {
   databaseName: string;
@@ -59,7 +58,7 @@ export async function startServerStack(options: ServerStackOptions): Promise<Ser
     api,
     mailCatcher,
     async stopStack() {
-      await Promise.all([api.stopProcess(), worker.stopProcess()]);
+      await Promise.all([api.killProcess(), worker.killProcess()]);
       await mailCatcher.stopCatcher();
     },
   };
@@ -68,12 +67,11 @@ export async function startServerStack(options: ServerStackOptions): Promise<Ser
 /** Starts a stack on a free port and a new database, which `stopStack` drops. It logs to `output/logs`. */
 export async function startTemporaryStack(): Promise<ServerStack> {
   const databaseName = `graftline_test_${randomBytes(6).toString('hex')}`;
-  mkdirSync(LOG_DIRECTORY, { recursive: true });
   const stack = await startServerStack({
     databaseName,
     host: '127.0.0.1',
     port: await findFreePort(),
-    onOutputLine: (line) => appendFileSync(`${LOG_DIRECTORY}/${databaseName}.log`, `${line}\n`),
+    onOutputLine: createLogWriter(databaseName),
   });
   return {
     ...stack,
