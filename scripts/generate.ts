@@ -1,15 +1,9 @@
 /** Writes the generated files. With `--check`, writes nothing and fails if one of them is stale. */
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import {
-  CTCAE_VERSION,
-  getDefinedGrades,
-  listCtcaeOrganClasses,
-  requiresVerbatimTerm,
-} from '@graftline/clinical';
+import { CTCAE_VERSION, getDefinedGrades, listCtcaeTerms, requiresVerbatimTerm } from '@graftline/clinical';
 import openapiTS, { astToString } from 'openapi-typescript';
 
 const GRADES_PATH = 'apps/server/src/graftline/records/ctcae_grades.generated.json';
@@ -20,7 +14,6 @@ const isCheckOnly = parseArgs({ options: { check: { type: 'boolean' } } }).value
 
 function emitFile(path: string, content: string): void {
   if (!isCheckOnly) {
-    mkdirSync(dirname(path), { recursive: true });
     writeFileSync(path, content);
   } else if (readFileSync(path, 'utf8') !== content) {
     console.error(`${path} is stale. Run \`npm run generate\`.`);
@@ -30,8 +23,7 @@ function emitFile(path: string, content: string): void {
 
 /** Builds the server's table of allowed grades, one term a line. */
 function buildGradeTable(): string {
-  const lines = listCtcaeOrganClasses()
-    .flatMap((organClass) => organClass.terms)
+  const lines = listCtcaeTerms()
     .map((term) => {
       const rules = { grades: getDefinedGrades(term), requiresVerbatimTerm: requiresVerbatimTerm(term) };
       return `    "${term.code}": ${JSON.stringify(rules)}`;

@@ -1,5 +1,7 @@
+import type { PushItem } from '@/sync/protocol/messages';
+
 import { SITE } from './fixed-site';
-import type { PushItem, SiteData, StoredRecord } from './site-data';
+import type { SiteData, StoredRecord } from './site-data';
 
 type Outcome = 'applied' | 'conflict' | 'blocked';
 

@@ -20,7 +20,6 @@ export interface InMemoryServerOptions {
 
 export interface InMemoryServer {
   readonly tables: Tables;
-  handleRequest(request: Request): Promise<Response>;
   fetch(input: RequestInfo | URL, init?: RequestInit): Promise<Response>;
   startSession(user: User): Session;
   expireSessions(): void;
@@ -99,7 +98,6 @@ export function createInMemoryServer(options: InMemoryServerOptions = {}): InMem
     get tables() {
       return data.tables;
     },
-    handleRequest,
     fetch: (input, { method, headers, body } = {}) =>
       handleRequest(new Request(input, { method, headers, body })),
     startSession: (user) => sessions.startSession(user),

@@ -4,7 +4,6 @@ import type { Schemas } from '@/api/api-types';
 
 import { STUDY } from './fixed-site';
 
-export type PushItem = Schemas['PushRequest']['items'][number];
 export type StoredRecord = Record<string, unknown> & { id: string; version: number; sequence: number };
 export type Tables = Record<keyof Schemas['PulledRecords'], Map<string, StoredRecord>>;
 

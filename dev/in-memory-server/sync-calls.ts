@@ -1,8 +1,9 @@
 import type { Schemas } from '@/api/api-types';
+import type { PushItem } from '@/sync/protocol/messages';
 
 import { applyItem } from './apply-item';
 import { SITE, STUDY, USERS } from './fixed-site';
-import type { PushItem, SiteData } from './site-data';
+import type { SiteData } from './site-data';
 
 export type ItemValidator = (item: PushItem) => Schemas['ItemError'] | null;
 

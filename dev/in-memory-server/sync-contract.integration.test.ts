@@ -3,58 +3,33 @@ import { randomUUID } from 'node:crypto';
 import { createApiClient } from '@/api/api-client';
 import { createAuthorizedClient } from '@/api/authorized-client';
 import type { ApiConnection } from '@/api/send-request';
-import { wrapSiteKey } from '@/crypto/unlock-code';
 
+import { ChartBuilder } from '../seed/chart-builder';
+import { createTestSite } from '../seed/test-site';
 import { startTemporaryStack } from '../stack/server-stack';
-import { nodeCryptoPrimitives } from '../stand-ins/node-crypto-primitives';
-import { TEST_PASSWORD, TEST_RECOVERY_CODE } from '../test-logins';
-import { SITE, SITE_KEY, STUDY, USERS } from './fixed-site';
+import { TEST_PASSWORD } from '../test-logins';
+import { SITE, USERS } from './fixed-site';
 import { createInMemoryServer } from './in-memory-server';
-import type { PushItem } from './site-data';
 
 interface RunningServer {
   connection: ApiConnection;
+  siteId: string;
   stopServer?(): Promise<void>;
 }
 
 const CREDENTIALS = { email: USERS.admin.email, password: TEST_PASSWORD };
 
 async function startInMemoryServer(): Promise<RunningServer> {
-  return { connection: { baseUrl: 'http://localhost', fetch: createInMemoryServer().fetch } };
+  return {
+    connection: { baseUrl: 'http://localhost', fetch: createInMemoryServer().fetch },
+    siteId: SITE.id,
+  };
 }
 
 async function startRealServer(): Promise<RunningServer> {
   const stack = await startTemporaryStack();
-  const connection = { baseUrl: stack.apiUrl, fetch };
-  const session = await createApiClient(connection).post('/auth/signup', { body: CREDENTIALS });
-  const recoveryCode = await wrapSiteKey(nodeCryptoPrimitives, TEST_RECOVERY_CODE, SITE_KEY);
-  await createAuthorizedClient(connection, session).post('/sites', {
-    body: { ...SITE, studyName: STUDY.name, recoveryCode },
-  });
-  return { connection, stopServer: stack.stopStack };
-}
-
-function buildPatientItem(studyId: string): PushItem {
-  const recordId = randomUUID();
-  return {
-    id: randomUUID(),
-    table: 'patients',
-    action: 'create',
-    recordId,
-    version: 0,
-    recordedAt: new Date().toISOString(),
-    payload: {
-      studyId,
-      subjectId: recordId,
-      initials: 'JD',
-      mrnEnc: null,
-      mrnIndex: null,
-      dobEnc: null,
-      transplantDate: '2026-12-08',
-      offStudyDate: null,
-      offStudyReason: null,
-    },
-  };
+  const site = await createTestSite(stack, { email: CREDENTIALS.email });
+  return { connection: { baseUrl: stack.apiUrl, fetch }, siteId: site.id, stopServer: stack.stopStack };
 }
 
 describe.each([
@@ -71,7 +46,8 @@ describe.each([
     const session = await createApiClient(server.connection).post('/auth/login', { body: CREDENTIALS });
     const api = createAuthorizedClient(server.connection, session);
     const { studies, cursor, historyId } = await api.get('/sync', { query: { since: 0 } });
-    const item = buildPatientItem(studies[0]!.id);
+    const chart = new ChartBuilder(studies[0]!.id, { subjectId: randomUUID(), transplantDate: '2026-12-08' });
+    const item = chart.takeItems()[0]!;
     const body = { userId: session.user.id, historyId, items: [item] };
     const { results } = await api.post('/sync', { body });
     return { api, body, item, results, cursorBeforePush: cursor };
@@ -95,7 +71,7 @@ describe.each([
         ...item.payload,
         id: item.recordId,
         patientId: item.recordId,
-        siteId: SITE.id,
+        siteId: server.siteId,
         version: 1,
         sequence: page.cursor,
         createdSequence: page.cursor,
@@ -108,15 +84,21 @@ describe.each([
     ]);
   });
 
-  test('answers a retried push with its first result and changes nothing', async () => {
-    const { api, body, results, cursorBeforePush } = await signInAndPushPatient();
+  test('answers a retried push with its first result', async () => {
+    const { api, body, results } = await signInAndPushPatient();
 
     const retry = await api.post('/sync', { body });
 
     expect(results).toMatchObject([{ outcome: 'applied' }]);
     expect(retry.results).toEqual(results);
-    expect((await api.get('/sync', { query: { since: cursorBeforePush } })).cursor).toBe(
-      cursorBeforePush + 1,
-    );
+  });
+
+  test('stores nothing for a retried push', async () => {
+    const { api, body, cursorBeforePush } = await signInAndPushPatient();
+
+    await api.post('/sync', { body });
+
+    const page = await api.get('/sync', { query: { since: cursorBeforePush } });
+    expect(page.cursor).toBe(cursorBeforePush + 1);
   });
 });

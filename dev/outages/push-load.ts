@@ -13,7 +13,7 @@ const SAVE_INTERVAL_MS = 50;
 /** Keeps the size of a test independent of how long its outage lasts. */
 const MAX_WAITING_ITEM_COUNT = 90;
 
-export interface PushLoad {
+interface PushLoad {
   /** Resolves to the ids of all records that the phones saved. */
   stopLoad(): Promise<string[]>;
 }

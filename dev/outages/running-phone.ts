@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { WebSocket } from 'ws';
-
 import type { Session } from '@/api/api-types';
 import { createAuthorizedClient } from '@/api/authorized-client';
 import { createSyncApi, type SyncApi } from '@/sync/sync-api';
 import { openSyncEngine, type SyncEngine } from '@/sync/sync-engine';
-import { getLiveUrl, type LiveSocket } from '@/sync/triggers/live-updates';
+import type { LiveSocket } from '@/sync/triggers/live-updates';
 import { startSyncTriggers } from '@/sync/triggers/sync-triggers';
 
+import { openLiveSocket } from '../stand-ins/node-live-socket';
 import { MemoryStorage } from '../testing/sync/memory-storage';
 
 /** The app's engine with its timers and socket, so that a test never has to start a sync. */
@@ -36,10 +35,9 @@ export async function startPhone(apiUrl: string, session: Session): Promise<Runn
   });
 
   function openSocket(): LiveSocket {
-    const socket = new WebSocket(getLiveUrl(apiUrl));
+    const socket = openLiveSocket(apiUrl);
     socket.on('message', (data) => announcedSequences.push(JSON.parse(String(data)).sequence));
-    // The `ws` package has the browser's interface, but declares its own event types.
-    return socket as unknown as LiveSocket;
+    return socket;
   }
   const stopTriggers = startSyncTriggers(engine, { ...client, openSocket });
 

@@ -3,18 +3,15 @@ import { randomUUID } from 'node:crypto';
 import {
   addCalendarDays,
   gradeAcuteGvhd,
-  listCtcaeOrganClasses,
+  listCtcaeTerms,
   scoreChronicGvhd,
   toCalendarDate,
 } from '@graftline/clinical';
 
 import type { Schemas } from '@/api/api-types';
+import type { PushItem } from '@/sync/protocol/messages';
 
-export type PushItem = Schemas['PushRequest']['items'][number];
-
-const TERM_CODES = new Map(
-  listCtcaeOrganClasses().flatMap(({ terms }) => terms.map(({ term, code }) => [term, code] as const)),
-);
+const TERM_CODES = new Map(listCtcaeTerms().map(({ term, code }) => [term, code]));
 
 const NO_CHRONIC_SIGNS = {
   skin: 0,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '@/api/api-types';
+import type { PushItem } from '@/sync/protocol/messages';
 
 import { TEST_PASSWORD } from '../test-logins';
-import type { PushItem } from './chart-builder';
 import type { TestMember } from './test-site';
 
 interface ToxicityChange {

@@ -4,10 +4,12 @@ import { addCalendarDays, toCalendarDate } from '@graftline/clinical';
 
 import type { Role, Schemas } from '@/api/api-types';
 import type { IdentifierCipher } from '@/crypto/identifier-cipher';
+import type { PushItem } from '@/sync/protocol/messages';
 
 import type { ServerStack } from '../stack/server-stack';
 import { TEST_LOGINS } from '../test-logins';
-import { ChartBuilder, getPastDate, getTermCode, type PushItem } from './chart-builder';
+import { ChartBuilder, getPastDate, getTermCode } from './chart-builder';
+import { encryptIdentifiers } from './encrypt-identifiers';
 import { signToxicities, updateToxicity } from './review-steps';
 import {
   addAcuteGvhdCourse,
@@ -59,11 +61,8 @@ async function buildPatientItems(
   const patientId = randomUUID();
   const mrn = `7700${subjectId.slice(2)}`;
   const transplantDate = getPastDate(currentDay);
-  const identifiers = {
-    mrnEnc: await cipher.encryptIdentifier(patientId, 'mrn', mrn),
-    mrnIndex: await cipher.computeMrnIndex(mrn),
-    dobEnc: await cipher.encryptIdentifier(patientId, 'dob', addCalendarDays('1960-01-01', currentDay * 61)),
-  };
+  const birthDate = addCalendarDays('1960-01-01', currentDay * 61);
+  const identifiers = await encryptIdentifiers(cipher, patientId, mrn, birthDate);
   const chart = new ChartBuilder(studyId, { subjectId, initials, transplantDate, ...identifiers }, patientId);
   addCourse(chart, (transplantDay) => addCalendarDays(transplantDate, transplantDay));
   return chart.takeItems();

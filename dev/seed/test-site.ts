@@ -7,12 +7,12 @@ import type { Bytes } from '@/crypto/bytes';
 import { createIdentifierCipher, type IdentifierCipher } from '@/crypto/identifier-cipher';
 import { generateSiteKey } from '@/crypto/site-key';
 import { wrapSiteKey } from '@/crypto/unlock-code';
+import type { PushItem } from '@/sync/protocol/messages';
 
 import { readMailedCode } from '../stack/mail-catcher';
 import type { ServerStack } from '../stack/server-stack';
 import { nodeCryptoPrimitives } from '../stand-ins/node-crypto-primitives';
 import { TEST_LOGINS, TEST_PASSWORD, TEST_RECOVERY_CODE } from '../test-logins';
-import type { PushItem } from './chart-builder';
 
 const BATCH_ITEM_COUNT = 500;
 
@@ -80,11 +80,7 @@ export async function createTestSite(stack: ServerStack, adminAccount: Account =
   const connection = { baseUrl: stack.apiUrl, fetch };
   const id = randomUUID();
   const siteKey = generateSiteKey(nodeCryptoPrimitives);
-  const recoveryCode = await wrapSiteKey(
-    nodeCryptoPrimitives,
-    TEST_RECOVERY_CODE.replaceAll('-', ''),
-    siteKey,
-  );
+  const recoveryCode = await wrapSiteKey(nodeCryptoPrimitives, TEST_RECOVERY_CODE, siteKey);
   const founder = createAuthorizedClient(connection, await signUp(stack, 'admin', adminAccount));
   const adminSession = await founder.post('/sites', {
     body: { id, name: 'Transplant Research Unit', studyName: 'BMT-2701', recoveryCode },

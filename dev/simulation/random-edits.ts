@@ -14,6 +14,7 @@ import {
 } from '@/sync/edits';
 import type { DrugCourse, LocalRecord, PatientChart, RecordTable, Toxicity } from '@/sync/local-records';
 
+import { getTermCode } from '../seed/chart-builder';
 import {
   buildCommentEdit,
   buildDrugEdit,
@@ -29,7 +30,6 @@ import {
   drawPatientUpdate,
 } from './random-values';
 
-const DIARRHEA_CODE = '10012727';
 const CHILD_TABLES = [
   'toxicities',
   'scoreEntries',
@@ -76,7 +76,7 @@ function listPatientActions(random: Random, { patient }: PatientChart): Weighted
   const { patientId } = patient;
   function buildAdverseEvent(): Edit[] {
     const toxicity = buildToxicityEdit(patient, {
-      termCode: DIARRHEA_CODE,
+      termCode: getTermCode('Diarrhea'),
       onsetDate: drawOnsetDate(random),
     });
     return [toxicity, buildScoreEdit(toxicity, { assessedOn: drawDate(random) })];

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Role } from '@/api/api-types';
 import { createAuthorizedClient } from '@/api/authorized-client';
 import { isRejected, type OutboxItem } from '@/sync/outbox-item';
@@ -17,7 +19,6 @@ import { backUpSite, runRandomStep, type Simulation } from './steps';
 
 const ROLES: Role[] = ['admin', 'coordinator', 'coordinator', 'investigator', 'monitor'];
 const STEP_COUNT = 100;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Runs random steps on a new site, lets its phones sync without faults, and checks the guarantees. */
 export async function runSeed(server: SimulationServer, seed: number): Promise<RunLog> {
@@ -58,7 +59,7 @@ async function createSimulation(server: SimulationServer, seed: number, log: Run
   if (adminSession === undefined) throw new Error(`Site ${site.id} has no session`);
   const adminClient = createAuthorizedClient({ baseUrl: server.apiUrls[0], fetch }, adminSession);
   const phones = site.sessions.map((session, index) => {
-    const timeMs = Date.now() + random.drawInteger(-2, 2) * DAY_MS;
+    const timeMs = Date.now() + random.drawInteger(-2, 2) * millisecondsInDay;
     return new SimulatedPhone(`phone ${index + 1}`, session, timeMs, { server, network, log });
   });
   for (const phone of phones) await phone.relaunchApp();

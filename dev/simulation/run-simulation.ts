@@ -1,15 +1,11 @@
 import { parseArgs } from 'node:util';
 
+import { parsePositiveInteger } from '../parse-positive-integer';
 import { formatFailure, runSeed } from './run-seed';
 import { startSimulationServer } from './simulation-server';
 
 const PARALLEL_RUN_COUNT = 4;
 const PROGRESS_INTERVAL = 50;
-
-function parsePositiveInteger(optionName: string, text: string): number {
-  if (!/^[1-9]\d*$/.test(text)) throw new Error(`--${optionName} must be a positive integer, not "${text}"`);
-  return Number(text);
-}
 
 function readSeeds(): number[] {
   const { values } = parseArgs({

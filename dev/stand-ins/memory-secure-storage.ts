@@ -4,7 +4,7 @@ import { storeSiteKey } from '@/crypto/site-key';
 import type { SecureStorage } from '@/device/device-services';
 import { storeSession } from '@/session/session-storage';
 
-export interface MemorySecureStorage extends SecureStorage {
+interface MemorySecureStorage extends SecureStorage {
   values: Map<string, string>;
 }
 

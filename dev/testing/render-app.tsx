@@ -6,17 +6,15 @@ import { act, configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
-import { createApiClient } from '@/api/api-client';
 import type { Role } from '@/api/api-types';
 import { createAuthorizedClient } from '@/api/authorized-client';
 import { AppProviders } from '@/AppProviders';
 import type { DeviceServices } from '@/device/device-services';
+import type { PushItem } from '@/sync/protocol/messages';
 
 import { SITE_KEY, USERS } from '../in-memory-server/fixed-site';
 import { createInMemoryServer, type InMemoryServer } from '../in-memory-server/in-memory-server';
-import type { PushItem } from '../seed/chart-builder';
 import { storeCredentials } from '../stand-ins/memory-secure-storage';
-import { TEST_PASSWORD } from '../test-logins';
 import { createMockDeviceServices } from './mock-device-services';
 
 const CONFIGURATION = { apiUrl: 'http://127.0.0.1', appVersion: '0.0.0', sentryDsn: null };
@@ -68,17 +66,12 @@ export async function renderApp({
   Object.assign(globalThis, { fetch: server.fetch, WebSocket: IdleWebSocket, requestAnimationFrame });
 
   const connection = { baseUrl: CONFIGURATION.apiUrl, fetch: server.fetch };
-  const anonymousClient = createApiClient(connection);
-  const coordinatorSession = await anonymousClient.post('/auth/login', {
-    body: { email: USERS.coordinator.email, password: TEST_PASSWORD },
-  });
+  const coordinatorSession = server.startSession(USERS.coordinator);
   await createAuthorizedClient(connection, coordinatorSession).post('/sync', {
     body: { userId: USERS.coordinator.id, historyId: null, items },
   });
   if (role !== null) {
-    const session = await anonymousClient.post('/auth/login', {
-      body: { email: USERS[role].email, password: TEST_PASSWORD },
-    });
+    const session = server.startSession(USERS[role]);
     await storeCredentials(services.secureStorage, session, isUnlocked ? SITE_KEY : null);
   }
 

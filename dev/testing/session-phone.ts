@@ -7,13 +7,14 @@ import type { SecureStorage } from '@/device/device-services';
 import { storeSession } from '@/session/session-storage';
 import { SessionStore } from '@/session/session-store';
 
-import { buildSession, createScriptedApi } from '../stand-ins/scripted-api';
+import { createMemorySecureStorage } from '../stand-ins/memory-secure-storage';
+import { buildSession, createScriptedApi, type ScriptedApi } from '../stand-ins/scripted-api';
 
 export const KEY_OWNER = { userId: 'user-1', siteId: 'site-1' };
 export const SITE_KEY = new Uint8Array(32).fill(7);
 
 interface SessionPhone {
-  api: ReturnType<typeof createScriptedApi>;
+  api: ScriptedApi;
   /** The content of `secureStorage`. */
   values: Map<string, string>;
   secureStorage: jest.Mocked<SecureStorage>;
@@ -23,11 +24,11 @@ interface SessionPhone {
 
 /** A phone with a stored session and site key. It is offline until a test adds handlers to `api`. */
 export async function createPhone(user: Partial<User> = {}): Promise<SessionPhone> {
-  const values = new Map<string, string>();
+  const { values, getItem, setItem, removeItem } = createMemorySecureStorage();
   const secureStorage = {
-    getItem: jest.fn(async (key: string) => values.get(key) ?? null),
-    setItem: jest.fn(async (key: string, value: string) => void values.set(key, value)),
-    removeItem: jest.fn(async (key: string) => void values.delete(key)),
+    getItem: jest.fn(getItem),
+    setItem: jest.fn(setItem),
+    removeItem: jest.fn(removeItem),
   };
   await storeSession(secureStorage, buildSession('stored', user));
   await storeSiteKey(secureStorage, KEY_OWNER, SITE_KEY);

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Schemas } from '@/api/api-types';
 
 import { ChartBuilder } from '../../dev/seed/chart-builder';
+import { encryptIdentifiers } from '../../dev/seed/encrypt-identifiers';
 import type { TestMember, TestSite } from '../../dev/seed/test-site';
 
 export async function createChartWithMrn(
@@ -11,9 +12,8 @@ export async function createChartWithMrn(
   subjectId = 'S-001',
 ): Promise<ChartBuilder> {
   const patientId = randomUUID();
-  const mrnEnc = await site.cipher.encryptIdentifier(patientId, 'mrn', mrn);
-  const mrnIndex = await site.cipher.computeMrnIndex(mrn);
-  return new ChartBuilder(site.study.id, { subjectId, mrnEnc, mrnIndex }, patientId);
+  const identifiers = await encryptIdentifiers(site.cipher, patientId, mrn, null);
+  return new ChartBuilder(site.study.id, { subjectId, ...identifiers }, patientId);
 }
 
 /** Sorts each table by `sequence`, since the server orders a page by the random `patientId` first. */

@@ -4,7 +4,7 @@ import { ChartBuilder, getPastDate } from '../../dev/seed/chart-builder';
 import type { TestMember } from '../../dev/seed/test-site';
 import { createDatabaseBackup } from './database-backup';
 import { expect, test as baseTest } from './fixtures';
-import { openTab, tapButton } from './page-steps';
+import { openTab, tapButton, tapRadio } from './page-steps';
 import { getPatientRow, submitPatientForm } from './patient-actions';
 
 const SYNC_PATH = '/settings/sync';
@@ -40,8 +40,8 @@ export async function openPatient(phone: Page): Promise<void> {
 export async function recordFatigue(phone: Page): Promise<void> {
   await tapButton(phone, 'Add AE');
   await tapButton(phone, 'Fatigue');
-  await phone.getByRole('radio', { name: /^Grade 2/ }).click();
-  await phone.getByRole('radio', { name: 'Unlikely' }).click();
+  await tapRadio(phone, /^Grade 2/);
+  await tapRadio(phone, 'Unlikely');
   await tapButton(phone, 'Save adverse event');
   await expect(phone.getByRole('button', { name: /^Fatigue .*Grade 2/ })).toBeVisible();
 }
@@ -66,7 +66,7 @@ async function changeAttributionOffline(phone: Page, attribution: string): Promi
   await openPatient(phone);
   await tapButton(phone, /^Nausea .*Grade/);
   await tapButton(phone, 'Edit');
-  await phone.getByRole('radio', { name: attribution }).click();
+  await tapRadio(phone, attribution);
   await tapButton(phone, 'Save changes');
 }
 
@@ -113,7 +113,7 @@ export const test = baseTest.extend<SyncFixtures, { hasOwnServer: boolean }>({
     await openPatient(phone);
     await tapButton(phone, /^Nausea .*Grade/);
     await tapButton(phone, 'New grade');
-    await phone.getByRole('radio', { name: /^Grade 3/ }).click();
+    await tapRadio(phone, /^Grade 3/);
     await tapButton(phone, 'Save grade');
     await tapButton(phone, 'Review');
     await expectSyncStatus(phone, '1 not accepted');
