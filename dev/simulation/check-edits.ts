@@ -37,6 +37,7 @@ function isAppliedTwice(ledger: EditLedger, edit: SavedEdit, events: AuditEvent[
   return new Set(keys).size < keys.length;
 }
 
+/** After a rejection, the engine may send a field with an earlier edit of the record, or drop it for a later one. */
 function listLostFields(ledger: EditLedger, edit: SavedEdit, userEvents: AuditEvent[]): string[] {
   const mergeableEdits = ledger.rejectedRecordIds.has(edit.recordId)
     ? ledger.savedEdits.filter(({ recordId }) => recordId === edit.recordId)
@@ -45,7 +46,7 @@ function listLostFields(ledger: EditLedger, edit: SavedEdit, userEvents: AuditEv
   const earlierEdits = mergeableEdits.slice(0, index);
   const laterEdits = mergeableEdits.slice(index + 1);
   const accountedValues: Values[] = [
-    ...[...earlierEdits, edit].flatMap((carrier) => listOutcomes(ledger, carrier, userEvents)),
+    ...[...earlierEdits, edit].flatMap((sentEdit) => listOutcomes(ledger, sentEdit, userEvents)),
     // Changing a field of a rejected update back withdraws the change.
     ...earlierEdits.filter(({ action }) => action === 'update').map(({ previousValues }) => previousValues),
   ];

@@ -34,7 +34,8 @@ export async function runSeed(server: SimulationServer, seed: number): Promise<R
 
     await Promise.all(simulation.startedSyncs);
     await simulation.network.deliverDelayedRequests();
-    await checkGuarantees(simulation, await syncUntilStable(simulation));
+    await syncUntilStable(simulation);
+    await checkGuarantees(simulation);
   } catch (error) {
     log.problems.push(error instanceof Error ? String(error.stack) : String(error));
   }
@@ -66,6 +67,7 @@ async function createSimulation(server: SimulationServer, seed: number, log: Run
   return { random, log, server, site, adminClient, network, phones, startedSyncs: [] };
 }
 
+/** The admin, whose phone is first, enrolls a patient, and the other members who can edit pull it. */
 async function shareFirstPatient({ site, phones }: Simulation): Promise<void> {
   for (const phone of phones.filter(({ role }) => role !== 'monitor')) {
     if (phone.role === 'admin')
@@ -75,7 +77,7 @@ async function shareFirstPatient({ site, phones }: Simulation): Promise<void> {
 }
 
 /** One phone's push can unblock another's, so this repeats until a round of syncs changes no outbox. */
-async function syncUntilStable({ phones, adminClient }: Simulation): Promise<PullPage> {
+async function syncUntilStable({ phones }: Simulation): Promise<void> {
   for (const phone of phones) await phone.relaunchApp();
   const countItems = (): number => phones.flatMap(({ engine }) => engine.getOutboxItems()).length;
   // The first round can add items, on a phone that has yet to learn of a restore.
@@ -85,11 +87,11 @@ async function syncUntilStable({ phones, adminClient }: Simulation): Promise<Pul
     previousItemCount = countItems();
     await Promise.all(phones.map((phone) => phone.runSync()));
   } while (countItems() < previousItemCount);
-  return readServerPage(adminClient);
 }
 
-async function checkGuarantees(simulation: Simulation, page: PullPage): Promise<void> {
+async function checkGuarantees(simulation: Simulation): Promise<void> {
   const { log, server, site, adminClient, phones } = simulation;
+  const page = await readServerPage(adminClient);
   for (const phone of phones) {
     // What Settings › Sync explains to the user is discarded, so that the charts must equal the server's.
     for (const item of phone.engine.getOutboxItems()) {

@@ -16,15 +16,17 @@ function readSeeds(): number[] {
 }
 
 async function runSimulation(): Promise<void> {
-  const seeds = readSeeds();
-  const seedQueue = seeds.values();
+  // The parallel runs share this iterator, so each seed runs once.
+  const seedQueue = readSeeds().values();
   const server = await startSimulationServer();
   const eventCounts: Record<string, number> = {};
   const failedSeeds: number[] = [];
   let runCount = 0;
+  let isInterrupted = false;
 
   async function runQueuedSeeds(): Promise<void> {
     for (const seed of seedQueue) {
+      if (isInterrupted) return;
       const log = await runSeed(server, seed);
       for (const [kind, count] of log.eventCounts) eventCounts[kind] = (eventCounts[kind] ?? 0) + count;
       if (log.problems.length > 0) {
@@ -38,7 +40,7 @@ async function runSimulation(): Promise<void> {
   }
 
   // Ctrl+C lets the running seeds end, so that the servers stop and the database is dropped.
-  process.on('SIGINT', () => (seeds.length = 0));
+  process.on('SIGINT', () => (isInterrupted = true));
   await Promise.all(Array.from({ length: PARALLEL_RUN_COUNT }, runQueuedSeeds));
   await server.stopServer();
   console.table(eventCounts);
