@@ -71,3 +71,12 @@ def test_none_is_stored_as_null(connection, column_name):
 def test_text_that_is_too_long_is_refused(connection):
     with pytest.raises(DataError):
         store_and_read(connection, "text", "123456789")
+
+
+def test_rows_that_exceed_one_packet_are_all_stored(connection):
+    # PyMySQL sends these 35 MB as hex, which is over MySQL's default limit of 64 MB.
+    rows = [EMPTY_ROW | {"count": index, "document": ["x" * 5000]} for index in range(7001)]
+
+    insert_rows(connection, samples, rows)
+
+    assert sorted(connection.scalars(select(samples.c["count"]))) == list(range(7001))

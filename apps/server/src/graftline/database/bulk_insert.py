@@ -13,6 +13,9 @@ from sqlalchemy import JSON, Boolean, Column, Connection, Integer, Table
 
 from graftline.database.columns import UtcDateTime
 
+# This many of the largest rows fit in 16 MB, MariaDB's default packet limit. MySQL's is 64 MB.
+MAX_STATEMENT_ROW_COUNT = 1000
+
 
 def define_json_column(column: Column[Any], index: int) -> str:
     """Read a cell as text where possible, so that only the INSERT converts it and refuses a bad value."""
@@ -54,5 +57,7 @@ def insert_rows(
 ) -> None:
     """Each of `rows` must have every column of `table`, with its times in UTC."""
     get_cells = itemgetter(*table.columns.keys())
-    rows_json = to_json([get_cells(row) for row in rows])
-    connection.exec_driver_sql(build_insert_sql(table, updates_duplicates), (rows_json,))
+    cells_by_row = [get_cells(row) for row in rows]
+    for start_index in range(0, len(cells_by_row), MAX_STATEMENT_ROW_COUNT):
+        rows_json = to_json(cells_by_row[start_index : start_index + MAX_STATEMENT_ROW_COUNT])
+        connection.exec_driver_sql(build_insert_sql(table, updates_duplicates), (rows_json,))
