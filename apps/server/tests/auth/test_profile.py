@@ -1,7 +1,9 @@
 from graftline.auth.passwords import hash_password
 from graftline.auth.service import replace_password
 from tests.support.accounts import get_error, list_entity_events, pull_changes, refresh_session, sign_in
-from tests.support.clients import PASSWORD, SignedInClient
+from tests.support.clients import PASSWORD, SignedInClient, build_site_request
+from tests.support.processes import run_in_thread
+from tests.support.statements import watch_statements
 from tests.support.sync import pull_page
 
 NEW_PASSWORD = "a new password"
@@ -68,6 +70,19 @@ def test_new_name_is_audited(admin_client):
         '"Admin"',
         '"Site Admin"',
     )
+
+
+def test_new_name_is_audited_if_the_user_gets_a_site_during_the_request(new_user_client):
+    unsent_requests = [build_site_request()]
+
+    def create_site_before_the_name_is_stored(statement):
+        if statement.startswith("UPDATE users") and unsent_requests:
+            run_in_thread(lambda: new_user_client.post("/sites", json=unsent_requests.pop()))
+
+    with watch_statements(create_site_before_the_name_is_stored):
+        new_user_client.patch("/profile", json={"displayName": "Site Admin"})
+
+    assert list_entity_events(new_user_client, "members")[-1]["newValue"] == '"Site Admin"'
 
 
 def test_profile_cannot_set_the_role(coordinator_client):

@@ -26,6 +26,12 @@ def run_in_parallel(functions):
         return list(executor.map(lambda function: function(), functions))
 
 
+def run_in_thread(function):
+    """Wait for `function` on another thread, so that it can send a request from inside a running one."""
+    [result] = run_in_parallel([function])
+    return result
+
+
 def find_free_port():
     with socket.create_server(("127.0.0.1", 0)) as listener:
         return listener.getsockname()[1]

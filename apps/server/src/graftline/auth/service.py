@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -50,10 +50,10 @@ def replace_password(session: Session, user_id: str, password_hash: str) -> None
 
 
 def rename_user(session: Session, user_id: str, display_name: str, now: datetime) -> User:
+    # The condition is in the statement, so a user who joins a site meanwhile is not renamed unaudited.
+    session.execute(update(User).filter_by(id=user_id, site_id=None).values(display_name=display_name))
     user = session.get_one(User, user_id)
-    if user.site_id is None:
-        user.display_name = display_name
-    else:
+    if user.site_id is not None:
         editor = SiteEditor(session, user.site_id, user_id, now)
         editor.update_row("members", lock_user(session, user_id), {"display_name": display_name})
     return user
