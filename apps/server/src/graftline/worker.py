@@ -93,7 +93,7 @@ def start_worker(settings: Settings) -> None:
             "--without-mingle",
             "--without-heartbeat",
             "--beat",
-            # The default scheduler writes a state file, which crontab schedules do not need.
+            # The default scheduler writes a state file, which these schedules do not need.
             "--scheduler=celery.beat:Scheduler",
         ]
     )

@@ -24,9 +24,9 @@ SESSION_USER_QUERY = (
 )
 
 
-class AccountDeactivatedError(ApiError):
-    def __init__(self) -> None:
-        super().__init__(401, ErrorCode.ACCOUNT_DEACTIVATED, "The account is deactivated.")
+def require_active_account(is_active: bool) -> None:
+    if not is_active:
+        raise ApiError(401, ErrorCode.ACCOUNT_DEACTIVATED, "The account is deactivated.")
 
 
 def hash_refresh_token(refresh_token: str) -> str:
@@ -34,8 +34,7 @@ def hash_refresh_token(refresh_token: str) -> str:
 
 
 def start_session(session: Session, user: User, secret_key: SecretStr, now: datetime) -> schemas.Session:
-    if not user.is_active:
-        raise AccountDeactivatedError
+    require_active_account(user.is_active)
     refresh_token = secrets.token_urlsafe(32)
     stored_token = RefreshToken(
         id=generate_id(),
@@ -60,8 +59,7 @@ def renew_session(
         raise InvalidTokenError
     # Deactivation is reported before expiry, because only deactivation makes the phone remove its data.
     user = session.get_one(User, stored_token.user_id)
-    if not user.is_active:
-        raise AccountDeactivatedError
+    require_active_account(user.is_active)
     if stored_token.expires_at <= now:
         raise InvalidTokenError
     session.execute(
@@ -90,6 +88,5 @@ def get_session_user(connection: Connection, refresh_token_id: str) -> schemas.U
     user = connection.execute(SESSION_USER_QUERY, {"refresh_token_id": refresh_token_id}).one_or_none()
     if user is None:
         raise InvalidTokenError
-    if not user.is_active:
-        raise AccountDeactivatedError
+    require_active_account(user.is_active)
     return schemas.User.model_validate(user)

@@ -43,18 +43,17 @@ def build_value_sql(column: Column[Any]) -> str:
 
 @cache
 def build_json_column(table: Table, hidden_fields: tuple[str, ...]) -> ColumnElement[str]:
-    """JSON_OBJECT would give the same value as this CONCAT, but takes MySQL 1.6 times as long."""
+    """Return the expression for a row's JSON text, with null in `hidden_fields`."""
     arguments = []
     for index, column in enumerate(table.columns):
         field = to_camel(column.name)
         separator = "{" if index == 0 else ","
         arguments.append(f"""'{separator}"{field}":'""")
         arguments.append("'null'" if field in hidden_fields else build_value_sql(column))
+    # JSON_OBJECT would give the same value, but takes MySQL 1.6 times as long.
     return literal_column(f"CONCAT({', '.join(arguments)}, '}}')", String).label("json")
 
 
-def select_json(
-    table: Table, site_id: str | BindParameter[str], hidden_fields: tuple[str, ...] = ()
-) -> Select[str]:
-    """Select the site's rows as JSON text, with null in `hidden_fields`."""
-    return select(build_json_column(table, hidden_fields)).where(table.c.site_id == site_id)
+def select_json(table: Table, site_id: str | BindParameter[str]) -> Select[str]:
+    """Select the site's rows as JSON text."""
+    return select(build_json_column(table, hidden_fields=())).where(table.c.site_id == site_id)

@@ -14,7 +14,7 @@ RecordsById = dict[str, Any]
 
 
 @cache
-def build_lookup(table: Table, column_name: str) -> Select[str]:
+def build_lookup_query(table: Table, column_name: str) -> Select[str]:
     return select_json(table, bindparam("site_id")).where(table.c[column_name].in_(bindparam("values")))
 
 
@@ -31,7 +31,7 @@ class RecordStore:
     def load_records(self, record_type: RecordType[Any], column_name: str, values: Collection[str]) -> None:
         if not values:
             return
-        query = build_lookup(record_type.table, column_name)
+        query = build_lookup_query(record_type.table, column_name)
         for text in self._connection.scalars(query, {"site_id": self._site_id, "values": list(values)}).all():
             self._index_record(record_type, record_type.record_schema.model_validate_json(text))
 
