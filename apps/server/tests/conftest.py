@@ -135,7 +135,7 @@ def other_site_client(app):
 
 def get_first_study_id(database, site_id):
     with database() as session:
-        return session.scalars(select_in_site(Study, site_id)).one().id
+        return session.scalar(select_in_site(Study, site_id).order_by(Study.sequence)).id
 
 
 @pytest.fixture

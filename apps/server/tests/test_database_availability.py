@@ -16,31 +16,31 @@ def mysql_proxy(settings):
 
 
 @pytest.fixture
-def client(admin_client, mysql_proxy):
+def proxied_client(admin_client, mysql_proxy):
     """The admin's client of an API that has a pooled connection through the proxy."""
     with run_app(admin_client.headers, database_url=mysql_proxy.url) as client:
         client.get("/team").raise_for_status()
         yield client
 
 
-def test_health_is_ok_with_both_services(client):
-    assert client.get("/health").json() == {"status": "ok"}
+def test_health_is_ok_with_both_services(proxied_client):
+    assert proxied_client.get("/health").json() == {"status": "ok"}
 
 
 @pytest.mark.parametrize("path", ["/health", "/team"])
-def test_outage_is_reported_as_unavailable(client, mysql_proxy, path):
+def test_outage_is_reported_as_unavailable(proxied_client, mysql_proxy, path):
     mysql_proxy.is_available = False
 
-    assert get_error(client.get(path)) == (503, "database_unavailable")
+    assert get_error(proxied_client.get(path)) == (503, "database_unavailable")
 
 
-def test_service_resumes_when_mysql_returns(client, mysql_proxy):
+def test_service_resumes_when_mysql_returns(proxied_client, mysql_proxy):
     mysql_proxy.is_available = False
-    client.get("/team")
+    proxied_client.get("/team")
 
     mysql_proxy.is_available = True
 
-    assert client.get("/team").status_code == 200
+    assert proxied_client.get("/team").status_code == 200
 
 
 def test_outage_closes_a_socket_without_refusing_its_token(clock, admin_client, mysql_proxy):

@@ -11,7 +11,7 @@ from graftline.settings import Settings
 from graftline.unlock_codes.models import UnlockCode
 from tests.support.accounts import create_unlock_code, update_member
 from tests.support.clients import build_wrapped_site_key
-from tests.support.mail import get_body, run_smtp_server
+from tests.support.mail import get_mail_body, run_smtp_server
 from tests.support.processes import run_worker
 from tests.support.services import reserve_redis_key_prefix
 
@@ -31,7 +31,7 @@ def deliver_after_one_refusal():
 
 @pytest.mark.usefixtures("settings")
 def test_refused_mail_is_sent_again():
-    assert get_body(deliver_after_one_refusal()) == MAIL.text
+    assert get_mail_body(deliver_after_one_refusal()) == MAIL.text
 
 
 @pytest.mark.usefixtures("settings")

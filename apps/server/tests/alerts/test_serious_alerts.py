@@ -9,9 +9,10 @@ from graftline.mail.queue import DELIVER_SERIOUS_ALERTS_TASK, MailQueue
 from graftline.mail.smtp import MailDeliveryError
 from graftline.settings import Settings
 from graftline.worker import create_worker
+from tests.support.accounts import update_member
 from tests.support.clients import add_member
 from tests.support.items import build_child_create, build_strike, build_update
-from tests.support.mail import get_body
+from tests.support.mail import get_mail_body
 from tests.support.processes import run_hung_server
 from tests.support.sync import add_child, apply_items, push_items, save_record
 
@@ -35,10 +36,6 @@ def second_investigator_client(app, admin_client):
     return add_member(app, admin_client.site_id, Role.INVESTIGATOR, "Second Investigator")
 
 
-def deactivate_member(admin_client, member_client):
-    admin_client.patch(f"/team/members/{member_client.user_id}", json={"isActive": False}).raise_for_status()
-
-
 def test_worker_mails_only_the_study_and_the_subject_id(mailbox, admin_client, investigator_client, patient):
     add_child(admin_client, "toxicities", patient, serious=True)
 
@@ -48,7 +45,7 @@ def test_worker_mails_only_the_study_and_the_subject_id(mailbox, admin_client, i
         investigator_client.email,
         "Serious adverse event recorded",
     )
-    assert get_body(message) == (
+    assert get_mail_body(message) == (
         "A serious adverse event was recorded at your site.\n\n"
         "Study: First Study\nSubject ID: S-001\n\n"
         "To review it, open Graftline and choose Serious on the Activity tab.\n"
@@ -78,12 +75,14 @@ def test_investigator_who_is_deactivated_before_delivery_is_not_alerted(
 ):
     apply_items(admin_client, build_update(toxicity, serious=True))
 
-    deactivate_member(admin_client, investigator_client)
+    update_member(admin_client, investigator_client, isActive=False).raise_for_status()
 
     assert deliver_alerts() == []
 
 
-def test_toxicity_that_is_not_serious_alerts_no_one(deliver_alerts, toxicity):
+def test_toxicity_that_is_not_serious_alerts_no_one(deliver_alerts, admin_client, patient):
+    add_child(admin_client, "toxicities", patient, serious=False)
+
     assert deliver_alerts() == []
 
 
@@ -108,9 +107,8 @@ def test_toxicity_that_becomes_serious_again_alerts_once(deliver_alerts, investi
     assert recipients == [investigator_client.email]
 
 
-def test_only_the_failed_mail_is_sent_again(
-    deliver_alerts, database, clock, investigator_client, second_investigator_client, toxicity
-):
+@pytest.mark.usefixtures("second_investigator_client")
+def test_only_the_failed_mail_is_sent_again(deliver_alerts, database, clock, investigator_client, toxicity):
     def refuse_first_investigator(mail):
         if mail.recipient == investigator_client.email:
             raise MailDeliveryError("injected failure")

@@ -97,7 +97,8 @@ def test_invalid_query_is_refused(admin_client, parameter, value):
     assert (response.status_code, response.json()["field"]) == (422, parameter)
 
 
-def test_monitor_reads_every_event(admin_client, monitor_client, score):
+@pytest.mark.usefixtures("score")
+def test_monitor_reads_every_event(admin_client, monitor_client):
     assert list_entity_ids(monitor_client) == list_entity_ids(admin_client)
 
 

@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from io import StringIO
 
 import pytest
@@ -17,25 +16,27 @@ from tests.support.items import (
     build_strike,
     build_update,
 )
+from tests.support.processes import run_in_thread
 from tests.support.statements import watch_statements
 from tests.support.sync import add_child, apply_items, list_events, post_signatures, push_items
 
 
 @pytest.fixture
-def verify_after(engine, capsys):
+def tamper_and_verify(engine, capsys):
     """Run SQL outside the API, expect `verify-audit` to fail, and return the problems that it prints."""
 
-    def verify_after(statement):
+    def tamper_and_verify(statement):
         with engine.begin() as connection:
             connection.execute(text(statement) if isinstance(statement, str) else statement)
         with pytest.raises(SystemExit, match="Verification failed"):
             cli.main(["verify-audit"])
         return [line.partition(": ")[2] for line in capsys.readouterr().out.splitlines()]
 
-    return verify_after
+    return tamper_and_verify
 
 
-def test_intact_site_prints_its_last_sequence_and_hash(admin_client, capsys, score):
+@pytest.mark.usefixtures("score")
+def test_intact_site_prints_its_last_sequence_and_hash(admin_client, capsys):
     cli.main(["verify-audit"])
 
     event = list_events(admin_client)[-1]
@@ -82,8 +83,7 @@ def test_push_during_verification_is_not_a_problem(admin_client, database, toxic
 
     def push_before_events_are_read(statement):
         if "FROM audit_events" in statement and unsent_items:
-            with ThreadPoolExecutor() as executor:
-                executor.submit(apply_items, admin_client, unsent_items.pop()).result()
+            run_in_thread(lambda: apply_items(admin_client, unsent_items.pop()))
 
     with watch_statements(push_before_events_are_read):
         assert (verify_sites(database, StringIO()), unsent_items) == (0, [])
@@ -92,99 +92,104 @@ def test_push_during_verification_is_not_a_problem(admin_client, database, toxic
 @pytest.mark.parametrize(
     "assignment", ["new_value = '{'", "user_id = NULL", "at = at + INTERVAL 1 MICROSECOND", "is_conflict = 1"]
 )
-def test_altered_event_is_reported(verify_after, toxicity, score, assignment):
+@pytest.mark.usefixtures("score")
+def test_altered_event_is_reported(tamper_and_verify, toxicity, assignment):
     sequence = toxicity["sequence"]
 
-    problems = verify_after(f"UPDATE audit_events SET {assignment} WHERE sequence = {sequence}")
+    problems = tamper_and_verify(f"UPDATE audit_events SET {assignment} WHERE sequence = {sequence}")
 
     assert problems == [f"event {sequence} does not match its chain_hash"]
 
 
-def test_removed_first_event_is_reported(verify_after, score):
-    assert verify_after("DELETE FROM audit_events WHERE sequence = 1") == ["event 1 is missing"]
+@pytest.mark.usefixtures("score")
+def test_removed_first_event_is_reported(tamper_and_verify):
+    assert tamper_and_verify("DELETE FROM audit_events WHERE sequence = 1") == ["event 1 is missing"]
 
 
-def test_removed_last_event_is_reported(verify_after, score):
+def test_removed_last_event_is_reported(tamper_and_verify, score):
     sequence = score["sequence"]
 
-    assert verify_after(f"DELETE FROM audit_events WHERE sequence = {sequence}") == [
+    assert tamper_and_verify(f"DELETE FROM audit_events WHERE sequence = {sequence}") == [
         f"event {sequence} is missing"
     ]
 
 
-def test_emptied_trail_is_reported(verify_after, score):
-    assert verify_after("DELETE FROM audit_events") == [f"events 1 to {score['sequence']} are missing"]
+def test_emptied_trail_is_reported(tamper_and_verify, score):
+    assert tamper_and_verify("DELETE FROM audit_events") == [f"events 1 to {score['sequence']} are missing"]
 
 
-def test_removed_last_event_is_reported_if_the_sites_sequence_is_lowered_too(verify_after, score):
+def test_removed_last_event_is_reported_if_the_sites_sequence_is_lowered_too(tamper_and_verify, score):
     sequence = score["sequence"]
-    verify_after(f"DELETE FROM audit_events WHERE sequence = {sequence}")
+    tamper_and_verify(f"DELETE FROM audit_events WHERE sequence = {sequence}")
 
-    problems = verify_after("UPDATE sites SET sequence = sequence - 1")
+    problems = tamper_and_verify("UPDATE sites SET sequence = sequence - 1")
 
     assert problems == [f"event {sequence - 1} does not match the site's sequence and last_chain_hash"]
 
 
-def test_changed_grade_is_reported(verify_after, score):
-    problems = verify_after("UPDATE score_entries SET grade = 1")
+def test_changed_grade_is_reported(tamper_and_verify, score):
+    problems = tamper_and_verify("UPDATE score_entries SET grade = 1")
 
     assert problems == [f"score_entries row {score['id']} differs from its audit events in grade"]
 
 
-def test_changed_signature_is_reported(verify_after, investigator_client, toxicity):
+def test_changed_signature_is_reported(tamper_and_verify, investigator_client, toxicity):
     [signature] = post_signatures(investigator_client, toxicity).json()["signatures"]
 
-    problems = verify_after("UPDATE signatures SET signer_name = 'Admin'")
+    problems = tamper_and_verify("UPDATE signatures SET signer_name = 'Admin'")
 
     assert problems == [f"signatures row {signature['id']} differs from its audit events in signerName"]
 
 
-def test_undone_strike_is_reported(verify_after, admin_client, record):
+def test_undone_strike_is_reported(tamper_and_verify, admin_client, record):
     apply_items(admin_client, build_strike(record))
     table = TABLES_BY_API_NAME[record["table"]]
 
-    problems = verify_after(table.update().values(status="active"))
+    problems = tamper_and_verify(table.update().values(status="active"))
 
     assert problems == [f"{table.name} row {record['id']} differs from its audit events in status"]
 
 
-def test_removed_record_is_reported(verify_after, record):
+def test_removed_record_is_reported(tamper_and_verify, record):
     table = TABLES_BY_API_NAME[record["table"]]
 
-    assert verify_after(table.delete().filter_by(id=record["id"])) == [
+    assert tamper_and_verify(table.delete().filter_by(id=record["id"])) == [
         f"{table.name} row {record['id']} is missing"
     ]
 
 
-def test_added_record_is_reported(verify_after, database, score):
+@pytest.mark.usefixtures("score")
+def test_added_record_is_reported(tamper_and_verify, database):
     table = TABLES_BY_API_NAME["scoreEntries"]
     with database() as session:
         row = session.execute(table.select()).one()._asdict() | {"id": generate_id(), "created_sequence": 0}
 
-    assert verify_after(table.insert().values(row)) == [f"score_entries row {row['id']} has no audit event"]
+    assert tamper_and_verify(table.insert().values(row)) == [
+        f"score_entries row {row['id']} has no audit event"
+    ]
 
 
-def test_changed_role_is_reported(verify_after, coordinator_client):
-    problems = verify_after("UPDATE users SET role = 'investigator' WHERE role = 'coordinator'")
+def test_changed_role_is_reported(tamper_and_verify, coordinator_client):
+    problems = tamper_and_verify("UPDATE users SET role = 'investigator' WHERE role = 'coordinator'")
 
     assert problems == [f"users row {coordinator_client.user_id} differs from its audit events in role"]
 
 
-def test_added_member_is_reported(verify_after, admin_client, new_user_client):
-    problems = verify_after(f"UPDATE users SET site_id = '{admin_client.site_id}', role = 'admin'")
+def test_added_member_is_reported(tamper_and_verify, admin_client, new_user_client):
+    problems = tamper_and_verify(f"UPDATE users SET site_id = '{admin_client.site_id}', role = 'admin'")
 
     assert problems == [f"users row {new_user_client.user_id} has no audit event"]
 
 
-def test_changed_study_is_reported(verify_after, study_id):
-    problems = verify_after("UPDATE studies SET acute_criteria = 'magic'")
+def test_changed_study_is_reported(tamper_and_verify, study_id):
+    problems = tamper_and_verify("UPDATE studies SET acute_criteria = 'magic'")
 
     assert problems == [f"studies row {study_id} differs from its audit events in acuteCriteria"]
 
 
-def test_removed_study_is_reported(verify_after, admin_client):
+def test_removed_study_is_reported(tamper_and_verify, admin_client):
     study_id = add_study(admin_client)["id"]
 
-    assert verify_after(f"DELETE FROM studies WHERE id = '{study_id}'") == [
+    assert tamper_and_verify(f"DELETE FROM studies WHERE id = '{study_id}'") == [
         f"studies row {study_id} is missing"
     ]

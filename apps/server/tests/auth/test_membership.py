@@ -6,6 +6,7 @@ from graftline.auth.dependencies import SiteMember, get_current_member
 from graftline.auth.models import Role
 from tests.support.accounts import create_unlock_code, get_error, redeem_unlock_code, update_member
 from tests.support.clients import add_member, build_wrapped_site_key
+from tests.support.sync import post_items
 
 
 @pytest.fixture
@@ -47,6 +48,4 @@ def test_new_monitor_does_not_get_the_wrapped_key(admin_client, create_stale_cli
 def test_deactivated_member_cannot_push(create_stale_client):
     client = create_stale_client(isActive=False)
 
-    response = client.post("/sync", json={"userId": client.user_id, "historyId": None, "items": []})
-
-    assert get_error(response) == (401, "account_deactivated")
+    assert get_error(post_items(client, [])) == (401, "account_deactivated")

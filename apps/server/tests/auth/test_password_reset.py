@@ -11,75 +11,80 @@ NEW_PASSWORD = "a new password"
 
 
 @pytest.fixture
-def code(anonymous_client, admin_client, mailbox):
+def reset_code(anonymous_client, admin_client, mailbox):
     request_reset(anonymous_client, admin_client.email)
     return mailbox.receive_code()
 
 
-def confirm_reset(client, code, email="admin@example.org"):
-    return client.post("/auth/reset/confirm", json={"email": email, "code": code, "password": NEW_PASSWORD})
+def confirm_reset(client, reset_code, email="admin@example.org"):
+    return client.post(
+        "/auth/reset/confirm", json={"email": email, "code": reset_code, "password": NEW_PASSWORD}
+    )
 
 
-def test_mailed_code_replaces_the_password(anonymous_client, admin_client, code):
-    confirm_reset(anonymous_client, code)
+def test_mailed_code_replaces_the_password(anonymous_client, admin_client, reset_code):
+    confirm_reset(anonymous_client, reset_code)
 
     assert sign_in(anonymous_client, admin_client.email, NEW_PASSWORD).status_code == 200
     assert sign_in(anonymous_client, admin_client.email).status_code == 401
 
 
-def test_reset_signs_the_user_in(app, anonymous_client, code):
-    client = SignedInClient(app, confirm_reset(anonymous_client, code).json())
+def test_reset_signs_the_user_in(app, anonymous_client, reset_code):
+    client = SignedInClient(app, confirm_reset(anonymous_client, reset_code).json())
 
     assert client.get("/team").status_code == 200
 
 
-def test_reset_ends_every_earlier_session(anonymous_client, admin_client, code):
-    confirm_reset(anonymous_client, code)
+def test_reset_ends_every_earlier_session(anonymous_client, admin_client, reset_code):
+    confirm_reset(anonymous_client, reset_code)
 
     assert get_error(admin_client.get("/team")) == (401, "invalid_token")
     assert get_error(refresh_session(admin_client)) == (401, "invalid_token")
 
 
-def test_code_works_once(anonymous_client, code):
-    confirm_reset(anonymous_client, code)
+def test_code_works_once(anonymous_client, reset_code):
+    confirm_reset(anonymous_client, reset_code)
 
-    assert get_error(confirm_reset(anonymous_client, code)) == (400, "invalid_code")
+    assert get_error(confirm_reset(anonymous_client, reset_code)) == (400, "invalid_code")
 
 
-def test_code_works_once_in_parallel_requests(anonymous_client, code):
-    responses = run_in_parallel([lambda: confirm_reset(anonymous_client, code)] * 5)
+def test_code_works_once_in_parallel_requests(anonymous_client, reset_code):
+    responses = run_in_parallel([lambda: confirm_reset(anonymous_client, reset_code)] * 5)
 
     assert sorted(response.status_code for response in responses) == [200, 400, 400, 400, 400]
 
 
-def test_code_expires_after_thirty_minutes(anonymous_client, clock, code):
+def test_code_expires_after_thirty_minutes(anonymous_client, clock, reset_code):
     # The worker dated the code by the system clock.
     clock.reset()
     clock.advance(timedelta(minutes=30))
 
-    assert get_error(confirm_reset(anonymous_client, code)) == (400, "invalid_code")
+    assert get_error(confirm_reset(anonymous_client, reset_code)) == (400, "invalid_code")
 
 
-def test_code_does_not_work_for_another_address(anonymous_client, coordinator_client, code):
-    assert get_error(confirm_reset(anonymous_client, code, coordinator_client.email)) == (400, "invalid_code")
+def test_code_does_not_work_for_another_address(anonymous_client, coordinator_client, reset_code):
+    assert get_error(confirm_reset(anonymous_client, reset_code, coordinator_client.email)) == (
+        400,
+        "invalid_code",
+    )
 
 
-def test_first_code_still_works_after_a_second_request(anonymous_client, admin_client, mailbox, code):
+def test_first_code_still_works_after_a_second_request(anonymous_client, admin_client, mailbox, reset_code):
     request_reset(anonymous_client, admin_client.email)
     mailbox.receive_code()
 
-    assert confirm_reset(anonymous_client, code).status_code == 200
+    assert confirm_reset(anonymous_client, reset_code).status_code == 200
 
 
-def test_using_one_code_revokes_the_others(anonymous_client, admin_client, mailbox, code):
+def test_using_one_code_revokes_the_others(anonymous_client, admin_client, mailbox, reset_code):
     request_reset(anonymous_client, admin_client.email)
     confirm_reset(anonymous_client, mailbox.receive_code())
 
-    assert get_error(confirm_reset(anonymous_client, code)) == (400, "invalid_code")
+    assert get_error(confirm_reset(anonymous_client, reset_code)) == (400, "invalid_code")
 
 
-def test_code_is_not_stored(engine, code):
-    assert code.replace("-", "") not in dump_database(engine).replace("-", "")
+def test_code_is_not_stored(engine, reset_code):
+    assert reset_code.replace("-", "") not in dump_database(engine).replace("-", "")
 
 
 def test_unknown_address_gets_the_same_reply(anonymous_client, admin_client, mailbox):

@@ -32,14 +32,14 @@ def connection(engine):
         samples.drop(connection)
 
 
-def store_and_read(connection, column_name, value):
+def round_trip_value(connection, column_name, value):
     insert_rows(connection, samples, [EMPTY_ROW | {column_name: value}])
     return connection.scalar(select(samples.c[column_name]))
 
 
 @pytest.mark.parametrize("text", ["", "null", "true", "007", '"a"', "[1,  2]", "'\\%s\n", "é語🩺", " Z "])
 def test_text_is_stored_unchanged(connection, text):
-    assert store_and_read(connection, "text", text) == text
+    assert round_trip_value(connection, "text", text) == text
 
 
 @pytest.mark.parametrize(
@@ -55,22 +55,22 @@ def test_text_is_stored_unchanged(connection, text):
     ],
 )
 def test_value_is_stored_unchanged(connection, column_name, value):
-    assert store_and_read(connection, column_name, value) == value
+    assert round_trip_value(connection, column_name, value) == value
 
 
 @pytest.mark.parametrize("dose", ["0.0001", "1.005", "999999.9999"])
 def test_float_is_stored_as_its_decimal(connection, dose):
-    assert store_and_read(connection, "dose", float(dose)) == Decimal(dose)
+    assert round_trip_value(connection, "dose", float(dose)) == Decimal(dose)
 
 
 @pytest.mark.parametrize("column_name", EMPTY_ROW)
 def test_none_is_stored_as_null(connection, column_name):
-    assert store_and_read(connection, column_name, None) is None
+    assert round_trip_value(connection, column_name, None) is None
 
 
 def test_text_that_is_too_long_is_refused(connection):
     with pytest.raises(DataError):
-        store_and_read(connection, "text", "123456789")
+        round_trip_value(connection, "text", "123456789")
 
 
 def test_rows_that_exceed_one_packet_are_all_stored(connection):

@@ -4,7 +4,7 @@ import pytest
 
 from graftline.link_requests.attachments import sanitize_file_name
 from tests.support.accounts import LINK_REQUEST_FORM, get_error, list_link_requests, send_link_request
-from tests.support.mail import get_body
+from tests.support.mail import get_mail_body
 
 TEN_MEGABYTES = 10 * 1024 * 1024
 
@@ -36,7 +36,7 @@ def test_request_is_mailed_to_the_configured_address(coordinator_client, mailbox
         "integrations@example.org",
         LINK_REQUEST_FORM["contactEmail"],
     )
-    assert LINK_REQUEST_FORM["message"] in get_body(message)
+    assert LINK_REQUEST_FORM["message"] in get_mail_body(message)
 
 
 def test_attachment_of_ten_megabytes_is_mailed_unchanged(coordinator_client, mailbox):

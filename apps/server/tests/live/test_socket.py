@@ -24,13 +24,13 @@ def frequent_rechecks(monkeypatch):
 
 
 @pytest.fixture
-def port(clock):
-    with serve_app(clock) as port:
-        yield port
+def api_port(clock):
+    with serve_app(clock) as api_port:
+        yield api_port
 
 
-def add_study_through(port, admin_client):
-    with connect_client(port, admin_client) as client:
+def add_study_on_port(api_port, admin_client):
+    with connect_client(api_port, admin_client) as client:
         return add_study(client)
 
 
@@ -40,13 +40,16 @@ def count_subscribers(settings):
     return subscriber_count
 
 
-def test_socket_starts_with_the_current_sequence(port, admin_client):
-    with open_socket(port, admin_client.access_token) as socket:
+def test_socket_starts_with_the_current_sequence(api_port, admin_client):
+    with open_socket(api_port, admin_client.access_token) as socket:
         assert receive_sequence(socket) == pull_page(admin_client)["siteSequence"]
 
 
-def test_rolled_back_write_is_not_announced(port, admin_client):
-    with open_socket(port, admin_client.access_token) as socket, connect_client(port, admin_client) as client:
+def test_rolled_back_write_is_not_announced(api_port, admin_client):
+    with (
+        open_socket(api_port, admin_client.access_token) as socket,
+        connect_client(api_port, admin_client) as client,
+    ):
         receive_sequence(socket)
 
         assert update_member(client, admin_client, role="monitor", isActive=False).status_code == 409
@@ -55,22 +58,22 @@ def test_rolled_back_write_is_not_announced(port, admin_client):
         assert receive_sequence(socket) == study["sequence"]
 
 
-def test_write_of_another_site_is_not_announced(port, admin_client, other_site_client):
-    with open_socket(port, admin_client.access_token) as socket:
+def test_write_of_another_site_is_not_announced(api_port, admin_client, other_site_client):
+    with open_socket(api_port, admin_client.access_token) as socket:
         receive_sequence(socket)
 
         for _ in range(3):
-            add_study_through(port, other_site_client)
-        study = add_study_through(port, admin_client)
+            add_study_on_port(api_port, other_site_client)
+        study = add_study_on_port(api_port, admin_client)
 
         assert receive_sequence(socket) == study["sequence"]
 
 
-def test_write_in_another_process_is_announced(port, admin_client, monitor_client):
-    with run_api() as other_port, open_socket(port, monitor_client.access_token) as socket:
+def test_write_in_another_process_is_announced(api_port, admin_client, monitor_client):
+    with run_api() as other_port, open_socket(api_port, monitor_client.access_token) as socket:
         receive_sequence(socket)
 
-        study = add_study_through(other_port, admin_client)
+        study = add_study_on_port(other_port, admin_client)
 
         assert receive_sequence(socket) == study["sequence"]
 
@@ -78,8 +81,8 @@ def test_write_in_another_process_is_announced(port, admin_client, monitor_clien
 def test_announcements_resume_when_redis_returns(settings, clock, admin_client):
     with (
         run_tcp_proxy(settings.redis_url) as proxy,
-        serve_app(clock, redis_url=proxy.url) as port,
-        open_socket(port, admin_client.access_token) as socket,
+        serve_app(clock, redis_url=proxy.url) as api_port,
+        open_socket(api_port, admin_client.access_token) as socket,
     ):
         receive_sequence(socket)
         # The other subscriber is the app behind admin_client.
@@ -98,8 +101,8 @@ def test_announcements_resume_when_redis_returns(settings, clock, admin_client):
 def test_recheck_finds_a_write_that_redis_did_not_deliver(clock, admin_client):
     with (
         run_hung_server() as redis_port,
-        serve_app(clock, redis_url=f"redis://127.0.0.1:{redis_port}") as port,
-        open_socket(port, admin_client.access_token) as socket,
+        serve_app(clock, redis_url=f"redis://127.0.0.1:{redis_port}") as api_port,
+        open_socket(api_port, admin_client.access_token) as socket,
     ):
         receive_sequence(socket)
 
@@ -109,8 +112,8 @@ def test_recheck_finds_a_write_that_redis_did_not_deliver(clock, admin_client):
 
 
 @pytest.mark.usefixtures("frequent_rechecks")
-def test_socket_closes_when_its_token_expires(port, clock, admin_client):
-    with open_socket(port, admin_client.access_token) as socket:
+def test_socket_closes_when_its_token_expires(api_port, clock, admin_client):
+    with open_socket(api_port, admin_client.access_token) as socket:
         receive_sequence(socket)
 
         clock.advance(timedelta(minutes=15))
@@ -119,8 +122,8 @@ def test_socket_closes_when_its_token_expires(port, clock, admin_client):
 
 
 @pytest.mark.usefixtures("frequent_rechecks")
-def test_socket_closes_when_its_user_is_deactivated(port, admin_client, coordinator_client):
-    with open_socket(port, coordinator_client.access_token) as socket:
+def test_socket_closes_when_its_user_is_deactivated(api_port, admin_client, coordinator_client):
+    with open_socket(api_port, coordinator_client.access_token) as socket:
         receive_sequence(socket)
 
         update_member(admin_client, coordinator_client, isActive=False)
@@ -128,21 +131,21 @@ def test_socket_closes_when_its_user_is_deactivated(port, admin_client, coordina
         assert receive_close_code(socket) == 4401
 
 
-def test_account_without_a_site_is_refused(port, new_user_client):
-    with open_socket(port, new_user_client.access_token) as socket:
+def test_account_without_a_site_is_refused(api_port, new_user_client):
+    with open_socket(api_port, new_user_client.access_token) as socket:
         assert receive_close_code(socket) == 4403
 
 
 @pytest.mark.parametrize("message", ['{"accessToken": "wrong"}', "{}", "not JSON", b"\xff"])
-def test_invalid_first_message_is_refused(port, message):
-    with connect_socket(port) as socket:
+def test_invalid_first_message_is_refused(api_port, message):
+    with connect_socket(api_port) as socket:
         socket.send(message)
 
         assert receive_close_code(socket) == 4401
 
 
-def test_socket_that_sends_no_token_is_closed(port, monkeypatch):
+def test_socket_that_sends_no_token_is_closed(api_port, monkeypatch):
     monkeypatch.setattr(router, "AUTHENTICATION_TIMEOUT_SECONDS", 0.01)
 
-    with connect_socket(port) as socket:
+    with connect_socket(api_port) as socket:
         assert receive_close_code(socket) == 4401

@@ -7,7 +7,7 @@ from aiosmtpd.smtp import AuthResult
 from graftline.mail.outgoing_mail import OutgoingMail
 from graftline.mail.smtp import MailDeliveryError, send_mail
 from graftline.settings import Settings
-from tests.support.mail import get_body, run_smtp_server
+from tests.support.mail import get_mail_body, run_smtp_server
 
 pytestmark = pytest.mark.usefixtures("settings")
 
@@ -44,7 +44,7 @@ def test_mail_is_delivered_over_tls(trusted_context, security, server_option):
     with run_smtp_server(**{server_option: trusted_context}) as server:
         send_mail(Settings(smtp_port=server.port, smtp_security=security), MAIL)
 
-        assert get_body(server.receive_message()) == MAIL.text
+        assert get_mail_body(server.receive_message()) == MAIL.text
 
 
 @pytest.mark.parametrize(("security", "server_option"), SERVER_OPTIONS_BY_SECURITY.items())

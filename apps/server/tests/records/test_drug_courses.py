@@ -56,7 +56,8 @@ def test_invalid_dose_is_rejected_instead_of_rounded(admin_client, patient, dose
     assert push_for_rejection(admin_client, item) == ("invalid_value", "dose")
 
 
-def test_dose_change_leaves_the_earlier_entry_unchanged(admin_client, first_entry, second_entry):
+@pytest.mark.usefixtures("second_entry")
+def test_dose_change_leaves_the_earlier_entry_unchanged(admin_client, first_entry):
     assert pull_record(admin_client, first_entry) == first_entry
 
 
@@ -80,7 +81,8 @@ def test_dose_change_keeps_its_reason(admin_client, first_entry):
     assert save_record(admin_client, item)["changeReason"] == "High trough"
 
 
-def test_two_offline_dose_changes_conflict_and_keep_both_entries(admin_client, first_entry, second_entry):
+@pytest.mark.usefixtures("second_entry")
+def test_two_offline_dose_changes_conflict_and_keep_both_entries(admin_client, first_entry):
     offline_item = build_dose_change(first_entry, dose=1, startDate="2024-03-30")
 
     assert push_for_outcomes(admin_client, offline_item) == ["conflict"]
@@ -117,7 +119,8 @@ def test_dose_change_cannot_name_another_patient(admin_client, study_id, first_e
     assert push_for_rejection(admin_client, item) == ("invalid_value", "courseId")
 
 
-def test_striking_the_first_entry_leaves_the_others(admin_client, first_entry, second_entry):
+@pytest.mark.usefixtures("second_entry")
+def test_striking_the_first_entry_leaves_the_others(admin_client, first_entry):
     apply_items(admin_client, build_strike(first_entry))
 
     assert pull_values(admin_client, "status") == ["struck", "active"]

@@ -19,7 +19,8 @@ def build_enrollment(study_id, subject_id):
 
 
 @pytest.mark.parametrize("subject_id", ["S-001", "s-001", " S-001 "])
-def test_subject_id_is_unique_in_a_study(admin_client, study_id, patient, subject_id):
+@pytest.mark.usefixtures("patient")
+def test_subject_id_is_unique_in_a_study(admin_client, study_id, subject_id):
     assert push_for_rejection(admin_client, build_enrollment(study_id, subject_id)) == DUPLICATE_SUBJECT_ID
 
 
@@ -43,7 +44,8 @@ def test_leading_zeros_and_accents_keep_subject_ids_distinct(admin_client, study
     assert [patient["subjectId"] for patient in pull_records(admin_client, "patients")] == subject_ids
 
 
-def test_another_study_can_use_the_subject_id(admin_client, second_study_id, patient):
+@pytest.mark.usefixtures("patient")
+def test_another_study_can_use_the_subject_id(admin_client, second_study_id):
     assert push_for_outcomes(admin_client, build_enrollment(second_study_id, "S-001")) == ["applied"]
 
 
@@ -53,10 +55,14 @@ def test_strike_frees_the_subject_id(admin_client, study_id, patient):
     assert push_for_outcomes(admin_client, build_enrollment(study_id, "S-001")) == ["applied"]
 
 
-def test_update_cannot_take_another_patients_subject_id(admin_client, study_id, patient):
-    second = save_record(admin_client, build_enrollment(study_id, "S-002"))
+@pytest.mark.usefixtures("patient")
+def test_update_cannot_take_another_patients_subject_id(admin_client, study_id):
+    second_patient = save_record(admin_client, build_enrollment(study_id, "S-002"))
 
-    assert push_for_rejection(admin_client, build_update(second, subjectId="s-001")) == DUPLICATE_SUBJECT_ID
+    assert (
+        push_for_rejection(admin_client, build_update(second_patient, subjectId="s-001"))
+        == DUPLICATE_SUBJECT_ID
+    )
 
 
 def test_patient_cannot_move_to_a_study_that_has_its_subject_id(admin_client, second_study_id, patient):

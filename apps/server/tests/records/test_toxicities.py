@@ -75,7 +75,8 @@ def test_onset_can_move_to_the_date_of_a_score(admin_client, toxicity, score):
     ]
 
 
-def test_onset_cannot_move_past_an_active_score(admin_client, toxicity, score):
+@pytest.mark.usefixtures("score")
+def test_onset_cannot_move_past_an_active_score(admin_client, toxicity):
     item = build_update(toxicity, onsetDate="2024-03-13")
 
     assert push_for_rejection(admin_client, item) == ("onset_after_score", "onsetDate")
@@ -114,7 +115,8 @@ def test_recovered_toxicity_cannot_lose_its_resolved_date(admin_client, toxicity
 @pytest.mark.parametrize(
     ("field", "value"), [("serious", False), ("outcome", "recovering"), ("outcome", None)]
 )
-def test_grade_5_toxicity_stays_serious_and_fatal(admin_client, fatal_toxicity, fatal_score, field, value):
+@pytest.mark.usefixtures("fatal_score")
+def test_grade_5_toxicity_stays_serious_and_fatal(admin_client, fatal_toxicity, field, value):
     item = build_update(fatal_toxicity, **{field: value})
 
     assert push_for_rejection(admin_client, item) == ("grade_five_is_fatal", field)

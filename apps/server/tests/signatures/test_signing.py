@@ -6,6 +6,7 @@ import pytest
 
 from graftline.auth.models import Role
 from graftline.database.columns import generate_id
+from tests.support.accounts import get_error
 from tests.support.clients import add_member
 from tests.support.items import build_strike, build_update
 from tests.support.sync import add_child, apply_items, list_events, post_signatures, pull_page, save_record
@@ -18,10 +19,6 @@ def sign_toxicity(client, toxicity):
 
 def pull_signatures(client):
     return pull_page(client)["records"]["signatures"]
-
-
-def get_refusal(response):
-    return response.status_code, response.json().get("code")
 
 
 def test_signature_has_the_signers_name_the_time_and_the_meaning(investigator_client, clock, toxicity):
@@ -61,13 +58,13 @@ def test_signature_is_in_the_audit_trail(investigator_client, toxicity):
 
 
 def test_several_toxicities_are_signed_at_once(investigator_client, patient, toxicity):
-    second = add_child(investigator_client, "toxicities", patient)
+    second_toxicity = add_child(investigator_client, "toxicities", patient)
 
-    post_signatures(investigator_client, toxicity, second)
+    post_signatures(investigator_client, toxicity, second_toxicity)
 
     assert [signature["toxicityId"] for signature in pull_signatures(investigator_client)] == [
         toxicity["id"],
-        second["id"],
+        second_toxicity["id"],
     ]
 
 
@@ -96,30 +93,31 @@ def test_signing_after_a_change_keeps_the_old_signature(investigator_client, tox
 
 @pytest.mark.parametrize("client_name", ["coordinator_client", "admin_client", "monitor_client"])
 def test_only_an_investigator_signs(request, toxicity, client_name):
-    assert get_refusal(post_signatures(request.getfixturevalue(client_name), toxicity)) == (403, "forbidden")
+    assert get_error(post_signatures(request.getfixturevalue(client_name), toxicity)) == (403, "forbidden")
 
 
 def test_wrong_password_is_refused(investigator_client, toxicity):
     response = post_signatures(investigator_client, toxicity, password="not the password")
 
-    assert (get_refusal(response), pull_signatures(investigator_client)) == ((403, "wrong_password"), [])
+    assert (get_error(response), pull_signatures(investigator_client)) == ((403, "wrong_password"), [])
 
 
 def test_repeated_wrong_passwords_are_rate_limited(investigator_client, toxicity):
     for _attempt in range(10):
         post_signatures(investigator_client, toxicity, password="not the password")
 
-    assert get_refusal(post_signatures(investigator_client, toxicity)) == (429, "rate_limited")
+    assert get_error(post_signatures(investigator_client, toxicity)) == (429, "rate_limited")
 
 
 def test_unseen_update_is_refused(admin_client, investigator_client, toxicity):
     apply_items(admin_client, build_update(toxicity, expectedness="expected"))
 
-    assert get_refusal(post_signatures(investigator_client, toxicity)) == (409, "record_changed")
+    assert get_error(post_signatures(investigator_client, toxicity)) == (409, "record_changed")
 
 
-def test_unseen_score_is_refused(investigator_client, toxicity, score):
-    assert get_refusal(post_signatures(investigator_client, toxicity)) == (409, "record_changed")
+@pytest.mark.usefixtures("score")
+def test_unseen_score_is_refused(investigator_client, toxicity):
+    assert get_error(post_signatures(investigator_client, toxicity)) == (409, "record_changed")
 
 
 def test_unseen_strike_of_a_score_is_refused(admin_client, investigator_client, toxicity, score):
@@ -127,7 +125,7 @@ def test_unseen_strike_of_a_score_is_refused(admin_client, investigator_client, 
 
     response = post_signatures(investigator_client, toxicity | {"sequence": score["sequence"]})
 
-    assert get_refusal(response) == (409, "record_changed")
+    assert get_error(response) == (409, "record_changed")
 
 
 def test_unseen_comment_does_not_prevent_signing(admin_client, investigator_client, toxicity):
@@ -136,7 +134,8 @@ def test_unseen_comment_does_not_prevent_signing(admin_client, investigator_clie
     assert post_signatures(investigator_client, toxicity).status_code == 200
 
 
-def test_one_changed_toxicity_prevents_all_signatures(investigator_client, patient, toxicity, score):
+@pytest.mark.usefixtures("score")
+def test_one_changed_toxicity_prevents_all_signatures(investigator_client, patient, toxicity):
     unchanged = add_child(investigator_client, "toxicities", patient)
 
     post_signatures(investigator_client, unchanged, toxicity)
@@ -148,13 +147,13 @@ def test_one_changed_toxicity_prevents_all_signatures(investigator_client, patie
 def test_struck_record_is_refused(request, investigator_client, toxicity, record_name):
     apply_items(investigator_client, build_strike(request.getfixturevalue(record_name)))
 
-    assert get_refusal(post_signatures(investigator_client, toxicity)) == (409, "record_struck")
+    assert get_error(post_signatures(investigator_client, toxicity)) == (409, "record_struck")
 
 
 def test_sequence_from_before_a_restore_is_refused(investigator_client, toxicity):
     response = post_signatures(investigator_client, toxicity, historyId=generate_id())
 
-    assert get_refusal(response) == (409, "history_changed")
+    assert get_error(response) == (409, "history_changed")
 
 
 def test_another_sites_toxicity_is_refused_like_a_missing_one(app, other_site_client, toxicity):

@@ -61,8 +61,8 @@ class Mailbox:
 
     def receive_code(self):
         [message] = self.receive_messages()
-        return re.search(r"^Code: (\w{4}-\w{4}-\w{4})$", get_body(message), re.MULTILINE)[1]
+        return re.search(r"^Code: (\w{4}-\w{4}-\w{4})$", get_mail_body(message), re.MULTILINE)[1]
 
 
-def get_body(message, subtype="plain"):
+def get_mail_body(message, subtype="plain"):
     return message.get_body([subtype]).get_content()

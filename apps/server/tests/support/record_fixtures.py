@@ -2,14 +2,14 @@
 
 import pytest
 
+from tests.support.accounts import add_study
 from tests.support.items import TABLES, build_child_create, build_create
 from tests.support.sync import add_child, save_record
 
 
 @pytest.fixture
-def second_study_id(admin_client, study_id):
-    study = {"name": "Second Study", "protocolNo": None, "acuteCriteria": "magic"}
-    return admin_client.post("/studies", json=study).raise_for_status().json()["id"]
+def second_study_id(admin_client):
+    return add_study(admin_client)["id"]
 
 
 @pytest.fixture

@@ -67,6 +67,8 @@ def post_signatures(client, *toxicities, **overrides):
     body = {
         "password": PASSWORD,
         "historyId": pull_page(client)["historyId"],
-        "toxicities": [{"toxicityId": each["id"], "shownSequence": each["sequence"]} for each in toxicities],
+        "toxicities": [
+            {"toxicityId": toxicity["id"], "shownSequence": toxicity["sequence"]} for toxicity in toxicities
+        ],
     }
     return client.post("/signatures", json=body | overrides)

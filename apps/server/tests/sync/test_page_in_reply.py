@@ -1,5 +1,7 @@
 """The reply to a push can carry the pull that would follow it."""
 
+import pytest
+
 from tests.support.items import build_child_create
 from tests.support.sync import post_items, pull_page
 
@@ -23,15 +25,16 @@ def test_page_of_over_200_changes_is_left_out(admin_client, toxicity):
     assert push_for_page(admin_client, items, since) is None
 
 
-def test_push_without_a_cursor_gets_no_page(admin_client, toxicity):
+def test_push_without_a_cursor_gets_no_page(admin_client):
     assert push_for_page(admin_client, [], since=None) is None
 
 
-def test_cursor_beyond_the_last_sequence_gets_no_page(admin_client, toxicity):
+def test_cursor_beyond_the_last_sequence_gets_no_page(admin_client):
     assert push_for_page(admin_client, [], since=pull_page(admin_client)["cursor"] + 1) is None
 
 
-def test_page_of_a_monitor_has_no_identifiers(monitor_client, patient):
+@pytest.mark.usefixtures("patient")
+def test_page_of_a_monitor_has_no_identifiers(monitor_client):
     [pulled] = push_for_page(monitor_client, [], since=0)["records"]["patients"]
 
     assert (pulled["mrnEnc"], pulled["mrnIndex"], pulled["dobEnc"]) == (None, None, None)

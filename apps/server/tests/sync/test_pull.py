@@ -4,6 +4,7 @@ import pytest
 
 from graftline.sync import pull
 from tests.support.items import IDENTIFIERS, build_child_create, build_update
+from tests.support.processes import run_in_thread
 from tests.support.statements import list_statements, watch_statements
 from tests.support.sync import apply_items, pull_page, pull_record
 
@@ -29,7 +30,8 @@ def test_pull_returns_only_what_changed_after_the_cursor(admin_client, toxicity)
     assert (list_record_ids(page), page["studies"], page["members"]) == ([toxicity["id"]], [], [])
 
 
-def test_pull_with_nothing_new_keeps_the_cursor(admin_client, toxicity):
+@pytest.mark.usefixtures("toxicity")
+def test_pull_with_nothing_new_keeps_the_cursor(admin_client):
     cursor = pull_page(admin_client)["cursor"]
 
     page = pull_page(admin_client, since=cursor)
@@ -37,7 +39,8 @@ def test_pull_with_nothing_new_keeps_the_cursor(admin_client, toxicity):
     assert (list_record_ids(page), page["cursor"], page["hasMore"]) == ([], cursor, False)
 
 
-def test_pull_with_nothing_new_reads_only_the_user_and_the_site(admin_client, toxicity):
+@pytest.mark.usefixtures("toxicity")
+def test_pull_with_nothing_new_reads_only_the_user_and_the_site(admin_client):
     cursor = pull_page(admin_client)["cursor"]
 
     assert len(list_statements(lambda: pull_page(admin_client, since=cursor))) == 2
@@ -64,8 +67,7 @@ def test_page_is_not_the_last_if_a_record_changes_while_it_is_read(admin_client,
 
     def push_before_toxicities_are_read(statement):
         if "ORDER BY toxicities" in statement and unsent_items:
-            with ThreadPoolExecutor() as executor:
-                executor.submit(apply_items, admin_client, unsent_items.pop()).result()
+            run_in_thread(lambda: apply_items(admin_client, unsent_items.pop()))
 
     with watch_statements(push_before_toxicities_are_read):
         page = pull_page(admin_client)
@@ -80,8 +82,7 @@ def test_record_that_is_uncommitted_during_a_pull_is_in_the_next_one(admin_clien
 
     def pull_before_commit(statement):
         if statement.startswith("INSERT INTO audit_events"):
-            with ThreadPoolExecutor() as executor:
-                pages.append(executor.submit(pull_page, admin_client).result())
+            pages.append(run_in_thread(lambda: pull_page(admin_client)))
 
     with watch_statements(pull_before_commit):
         apply_items(admin_client, item)
@@ -103,11 +104,13 @@ def test_phone_that_pulls_during_concurrent_pushes_receives_every_record(admin_c
     assert sorted(pulled_ids) == sorted(item["recordId"] for item in items)
 
 
-def test_page_is_compressed(admin_client, toxicity):
+@pytest.mark.usefixtures("toxicity")
+def test_page_is_compressed(admin_client):
     assert admin_client.get("/sync").headers["Content-Encoding"] == "gzip"
 
 
-def test_page_is_plain_for_a_client_without_gzip(admin_client, toxicity):
+@pytest.mark.usefixtures("toxicity")
+def test_page_is_plain_for_a_client_without_gzip(admin_client):
     response = admin_client.get("/sync", headers={"Accept-Encoding": "identity"})
 
     assert "Content-Encoding" not in response.headers

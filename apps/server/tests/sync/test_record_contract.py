@@ -31,7 +31,8 @@ def test_colleague_pulls_the_payload_unchanged(investigator_client, create_item,
     assert {field: pulled[field] for field in create_item["payload"]} == create_item["payload"]
 
 
-def test_pulled_record_matches_its_openapi_schema(coordinator_client, record):
+@pytest.mark.usefixtures("record")
+def test_pulled_record_matches_its_openapi_schema(coordinator_client):
     page = pull_page(coordinator_client)
 
     assert PullPage.model_validate(page).model_dump(mode="json") == page
@@ -52,7 +53,8 @@ def test_payload_cannot_set_a_server_field(coordinator_client, create_item, fiel
     assert push_for_rejection(coordinator_client, create_item) == ("invalid_value", "payload")
 
 
-def test_create_is_one_audit_event_with_the_payload(coordinator_client, create_item, record):
+@pytest.mark.usefixtures("record")
+def test_create_is_one_audit_event_with_the_payload(coordinator_client, create_item):
     [event] = list_item_events(coordinator_client, create_item)
 
     values = json.loads(event["newValue"]) | {"patientId": event["patientId"]}
@@ -65,7 +67,8 @@ def test_retry_after_a_lost_response_returns_the_first_result(coordinator_client
     assert push_items(coordinator_client, create_item) == first_results
 
 
-def test_retry_after_a_lost_response_adds_no_record_or_event(coordinator_client, create_item, record):
+@pytest.mark.usefixtures("record")
+def test_retry_after_a_lost_response_adds_no_record_or_event(coordinator_client, create_item):
     expected = pull_page(coordinator_client), list_events(coordinator_client)
 
     push_items(coordinator_client, create_item)

@@ -5,7 +5,6 @@ from io import StringIO
 import pytest
 
 from graftline.audit.verify import verify_sites
-from tests.support.history import History
 from tests.support.items import (
     TABLES,
     build_child_create,
@@ -15,24 +14,19 @@ from tests.support.items import (
     build_strike,
     build_update,
 )
-from tests.support.sync import (
-    add_child,
-    apply_items,
-    pull_record,
-    pull_records,
-    push_for_rejection,
-)
+from tests.support.restore_scenario import RestoreScenario
+from tests.support.sync import add_child, apply_items, pull_record, pull_records, push_for_rejection
 
 POSITION_FIELDS = ("sequence", "createdSequence", "version")
 
 
 @pytest.fixture
-def history(database, clock, investigator_client, toxicity):
-    return History(database, clock)
+def scenario(database, clock, investigator_client, toxicity):
+    return RestoreScenario(database, clock)
 
 
 @pytest.fixture(params=[list, reversed], ids=["original order", "reverse order"])
-def order(request):
+def order_clients(request):
     return request.param
 
 
@@ -43,131 +37,133 @@ def pull_contents(client):
     )
 
 
-def assert_replay_restores_records(history, client, order):
+def assert_replay_restores_records(scenario, client, order_clients):
     expected = pull_contents(client)
-    history.restore_backup()
+    scenario.restore_backup()
     assert pull_contents(client) != expected
 
-    history.replay_items(order)
+    scenario.replay_items(order_clients)
 
     assert pull_contents(client) == expected
-    assert verify_sites(history.database, StringIO()) == 0
+    assert verify_sites(scenario.database, StringIO()) == 0
 
 
 def test_records_that_depend_on_another_phones_come_back_once(
-    history, order, admin_client, coordinator_client, patient
+    scenario, order_clients, admin_client, coordinator_client, patient
 ):
-    toxicity = history.save_record(admin_client, build_child_create("toxicities", patient))
-    history.save_record(coordinator_client, build_child_create("scoreEntries", toxicity))
-    drug_entry = history.save_record(coordinator_client, build_child_create("drugCourses", patient))
-    history.save_record(admin_client, build_dose_change(drug_entry, dose=1))
-    history.save_record(coordinator_client, build_update(drug_entry, stopDate="2024-05-01"))
+    toxicity = scenario.save_record(admin_client, build_child_create("toxicities", patient))
+    scenario.save_record(coordinator_client, build_child_create("scoreEntries", toxicity))
+    drug_entry = scenario.save_record(coordinator_client, build_child_create("drugCourses", patient))
+    scenario.save_record(admin_client, build_dose_change(drug_entry, dose=1))
+    scenario.save_record(coordinator_client, build_update(drug_entry, stopDate="2024-05-01"))
 
-    assert_replay_restores_records(history, admin_client, order)
+    assert_replay_restores_records(scenario, admin_client, order_clients)
 
 
 def test_score_of_a_toxicity_struck_later_comes_back(
-    history, order, admin_client, coordinator_client, toxicity
+    scenario, order_clients, admin_client, coordinator_client, toxicity
 ):
-    history.save_record(coordinator_client, build_child_create("scoreEntries", toxicity))
-    history.save_record(admin_client, build_strike(toxicity))
+    scenario.save_record(coordinator_client, build_child_create("scoreEntries", toxicity))
+    scenario.save_record(admin_client, build_strike(toxicity))
 
-    assert_replay_restores_records(history, admin_client, order)
+    assert_replay_restores_records(scenario, admin_client, order_clients)
 
 
 def test_record_of_a_patient_struck_later_comes_back(
-    history, order, admin_client, coordinator_client, patient
+    scenario, order_clients, admin_client, coordinator_client, patient
 ):
-    history.save_record(coordinator_client, build_child_create("acuteAssessments", patient))
-    history.save_record(admin_client, build_strike(patient))
+    scenario.save_record(coordinator_client, build_child_create("acuteAssessments", patient))
+    scenario.save_record(admin_client, build_strike(patient))
 
-    assert_replay_restores_records(history, admin_client, order)
+    assert_replay_restores_records(scenario, admin_client, order_clients)
 
 
 def test_dose_change_comes_back_if_the_earlier_dose_was_struck_later(
-    history, order, admin_client, coordinator_client, patient
+    scenario, order_clients, admin_client, coordinator_client, patient
 ):
-    first_entry = history.save_record(admin_client, build_child_create("drugCourses", patient))
-    history.save_record(coordinator_client, build_dose_change(first_entry, dose=1))
-    history.save_record(admin_client, build_strike(first_entry))
+    first_entry = scenario.save_record(admin_client, build_child_create("drugCourses", patient))
+    scenario.save_record(coordinator_client, build_dose_change(first_entry, dose=1))
+    scenario.save_record(admin_client, build_strike(first_entry))
 
-    assert_replay_restores_records(history, admin_client, order)
+    assert_replay_restores_records(scenario, admin_client, order_clients)
 
 
 def test_patient_with_a_reused_subject_id_comes_back(
-    history, order, admin_client, coordinator_client, study_id
+    scenario, order_clients, admin_client, coordinator_client, study_id
 ):
-    first = history.save_record(
+    first_patient = scenario.save_record(
         coordinator_client, build_create("patients", studyId=study_id, subjectId="S-2")
     )
-    history.save_record(admin_client, build_strike(first))
-    history.save_record(admin_client, build_create("patients", studyId=study_id, subjectId="S-2"))
+    scenario.save_record(admin_client, build_strike(first_patient))
+    scenario.save_record(admin_client, build_create("patients", studyId=study_id, subjectId="S-2"))
 
-    assert_replay_restores_records(history, admin_client, order)
+    assert_replay_restores_records(scenario, admin_client, order_clients)
 
 
 def test_score_that_needs_a_corrected_onset_comes_back(
-    history, order, admin_client, coordinator_client, toxicity
+    scenario, order_clients, admin_client, coordinator_client, toxicity
 ):
-    history.save_record(admin_client, build_update(toxicity, onsetDate="2024-03-01"))
-    history.save_record(
+    scenario.save_record(admin_client, build_update(toxicity, onsetDate="2024-03-01"))
+    scenario.save_record(
         coordinator_client, build_child_create("scoreEntries", toxicity, assessedOn="2024-03-02")
     )
 
-    assert_replay_restores_records(history, admin_client, order)
+    assert_replay_restores_records(scenario, admin_client, order_clients)
 
 
 def test_field_ends_with_the_value_written_last_originally(
-    history, order, admin_client, coordinator_client, toxicity
+    scenario, order_clients, admin_client, coordinator_client, toxicity
 ):
-    updated = history.save_record(admin_client, build_update(toxicity, onsetDate="2024-03-01", serious=True))
-    history.save_record(coordinator_client, build_update(updated, onsetDate="2024-03-02"))
+    updated = scenario.save_record(admin_client, build_update(toxicity, onsetDate="2024-03-01", serious=True))
+    scenario.save_record(coordinator_client, build_update(updated, onsetDate="2024-03-02"))
 
-    assert_replay_restores_records(history, admin_client, order)
+    assert_replay_restores_records(scenario, admin_client, order_clients)
 
 
 def test_outcome_that_needs_another_phones_date_comes_back(
-    history, order, admin_client, coordinator_client, toxicity
+    scenario, order_clients, admin_client, coordinator_client, toxicity
 ):
-    resolved = history.save_record(admin_client, build_update(toxicity, resolvedDate="2024-03-20"))
-    history.save_record(coordinator_client, build_update(resolved, outcome="recovered"))
+    resolved = scenario.save_record(admin_client, build_update(toxicity, resolvedDate="2024-03-20"))
+    scenario.save_record(coordinator_client, build_update(resolved, outcome="recovered"))
 
-    assert_replay_restores_records(history, admin_client, order)
+    assert_replay_restores_records(scenario, admin_client, order_clients)
 
 
-def test_confirmed_attribution_comes_back(history, order, coordinator_client, investigator_client, toxicity):
-    updated = history.save_record(coordinator_client, build_update(toxicity, attribution="probable"))
-    history.save_record(investigator_client, build_confirm(updated))
+def test_confirmed_attribution_comes_back(
+    scenario, order_clients, coordinator_client, investigator_client, toxicity
+):
+    updated = scenario.save_record(coordinator_client, build_update(toxicity, attribution="probable"))
+    scenario.save_record(investigator_client, build_confirm(updated))
 
-    assert_replay_restores_records(history, investigator_client, order)
+    assert_replay_restores_records(scenario, investigator_client, order_clients)
 
 
 def test_replay_does_not_overwrite_an_edit_made_after_the_restore(
-    history, admin_client, coordinator_client, toxicity
+    scenario, admin_client, coordinator_client, toxicity
 ):
-    history.save_record(admin_client, build_update(toxicity, onsetDate="2024-03-01"))
-    history.restore_backup()
+    scenario.save_record(admin_client, build_update(toxicity, onsetDate="2024-03-01"))
+    scenario.restore_backup()
     apply_items(coordinator_client, build_update(toxicity, onsetDate="2024-03-02"))
 
-    history.replay_items(list)
+    scenario.replay_items(list)
 
     assert pull_record(admin_client, toxicity)["onsetDate"] == "2024-03-02"
 
 
 def test_replay_is_rejected_if_its_subject_was_enrolled_again(
-    history, admin_client, coordinator_client, study_id
+    scenario, admin_client, coordinator_client, study_id
 ):
-    history.save_record(admin_client, build_create("patients", studyId=study_id, subjectId="S-2"))
-    history.restore_backup()
+    scenario.save_record(admin_client, build_create("patients", studyId=study_id, subjectId="S-2"))
+    scenario.restore_backup()
     apply_items(coordinator_client, build_create("patients", studyId=study_id, subjectId="S-2"))
 
-    [item] = history.retained_items[admin_client]
+    [item] = scenario.retained_items[admin_client]
 
     assert push_for_rejection(admin_client, item) == ("duplicate_subject_id", "subjectId")
 
 
-def test_replay_is_still_subject_to_the_attribution_rule(history, admin_client, toxicity):
-    history.restore_backup()
+def test_replay_is_still_subject_to_the_attribution_rule(scenario, admin_client, toxicity):
+    scenario.restore_backup()
 
     item = build_update(toxicity, attribution="definite") | {"firstAppliedAt": toxicity["createdAt"]}
 
@@ -183,22 +179,22 @@ def test_item_is_no_replay_at_a_site_that_was_never_restored(admin_client, patie
 
 
 def test_investigator_who_changed_an_attribution_back_is_still_its_setter(
-    history, order, coordinator_client, investigator_client, toxicity
+    scenario, order_clients, coordinator_client, investigator_client, toxicity
 ):
-    updated = history.save_record(coordinator_client, build_update(toxicity, attribution="probable"))
-    history.save_record(investigator_client, build_update(updated, attribution=toxicity["attribution"]))
+    updated = scenario.save_record(coordinator_client, build_update(toxicity, attribution="probable"))
+    scenario.save_record(investigator_client, build_update(updated, attribution=toxicity["attribution"]))
 
-    assert_replay_restores_records(history, investigator_client, order)
+    assert_replay_restores_records(scenario, investigator_client, order_clients)
 
 
 def test_course_ends_with_the_stop_date_written_last_originally(
-    database, clock, order, admin_client, coordinator_client, patient
+    database, clock, order_clients, admin_client, coordinator_client, patient
 ):
     first_entry = add_child(admin_client, "drugCourses", patient)
-    history = History(database, clock)
-    second_entry = history.save_record(admin_client, build_dose_change(first_entry, dose=1))
-    history.save_record(admin_client, build_update(second_entry, stopDate="2024-05-01"))
+    scenario = RestoreScenario(database, clock)
+    second_entry = scenario.save_record(admin_client, build_dose_change(first_entry, dose=1))
+    scenario.save_record(admin_client, build_update(second_entry, stopDate="2024-05-01"))
     stopped_entry = pull_record(coordinator_client, first_entry)
-    history.save_record(coordinator_client, build_update(stopped_entry, stopDate="2024-05-02"))
+    scenario.save_record(coordinator_client, build_update(stopped_entry, stopDate="2024-05-02"))
 
-    assert_replay_restores_records(history, admin_client, order)
+    assert_replay_restores_records(scenario, admin_client, order_clients)

@@ -1,13 +1,7 @@
 from graftline import cli
-from tests.support.items import (
-    build_strike,
-)
-from tests.support.sync import (
-    list_events,
-    post_items,
-    pull_page,
-    pull_record,
-)
+from tests.support.accounts import get_error
+from tests.support.items import build_strike
+from tests.support.sync import list_events, post_items, pull_page, pull_record
 
 
 def test_push_with_a_stale_history_id_applies_nothing(admin_client, patient):
@@ -16,7 +10,7 @@ def test_push_with_a_stale_history_id_applies_nothing(admin_client, patient):
 
     response = post_items(admin_client, [build_strike(patient)], history_id)
 
-    assert (response.status_code, response.json()["code"]) == (409, "history_changed")
+    assert get_error(response) == (409, "history_changed")
     assert pull_record(admin_client, patient) == patient
 
 

@@ -83,17 +83,19 @@ def test_two_sites_can_use_the_same_item_id_and_record_id(
     assert pull_record(admin_client, patient) == patient
 
 
-def test_pull_has_no_study_or_member_of_another_site(admin_client, other_site_client, other_study_id):
+@pytest.mark.usefixtures("admin_client")
+def test_pull_has_no_study_or_member_of_another_site(other_site_client, other_study_id):
     page = pull_page(other_site_client)
 
     assert [study["id"] for study in page["studies"]] == [other_study_id]
     assert [member["id"] for member in page["members"]] == [other_site_client.user_id]
 
 
-def test_site_trail_has_no_event_of_another_site(other_site_client, other_patient, toxicity):
+@pytest.mark.usefixtures("other_patient", "toxicity")
+def test_site_trail_has_no_event_of_another_site(other_site_client):
     assert {event["siteId"] for event in list_events(other_site_client)} == {other_site_client.site_id}
 
 
-@pytest.mark.parametrize(("parameter", "field"), [("recordId", "id"), ("patientId", "id")])
-def test_trail_filtered_by_another_sites_id_is_empty(other_site_client, patient, parameter, field):
-    assert list_events(other_site_client, **{parameter: patient[field]}) == []
+@pytest.mark.parametrize("parameter", ["recordId", "patientId"])
+def test_trail_filtered_by_another_sites_id_is_empty(other_site_client, patient, parameter):
+    assert list_events(other_site_client, **{parameter: patient["id"]}) == []

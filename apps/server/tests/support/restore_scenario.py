@@ -3,13 +3,10 @@ from datetime import timedelta
 
 from graftline.audit.restore import mark_sites_restored
 from graftline.database.metadata import load_metadata
-from tests.support.sync import (
-    pull_record,
-    push_items,
-)
+from tests.support.sync import pull_record, push_items
 
 
-class History:
+class RestoreScenario:
     """Takes a backup, and then retains each phone's acknowledged items, as the phones do."""
 
     def __init__(self, database, clock):
@@ -39,8 +36,8 @@ class History:
                     session.execute(table.insert(), dict(row))
             mark_sites_restored(session, self.clock.now)
 
-    def replay_items(self, order):
+    def replay_items(self, order_clients):
         """Let each phone replay in turn, and send what was blocked again after the others."""
         for _round in range(3):
-            for client in order(self.retained_items):
+            for client in order_clients(self.retained_items):
                 push_items(client, *self.retained_items[client])
