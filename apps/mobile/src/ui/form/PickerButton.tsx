@@ -24,6 +24,9 @@ interface PickerButtonProps extends Pick<ViewProps, 'accessibilityActions' | 'on
   onPress: () => void;
 }
 
+// In a narrow header, a longer chip with an icon would wrap the form's title.
+const SHORT_CHIP_MAX_LENGTH = 5;
+
 /** Shows a chosen value and opens its picker. */
 export function PickerButton({
   label,
@@ -39,7 +42,10 @@ export function PickerButton({
   const shownText = text ?? placeholder;
   const buttonProps = { ...pressableProps, 'aria-label': `${label}: ${shownText}` };
 
-  if (variant === 'chip') return <Chip {...buttonProps} icon={icon} label={shownText} />;
+  if (variant === 'chip') {
+    const isIconHidden = isNarrow && shownText.length > SHORT_CHIP_MAX_LENGTH;
+    return <Chip {...buttonProps} icon={isIconHidden ? undefined : icon} label={shownText} />;
+  }
   if (variant === 'row') {
     const textProps = isNarrow ? { subtitle: shownText } : { value: shownText };
     return <ListRow {...buttonProps} {...textProps} icon={icon} title={label} />;
@@ -47,7 +53,9 @@ export function PickerButton({
   return (
     <Pressable {...buttonProps} style={[styles.box, isInvalid && styles.invalidBox]}>
       {icon && <Icon name={icon} color="textSecondary" />}
-      <Text style={[styles.text, text === null && styles.placeholderText]}>{shownText}</Text>
+      <Text style={[styles.text, styles.pickerText, text === null && styles.placeholderText]}>
+        {shownText}
+      </Text>
       <Icon name="chevronDown" size={20} color="textSecondary" />
     </Pressable>
   );

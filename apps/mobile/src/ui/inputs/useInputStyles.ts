@@ -21,6 +21,7 @@ export const useInputStyles = createThemedStyles(({ colors }) => ({
   text: { flex: 1, fontFamily: fonts.regular, fontSize: 16, color: colors.text },
   // The taller line would grow the box at the first keystroke, so it has less padding.
   monoText: { fontFamily: fonts.mono, fontSize: 18, paddingVertical: spacing.xs },
+  pickerText: { paddingVertical: spacing.sm },
   placeholderText: { color: colors.textSecondary },
   input: {
     alignSelf: 'stretch',
