@@ -62,6 +62,8 @@ for (const { kind, subjectId } of [
     await expect(page.getByRole('button', { name: 'Strike assessment' })).toBeVisible();
     await captureScene(page, `${kind}-detail`);
 
+    // Later scenes share the sample site, so the strike must not reach the server.
+    await page.context().setOffline(true);
     await tapButton(page, 'Strike assessment');
     await fillFields(page, { Reason: 'Wrong value' });
     await tapSheetButton(page, 'Strike assessment');
