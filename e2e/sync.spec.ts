@@ -1,9 +1,11 @@
+import { addDays } from 'date-fns/addDays';
+
 import { getPastDate } from '../dev/seed/chart-builder';
 import { expect } from './support/fixtures';
 import { openTab, tapButton } from './support/page-steps';
 import { getPatientRow, submitPatientForm } from './support/patient-actions';
 import { pullRecords } from './support/site-records';
-import { expectSyncStatus, reconnectPhone, test } from './support/sync-fixtures';
+import { expectSyncStatus, openPatient, reconnectPhone, test } from './support/sync-fixtures';
 
 test.describe('a subject ID that two offline phones enrolled', () => {
   test('ends as one patient after the entries are moved', async ({
@@ -74,6 +76,43 @@ test('a grade that a wrong clock dated in the future syncs once corrected', asyn
     grade: 3,
     assessedOn: getPastDate(0),
   });
+});
+
+test('a death that a wrong clock dated in the future syncs once corrected', async ({
+  syncedPhone: phone,
+  coordinator,
+}) => {
+  await phone.clock.setSystemTime(addDays(new Date(), 3));
+  await openPatient(phone);
+  await tapButton(phone, 'Add AE');
+  await tapButton(phone, 'Diarrhea');
+  await phone.getByRole('radio', { name: /^Grade 5/ }).click();
+  await tapButton(phone, 'Confirm grade 5');
+  await phone.getByRole('radio', { name: 'Unlikely' }).click();
+  await tapButton(phone, 'Save adverse event');
+  await tapButton(phone, /^Diarrhea .*Grade 5/);
+  await tapButton(phone, 'Review');
+  await phone.clock.setSystemTime(Date.now());
+
+  await tapButton(phone, 'Correct');
+  await tapButton(phone, /^Onset/);
+  await tapButton(phone, 'Today');
+  await tapButton(phone, /^Site became aware/);
+  await tapButton(phone, 'Now');
+  await tapButton(phone, 'Save changes');
+  // The server then rejects the event's end date, and after it the score's date.
+  for (const itemTitle of ['Adverse event added', 'Score added']) {
+    await tapButton(phone, 'Correct');
+    await expect(phone.getByRole('dialog').getByText(itemTitle)).toBeVisible();
+    await tapButton(phone, /^Date:/);
+    await tapButton(phone, 'Today');
+    await tapButton(phone, 'Save and resend');
+  }
+
+  await expectSyncStatus(phone, 'Up to date');
+  const { toxicities, scoreEntries } = await pullRecords(coordinator);
+  expect(toxicities.at(-1)).toMatchObject({ outcome: 'fatal', resolvedDate: getPastDate(0) });
+  expect(scoreEntries.at(-1)).toMatchObject({ grade: 5, assessedOn: getPastDate(0) });
 });
 
 test('records that a restore lost are listed until their author’s phone sends them again', async ({

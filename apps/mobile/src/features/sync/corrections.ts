@@ -1,12 +1,14 @@
 import type { ErrorCode } from '@/api/api-types';
 import type { OutboxItem } from '@/sync/outbox-item';
 
-const DATE_FIELDS = ['assessedOn', 'date', 'stopDate', 'offStudyDate'] as const;
+const DATE_FIELDS = ['assessedOn', 'date', 'stopDate', 'offStudyDate', 'resolvedDate'] as const;
 /** No change to the item's values helps with these. */
 const UNCORRECTABLE_CODES: ErrorCode[] = ['forbidden', 'patient_struck', 'record_exists'];
 
 /** The rejected date, if it is one that the record's own form cannot change. */
 export function findRejectedDateField({ error, payload }: OutboxItem): (typeof DATE_FIELDS)[number] | null {
+  // The event's form has a resolved date unless it is the date of death.
+  if (error?.field === 'resolvedDate' && payload.outcome !== 'fatal') return null;
   return DATE_FIELDS.find((field) => field === error?.field && field in payload) ?? null;
 }
 

@@ -53,6 +53,15 @@ test('a grade 5 that moves with the onset moves the end of the event', async () 
   expect(edits.at(-1)?.payload.resolvedDate).toBe('2026-12-14');
 });
 
+test('a fatal event can be saved although its hidden resolved date is in the future', async () => {
+  const toxicity = buildToxicity({ serious: true, outcome: 'fatal', resolvedDate: '2099-01-01' });
+  const event = { toxicity, scores: [buildScoreEntry(5, '2026-12-13')], deathDate: '2026-12-13' };
+
+  const [edit] = await submitForm({}, event);
+
+  expect(edit?.payload.resolvedDate).toBe('2026-12-13');
+});
+
 test('a grade 5 pulled while the form is open adds nothing to the update', async () => {
   const scores = [buildScoreEntry(5, '2026-12-13')];
 

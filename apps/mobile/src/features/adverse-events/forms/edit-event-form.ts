@@ -1,5 +1,5 @@
 import { type CalendarDate, isActive } from '@graftline/clinical';
-import { type z } from 'zod';
+import { z } from 'zod';
 
 import { addFieldErrors } from '@/features/records/schemas/add-field-errors';
 import { createOptionalReasonSchema, type MrnCheck } from '@/features/records/schemas/free-text-schema';
@@ -58,10 +58,13 @@ export function createEditEventSchema(
   event: EditedEvent,
   mrnCheck: MrnCheck,
 ): z.ZodType<EditEventValues, EditEventInput> {
+  const isFatal = event.deathDate !== null;
+  // A fatal event's resolved date is hidden, so the user could not correct an error in it.
+  const resolvedDateSchema = isFatal ? z.string().nullable() : toxicityFieldsSchema.shape.resolvedDate;
+
   return toxicityFieldsSchema
-    .extend({ reason: createOptionalReasonSchema(mrnCheck) })
+    .extend({ resolvedDate: resolvedDateSchema, reason: createOptionalReasonSchema(mrnCheck) })
     .superRefine((values, context) => {
-      const isFatal = event.deathDate !== null;
       const fields = normalizeToxicityFields(values, isFatal);
       const movedScore = findMovedScore(event, fields.onsetDate);
       const unmovedScores = event.scores.filter((score) => score !== movedScore);
