@@ -43,6 +43,12 @@ test.each([null, '2027-01-04', '2027-01-06'])(
   },
 );
 
+test('grade 5 on two dates is reported', () => {
+  const scores = [buildScore(5, '2027-01-05'), buildScore(5, '2027-01-06')];
+
+  expect(findInconsistencies(FATAL_TOXICITY, scores)).toEqual(['severalDeathDates']);
+});
+
 test('a fatal outcome without an active grade 5 is reported', () => {
   expect(findInconsistencies(FATAL_TOXICITY, [buildStruckScore(5, '2027-01-06')])).toEqual([
     'fatalOutcomeWithoutFatalGrade',

@@ -7,6 +7,7 @@ export type Inconsistency =
   | 'scoreBeforeOnset'
   | 'scoreAfterResolution'
   | 'scoreAfterFatalGrade'
+  | 'severalDeathDates'
   | 'fatalGradeNotSerious'
   | 'fatalGradeWithoutFatalOutcome'
   | 'resolvedDateNotDeathDate'
@@ -26,7 +27,8 @@ export function findInconsistencies(
   scores: readonly GradedScore[],
 ): Inconsistency[] {
   const { onsetDate, resolvedDate, serious, outcome } = toxicity;
-  const scoreDates = scores.filter(isActive).map((score) => score.assessedOn);
+  const activeScores = scores.filter(isActive);
+  const scoreDates = activeScores.map((score) => score.assessedOn);
   const deathDate = findDeathDate(scores);
   const isFatal = deathDate !== null;
 
@@ -36,6 +38,9 @@ export function findInconsistencies(
     inconsistencies.push('scoreAfterResolution');
   }
   if (isFatal && getLatestGrade(scores) !== FATAL_GRADE) inconsistencies.push('scoreAfterFatalGrade');
+  if (activeScores.some(({ grade, assessedOn }) => grade === FATAL_GRADE && assessedOn !== deathDate)) {
+    inconsistencies.push('severalDeathDates');
+  }
   if (isFatal && !serious) inconsistencies.push('fatalGradeNotSerious');
   else if (isFatal && outcome !== 'fatal') inconsistencies.push('fatalGradeWithoutFatalOutcome');
   else if (isFatal && resolvedDate !== deathDate) inconsistencies.push('resolvedDateNotDeathDate');

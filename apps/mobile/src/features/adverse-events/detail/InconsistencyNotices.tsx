@@ -9,6 +9,7 @@ const MESSAGES: Record<Inconsistency, string> = {
   scoreAfterResolution:
     'A score is dated after this event resolved. Reopen the event, correct the resolved date or strike the score.',
   scoreAfterFatalGrade: 'A lower score follows grade 5. Strike the score whose grade or date is wrong.',
+  severalDeathDates: 'Grade 5 is recorded for more than one date. Strike the score whose date is wrong.',
   fatalGradeNotSerious:
     'This event has grade 5 but is not marked serious. Edit and save it to mark it serious and fatal, or strike the score.',
   fatalGradeWithoutFatalOutcome:

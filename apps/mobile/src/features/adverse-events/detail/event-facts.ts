@@ -2,6 +2,7 @@ import {
   ACTION_TAKEN_LABELS,
   ATTRIBUTION_LABELS,
   EXPECTEDNESS_LABELS,
+  findDeathDate,
   formatDate,
   formatGrade,
   getWorstGrade,
@@ -27,11 +28,14 @@ export function describeTerm({ toxicity, term, ctcaeVersion }: AdverseEvent): st
 export function listEventFacts({ toxicity, scores }: AdverseEvent): { label: string; value: string }[] {
   const { onsetDate, attribution, resolvedDate, outcome, actionTaken, expectedness } = toxicity;
   const worstGrade = getWorstGrade(scores);
+  // A struck event has no active score to give the date.
+  const deathDate = findDeathDate(scores) ?? (outcome === 'fatal' ? resolvedDate : null);
   const valuesByLabel = {
     Onset: formatDate(onsetDate),
     Attribution: ATTRIBUTION_LABELS[attribution],
     Worst: worstGrade === null ? null : formatGrade(worstGrade),
-    [outcome === 'fatal' ? 'Date of death' : 'Resolved']: resolvedDate && formatDate(resolvedDate),
+    'Date of death': deathDate && formatDate(deathDate),
+    Resolved: resolvedDate === null || resolvedDate === deathDate ? null : formatDate(resolvedDate),
     Outcome: outcome && OUTCOME_LABELS[outcome],
     'Action taken': actionTaken && ACTION_TAKEN_LABELS[actionTaken],
     Expectedness: expectedness && EXPECTEDNESS_LABELS[expectedness],
