@@ -113,6 +113,8 @@ test('death after a report', async ({ openPhone, site, coordinator }) => {
   await captureSheet(phone, /^Strike score: grade 5/, 'ae-strike-grade-5');
   await tapButton(phone, 'Back');
   await captureScene(phone, 'ae-list-fatal');
+  await tapButton(phone, 'Back');
+  await captureScene(phone, 'patients-fatal');
 });
 
 test('long, inconsistent and unsent event', async ({ openPhone, site, coordinator }) => {

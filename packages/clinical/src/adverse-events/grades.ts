@@ -18,7 +18,7 @@ export function getWorstGrade(scores: readonly GradedScore[]): number | null {
 }
 
 export function hasFatalGrade(scores: readonly GradedScore[]): boolean {
-  return getWorstGrade(scores) === FATAL_GRADE;
+  return scores.some((score) => score.grade === FATAL_GRADE && isActive(score));
 }
 
 /** Returns the date of the active grade 5 score, or null when `scores` has none. */

@@ -42,6 +42,7 @@ test.each([
   [{ latestAcute: buildAcuteResult(0) }, 0],
   [{ highestOpenGrade: 4, latestAcute: buildAcuteResult(1) }, 4],
   [{ highestOpenGrade: 1, chronicSeverity: 'severe' }, 3],
+  [{ hasFatalAe: true, latestAcute: buildAcuteResult(0) }, 5],
 ] as const)('the severity of %j is %s', (fields, expected) => {
   expect(getPatientSeverity(buildSummary(fields))).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { getHighestGrade } from '../adverse-events';
+import { FATAL_GRADE, getHighestGrade } from '../adverse-events';
 import { getChronicSeverityLevel } from '../gvhd';
 import { type PatientSummary } from './patient-summary';
 
@@ -17,10 +17,11 @@ export function needsAttention(summary: PatientSummary): boolean {
 
 /**
  * Returns the highest of the open AE grades (1–5), the acute grade (0–4) and the chronic severity (0–3), or
- * null when the patient has none of them.
+ * null when the patient has none of them. A fatal AE counts too, although it is not open.
  */
 export function getPatientSeverity(summary: PatientSummary): number | null {
-  const { highestOpenGrade, latestAcute, chronicSeverity } = summary;
+  const { hasFatalAe, highestOpenGrade, latestAcute, chronicSeverity } = summary;
+  if (hasFatalAe) return FATAL_GRADE;
   const chronicLevel = chronicSeverity === null ? null : getChronicSeverityLevel(chronicSeverity);
   return getHighestGrade([highestOpenGrade, latestAcute?.grade ?? null, chronicLevel]);
 }

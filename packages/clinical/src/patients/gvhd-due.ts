@@ -10,13 +10,13 @@ interface FollowedPatient {
   offStudyDate: CalendarDate | null;
 }
 
-/** From Day +7 to Day +100, a patient on study is due a week after the latest acute assessment. */
+/** From Day +7 to Day +100, a living patient on study is due a week after the latest acute assessment. */
 export function isGvhdDue(
   patient: FollowedPatient,
-  { latestAcute }: Pick<PatientSummary, 'latestAcute'>,
+  { latestAcute, hasFatalAe }: Pick<PatientSummary, 'latestAcute' | 'hasFatalAe'>,
   today: CalendarDate,
 ): boolean {
-  if (patient.transplantDate === null || patient.offStudyDate !== null) return false;
+  if (patient.transplantDate === null || patient.offStudyDate !== null || hasFatalAe) return false;
   const transplantDay = getTransplantDay(patient.transplantDate, today);
   if (transplantDay < FIRST_TRANSPLANT_DAY || transplantDay > LAST_TRANSPLANT_DAY) return false;
   return latestAcute === null || countDaysBetween(latestAcute.date, today) >= ASSESSMENT_INTERVAL_DAYS;

@@ -61,6 +61,18 @@ test('a resolved toxicity is not counted as open', () => {
   expect(summary).toMatchObject({ openAeCount: 0, highestOpenGrade: null, hasOpenSae: false, saeCount: 1 });
 });
 
+test.each([
+  ['active', true],
+  ['struck', false],
+] as const)('with a grade 5 that is %s, the patient has a fatal AE: %s', (status, expected) => {
+  const summary = summarizeRecords({
+    toxicities: [buildToxicity('a', { resolvedDate: '2027-01-01' })],
+    scoreEntries: [{ ...buildScoreEntry('a', 5), status }],
+  });
+
+  expect(summary.hasFatalAe).toBe(expected);
+});
+
 test('the highest open grade compares latest grades, not worst grades', () => {
   const summary = summarizeRecords({
     toxicities: [buildToxicity('a'), buildToxicity('b')],

@@ -3,6 +3,7 @@ import {
   getLatestGrade,
   type GradedScore,
   groupByToxicity,
+  hasFatalGrade,
   isOpenToxicity,
   type ToxicityState,
 } from '../adverse-events';
@@ -22,7 +23,7 @@ import {
 import { type CalendarDate, findLatestActive, isActive } from '../values';
 
 /** Phones store each summary. Increment this when its shape or one of its rules changes. */
-export const PATIENT_SUMMARY_VERSION = 1;
+export const PATIENT_SUMMARY_VERSION = 2;
 
 // Every summary is parsed at launch, so its size must not grow with the chart.
 const RECENT_TERM_LIMIT = 12;
@@ -48,6 +49,7 @@ export interface PatientSummary {
   /** The highest of the open AEs' latest grades. */
   highestOpenGrade: number | null;
   hasOpenSae: boolean;
+  hasFatalAe: boolean;
   /** Serious AEs, resolved and reported ones included. */
   saeCount: number;
   /** One ISO 8601 time for each unreported serious AE, earliest first. */
@@ -79,6 +81,7 @@ export function summarizePatient(chart: SummarizedChart): PatientSummary {
     openAeCount: openToxicities.length,
     highestOpenGrade: getHighestGrade(openGrades),
     hasOpenSae: openToxicities.some((toxicity) => toxicity.serious),
+    hasFatalAe: toxicities.some(({ id }) => hasFatalGrade(scoresByToxicity.get(id) ?? [])),
     saeCount: toxicities.filter((toxicity) => toxicity.serious).length,
     saeDeadlines: toxicities.flatMap((toxicity) => getSaeDeadline(toxicity) ?? []).sort(),
     unsignedAeCount: signatureStates.filter((state) => state !== 'signed').length,

@@ -19,6 +19,12 @@ test('an unassessed patient on Day +32 is marked as due', () => {
   expect(marks).toEqual([{ label: 'GVHD due', tone: 'info' }]);
 });
 
+test('a fatal AE is named, since it sets the stripe and is not among the open AEs', () => {
+  const { marks } = describePatientRow(buildEntry({}, { hasFatalAe: true }), NOW);
+
+  expect(marks).toEqual([{ label: 'Fatal AE', tone: 'info' }]);
+});
+
 test('an unreported SAE keeps its countdown after the patient goes off study', () => {
   const saeDeadlines = [new Date(2027, 0, 9, 18).toISOString()];
   const entry = buildEntry({ offStudyDate: '2027-01-09' }, { saeDeadlines, hasOpenSae: true });

@@ -32,6 +32,15 @@ test('patients who need attention are ordered worst first', () => {
   expect(listLines(entries)).toEqual(['Needs attention: 2', 'B', 'A']);
 });
 
+test('a patient whose death is unreported is listed first', () => {
+  const entries = [
+    buildEntry({ subjectId: 'A' }, { highestOpenGrade: 4, hasOpenSae: true }),
+    buildEntry({ subjectId: 'B' }, { hasFatalAe: true, saeDeadlines: ['2027-01-06T08:00:00.000Z'] }),
+  ];
+
+  expect(listLines(entries)).toEqual(['Needs attention: 2', 'B', 'A']);
+});
+
 test('other patients are ordered by the number in their subject ID', () => {
   const entries = [
     buildEntry({ subjectId: 'S-10' }, { highestOpenGrade: 2 }),
