@@ -31,7 +31,10 @@ export function storeSessionEnd(secureStorage: SecureStorage, sessionEnd: Sessio
   return secureStorage.setItem(SESSION_KEY, JSON.stringify(sessionEnd));
 }
 
-/** Resolves to null for an absent or unreadable session: signing in again recovers from both. */
+/**
+ * Resolves to a `SessionEnd` if the app was killed while it ended the session, and to null for an absent or
+ * unreadable value: signing in again recovers from both of those.
+ */
 export async function readSession(secureStorage: SecureStorage): Promise<Session | SessionEnd | null> {
   try {
     const text = await secureStorage.getItem(SESSION_KEY);

@@ -41,7 +41,7 @@ export interface Edit {
 
 type RecordReference = Pick<LocalRecord, 'id' | 'patientId' | 'version'>;
 
-export function listFieldNames(values: FieldValues): FieldName[] {
+function listFieldNames(values: FieldValues): FieldName[] {
   return Object.keys(values) as FieldName[];
 }
 

@@ -1,6 +1,6 @@
 import { DateTimePicker } from '@expo/ui/community/datetime-picker';
+import { toCalendarDate } from '@graftline/clinical';
 import { endOfDay } from 'date-fns/endOfDay';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
@@ -20,7 +20,7 @@ export function PlatformDatePicker({
   onChange,
 }: DatePickerProps): ReactNode {
   function reportChange(selectedTime: Date): void {
-    const selectedDate = lightFormat(selectedTime, 'yyyy-MM-dd');
+    const selectedDate = toCalendarDate(selectedTime);
     // Android also reports the initial selection when the calendar mounts.
     if (selectedDate !== value) onChange(selectedDate);
   }

@@ -27,7 +27,7 @@ export function SignedOutJoinForm({ initialCode, initialEmail }: SignedOutJoinFo
     defaultValues: { code: initialCode, email: initialEmail, displayName: '', password: '' },
   });
 
-  async function joinSite({ code, ...account }: z.output<typeof joinSchema>): Promise<void> {
+  async function acceptInvitation({ code, ...account }: z.output<typeof joinSchema>): Promise<void> {
     await signInWithInvitation(store, await signUpOrSignIn(store.publicApi, account), code);
   }
 
@@ -35,7 +35,7 @@ export function SignedOutJoinForm({ initialCode, initialEmail }: SignedOutJoinFo
     <FormCard
       form={form}
       submitLabel="Join site"
-      onSubmit={(values) => joinSite(values).catch(throwInvitationError)}
+      onSubmit={(values) => acceptInvitation(values).catch(throwInvitationError)}
       getErrorMessage={describeError}
     >
       <CodeField control={form.control} name="code" label="Invitation code" nextField="email" />

@@ -1,3 +1,4 @@
+import { padWithZeros } from '@graftline/clinical';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { Notice } from '@/ui/feedback/Notice';
@@ -28,7 +29,7 @@ function useElapsedSeconds(startMs: number): number {
 }
 
 function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  return `${Math.floor(seconds / 60)}:${padWithZeros(seconds % 60, 2)}`;
 }
 
 export function PairingCodeSheet({ code, createdAtMs, onRenew, onClose }: PairingCodeSheetProps): ReactNode {
