@@ -13,7 +13,7 @@ from sqlalchemy import JSON, Boolean, Column, Connection, Integer, Table
 
 from graftline.database.columns import UtcDateTime
 
-# This many of the largest rows fit in 16 MB, MariaDB's default packet limit. MySQL's is 64 MB.
+# This many of the largest rows take under half of MySQL's default packet limit of 64 MB.
 MAX_STATEMENT_ROW_COUNT = 1000
 
 
