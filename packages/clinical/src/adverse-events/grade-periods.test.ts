@@ -21,8 +21,10 @@ test('a repeated grade continues its period', () => {
   expect(listGradePeriods(OPEN, [buildScore(2, '2027-01-01'), buildScore(2, '2027-01-05')])).toHaveLength(1);
 });
 
-test('a struck score starts no period', () => {
-  expect(listGradePeriods(OPEN, [buildStruckScore(4, '2027-01-03')])).toEqual([]);
+test('a toxicity whose scores are all struck has one period, without a grade', () => {
+  expect(listGradePeriods(OPEN, [buildStruckScore(4, '2027-01-03')])).toEqual([
+    { grade: null, startDate: '2027-01-01', endDate: null },
+  ]);
 });
 
 test('a grade replaced on the same day keeps a one-day period', () => {

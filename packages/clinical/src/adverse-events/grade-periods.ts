@@ -7,7 +7,8 @@ export interface ToxicityDates {
 }
 
 export interface GradePeriod {
-  grade: number;
+  /** Null in the only period of a toxicity that has no active score. */
+  grade: number | null;
   startDate: CalendarDate;
   /** The next period's start date or the resolved date, never before `startDate`. Null while ongoing. */
   endDate: CalendarDate | null;
@@ -20,6 +21,9 @@ export interface GradePeriod {
  */
 export function listGradePeriods(toxicity: ToxicityDates, scores: readonly GradedScore[]): GradePeriod[] {
   const activeScores = sortOldestFirst(scores.filter(isActive), (score) => score.assessedOn);
+  if (activeScores.length === 0) {
+    return [{ grade: null, startDate: toxicity.onsetDate, endDate: toxicity.resolvedDate }];
+  }
   const gradeChanges = activeScores.filter((score, index) => score.grade !== activeScores[index - 1]?.grade);
 
   return gradeChanges.map(({ grade, assessedOn }, index) => {

@@ -99,9 +99,7 @@ export function listAdverseEventSeries(chart: TimelineChart, ctcaeVersion: strin
 
   return chart.toxicities.filter(isActive).map((toxicity) => {
     const term = getDisplayTerm(toxicity, ctcaeVersion);
-    const gradePeriods = listGradePeriods(toxicity, scoresByToxicityId.get(toxicity.id) ?? []);
-    const ungradedPeriod = { grade: null, startDate: toxicity.onsetDate, endDate: toxicity.resolvedDate };
-    const periods = gradePeriods.length > 0 ? gradePeriods : [ungradedPeriod];
+    const periods = listGradePeriods(toxicity, scoresByToxicityId.get(toxicity.id) ?? []);
     return {
       label: toxicity.serious ? `${term} · serious` : term,
       periods: periods.map(({ grade, startDate, endDate }) => ({

@@ -1,6 +1,6 @@
 import {
-  type CalendarDate,
   getSignatureState,
+  type GradePeriod,
   groupByToxicity,
   isActive,
   listGradePeriods,
@@ -17,15 +17,9 @@ import type { PatientChart, Study } from '@/sync/local-records';
 
 import type { CsvColumns } from './format-csv';
 
-interface Period {
-  grade: number | null;
-  startDate: CalendarDate;
-  endDate: CalendarDate | null;
-}
-
 interface GradePeriodRow {
   event: AdverseEvent;
-  period: Period;
+  period: GradePeriod;
   outcome: Outcome | null;
   signatureState: SignatureState;
 }
@@ -65,7 +59,7 @@ export function listGradePeriodRows(chart: PatientChart, { ctcaeVersion }: Study
   return activeEvents.flatMap((event) => {
     const { toxicity, scores } = event;
     const signatureState = getSignatureState(toxicity, scores, signaturesByToxicityId.get(toxicity.id) ?? []);
-    return listPeriods(event).map((period, index, periods) => ({
+    return listGradePeriods(toxicity, scores).map((period, index, periods) => ({
       event,
       period,
       // The event went on after each earlier period, so only the last one can have ended in recovery or death.
@@ -73,13 +67,6 @@ export function listGradePeriodRows(chart: PatientChart, { ctcaeVersion }: Study
       signatureState,
     }));
   });
-}
-
-/** An event whose scores are all struck has one period, without a grade. */
-function listPeriods({ toxicity, scores }: AdverseEvent): Period[] {
-  const periods = listGradePeriods(toxicity, scores);
-  if (periods.length > 0) return periods;
-  return [{ grade: null, startDate: toxicity.onsetDate, endDate: toxicity.resolvedDate }];
 }
 
 /** Null when the event has no criteria on record. */
