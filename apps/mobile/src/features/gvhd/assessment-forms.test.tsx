@@ -225,6 +225,14 @@ describe('replacing a struck assessment', () => {
     await waitFor(() => expect(findReplacement()).toMatchObject({ ...values, date, pediatricWeightKg: 18 }));
   });
 
+  test('the header shows the transplant day of the assessment’s date', async () => {
+    const chart = new ChartBuilder(STUDY.id, { transplantDate: getPastDate(30) });
+
+    await openReplacement('acute', chart, chart.addAcuteAssessment(getPastDate(10), { skinBsaPct: 30 }));
+
+    expect(await screen.findByText(/· Day.\+20$/)).toBeOnTheScreen();
+  });
+
   test('a chronic one does not keep the lung score that a mistyped FEV1 set', async () => {
     const chart = new ChartBuilder(STUDY.id);
     const assessmentId = chart.addChronicAssessment(date, { eyes: 1, lungs: 3 }, 35);

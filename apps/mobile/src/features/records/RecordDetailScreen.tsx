@@ -1,4 +1,4 @@
-import { isActive } from '@graftline/clinical';
+import { isActive, toCalendarDate } from '@graftline/clinical';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -63,7 +63,11 @@ export function RecordDetailScreen({
   );
 
   return (
-    <DetailScreen title={title} subtitle={formatPatientSubtitle(patient, now)} actions={actions}>
+    <DetailScreen
+      title={title}
+      subtitle={formatPatientSubtitle(patient, toCalendarDate(now))}
+      actions={actions}
+    >
       <ScreenScroll onRefresh={() => engine.syncNow()}>
         <PatientLink patient={patient} />
         <RejectedRecordNotice recordIds={[record.id, ...relatedRecordIds]} />

@@ -1,4 +1,4 @@
-import { formatTransplantDay, getTransplantDay, toCalendarDate } from '@graftline/clinical';
+import { type CalendarDate, formatTransplantDay, getTransplantDay } from '@graftline/clinical';
 
 import { type Patient } from '@/sync/local-records';
 
@@ -8,8 +8,8 @@ export function formatPatientLabel(patient: Pick<Patient, 'subjectId' | 'initial
 }
 
 /** `S-014 · MK · Day +32`, without the day for a patient who has no transplant date. */
-export function formatPatientSubtitle(patient: Patient, now: Date): string {
+export function formatPatientSubtitle(patient: Patient, date: CalendarDate): string {
   if (patient.transplantDate === null) return formatPatientLabel(patient);
-  const transplantDay = getTransplantDay(patient.transplantDate, toCalendarDate(now));
+  const transplantDay = getTransplantDay(patient.transplantDate, date);
   return `${formatPatientLabel(patient)} · ${formatTransplantDay(transplantDay)}`;
 }

@@ -1,3 +1,4 @@
+import { toCalendarDate } from '@graftline/clinical';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
@@ -65,7 +66,7 @@ export function SummaryForm({ patient, study }: { patient: Patient; study: Study
     <FormScreen
       form={form}
       title={SUMMARY_TITLE}
-      subtitle={formatPatientSubtitle(patient, now)}
+      subtitle={formatPatientSubtitle(patient, toCalendarDate(now))}
       banner={state.status !== 'idle' && <SummaryStatus state={state} />}
       hasUnsavedInput={hasTypedText && (state.status === 'idle' || state.status === 'failed')}
       secondaryAction={hasMailAccount ? { label: 'Share PDF', onPress: sharePdf } : undefined}

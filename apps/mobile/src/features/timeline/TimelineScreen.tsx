@@ -60,7 +60,7 @@ function PatientTimeline({ chart }: { chart: PatientChart }): ReactNode {
   }
 
   return (
-    <DetailScreen title={TITLE} subtitle={formatPatientSubtitle(patient, now)}>
+    <DetailScreen title={TITLE} subtitle={formatPatientSubtitle(patient, today)}>
       {(hasBars || hasPages) && (
         <ScreenSection>
           <ChoiceChips label="Range" options={RANGE_OPTIONS} value={range} onChange={changeRange} />

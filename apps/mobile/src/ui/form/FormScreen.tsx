@@ -30,7 +30,7 @@ export interface FormScreenProps<Values extends FieldValues, Output> extends For
   headerAction?: ReactNode;
   /** Stays in view while the fields scroll. */
   banner?: ReactNode;
-  secondaryAction?: ButtonAction;
+  secondaryAction?: ButtonAction & { isDisabled?: boolean };
   /** Defaults to whether any field differs from its default value. */
   hasUnsavedInput?: boolean;
 }

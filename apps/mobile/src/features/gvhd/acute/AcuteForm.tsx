@@ -69,6 +69,7 @@ export function AcuteForm({ chart: { patient, acuteAssessments }, criteria }: Ac
       patient={patient}
       form={form}
       title={ACUTE_TITLE}
+      headerDate={input.date}
       headerAction={<DateField control={control} name="date" label="Assessment date" variant="chip" />}
       banner={<ResultBanner {...buildLiveAcuteBanner(input, criteria)} />}
       submitLabel="Save assessment"

@@ -77,9 +77,14 @@ function ChronicForm({ chart: { patient, chronicAssessments } }: { chart: Patien
       patient={patient}
       form={form}
       title={CHRONIC_TITLE}
+      headerDate={input.date}
       headerAction={<DateField control={form.control} name="date" label="Assessment date" variant="chip" />}
       banner={<ResultBanner {...buildLiveChronicBanner(findings)} />}
-      secondaryAction={{ label: 'Rest are 0', onPress: scoreRemainingOrgansZero }}
+      secondaryAction={{
+        label: 'Rest are 0',
+        isDisabled: remainingOrgans.length === 0,
+        onPress: scoreRemainingOrgansZero,
+      }}
       submitLabel="Save assessment"
       successMessage="Assessment saved"
       confirmSave={(values) =>

@@ -1,3 +1,4 @@
+import { type CalendarDate, toCalendarDate } from '@graftline/clinical';
 import { type ReactNode } from 'react';
 import { type FieldValues } from 'react-hook-form';
 
@@ -9,16 +10,22 @@ import { useNow } from '@/ui/useNow';
 import { type EditSubmission, useSubmitEdits } from './useSubmitEdits';
 
 type ChartFormScreenProps<Values extends FieldValues, Output> = EditSubmission<Output> &
-  Omit<FormScreenProps<Values, Output>, 'onSubmit' | 'subtitle'> & { patient: Patient };
+  Omit<FormScreenProps<Values, Output>, 'onSubmit' | 'subtitle'> & {
+    patient: Patient;
+    /** A date in the header, whose transplant day the subtitle then shows instead of today's. */
+    headerDate?: CalendarDate | null;
+  };
 
 /** A `FormScreen` that names its patient and saves to the outbox. */
 export function ChartFormScreen<Values extends FieldValues, Output>({
   patient,
+  headerDate,
   buildEdits,
   confirmSave,
   ...formProps
 }: ChartFormScreenProps<Values, Output>): ReactNode {
   const now = useNow();
   const submitEdits = useSubmitEdits(buildEdits, confirmSave);
-  return <FormScreen {...formProps} subtitle={formatPatientSubtitle(patient, now)} onSubmit={submitEdits} />;
+  const subtitle = formatPatientSubtitle(patient, headerDate ?? toCalendarDate(now));
+  return <FormScreen {...formProps} subtitle={subtitle} onSubmit={submitEdits} />;
 }
