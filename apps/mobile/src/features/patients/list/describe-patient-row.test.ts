@@ -22,7 +22,7 @@ test('an unassessed patient on Day +32 is marked as due', () => {
 test('a fatal AE is named, since it sets the stripe and is not among the open AEs', () => {
   const { marks } = describePatientRow(buildEntry({}, { hasFatalAe: true }), NOW);
 
-  expect(marks).toEqual([{ label: 'Fatal AE', tone: 'info' }]);
+  expect(marks).toEqual([{ label: 'Fatal AE', tone: 'neutral' }]);
 });
 
 test('an unreported SAE keeps its countdown after the patient goes off study', () => {

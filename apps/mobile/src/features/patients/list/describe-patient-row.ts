@@ -15,7 +15,7 @@ import type { Patient, PatientListEntry } from '@/sync/local-records';
 
 interface PatientMark {
   label: string;
-  tone: 'error' | 'info';
+  tone: 'error' | 'info' | 'neutral';
 }
 
 interface PatientRowText {
@@ -47,7 +47,7 @@ export function describePatientRow({ patient, summary }: PatientListEntry, now: 
   const today = toCalendarDate(now);
   const [earliestDeadline] = summary.saeDeadlines;
   const marks: PatientMark[] = [];
-  if (summary.hasFatalAe) marks.push({ label: 'Fatal AE', tone: 'info' });
+  if (summary.hasFatalAe) marks.push({ label: 'Fatal AE', tone: 'neutral' });
   if (earliestDeadline !== undefined)
     marks.push({ label: `SAE ${formatSaeCountdown(earliestDeadline, now)}`, tone: 'error' });
   else if (summary.hasOpenSae) marks.push({ label: 'Open SAE', tone: 'info' });
